@@ -1,0 +1,2 @@
+export type { Rect } from './geometry';
+export type { RasterImage } from './raster-image';
