@@ -24,3 +24,35 @@ export interface PageContent {
   lines: TextLine[];
   qrPayloads: string[];
 }
+
+/** Image filters for a second recognition of a region. The default is the unfiltered image. */
+export interface RegionOptions {
+  /** `red` hides red stamps and red print; `green` darkens pale red print. */
+  channel?: 'gray' | 'red' | 'green' | 'blue';
+  /** Maps the region's darkest ink to black and its paper to white. */
+  normalizeContrast?: boolean;
+  /** Joins the dots of dot-matrix print: `blur` smooths them, `thicken` also dilates the ink. */
+  strokeFilter?: 'blur' | 'thicken';
+  /** Horizontal stretch of the line. About 1.4 separates repeated digits. */
+  widthScale?: number;
+}
+
+/** A recognized line with the model output behind it. Its methods run no inference. */
+export interface RecognizedLine extends TextLine {
+  /** Decodes the line again, allowing only the characters in `alphabet`. */
+  decodeWithAlphabet(alphabet: string): TextLine;
+  /**
+   * Returns the natural log of the probability that the line contains `text`, ignoring spaces and
+   * character width. Only differences between texts of equal length are meaningful, unless
+   * `isWholeLine` requires the line to contain nothing else.
+   */
+  scoreText(text: string, options?: { isWholeLine?: boolean }): number;
+}
+
+/** Recognizes parts of a photographed page again. Boxes are in `PageContent` coordinates. */
+export interface RegionReader {
+  /** Recognizes `box` as a single line, following the slope of the detected line under it. */
+  recognizeLine(box: Rect, options?: RegionOptions): Promise<RecognizedLine>;
+  /** Detects the lines in `box` at a higher resolution and recognizes each of them. */
+  recognizeRegion(box: Rect, options?: RegionOptions): Promise<RecognizedLine[]>;
+}
