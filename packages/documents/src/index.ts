@@ -1,2 +1,10 @@
-export type { Rect } from './geometry';
-export type { RasterImage } from './raster-image';
+export { DocumentError } from './errors';
+export { FONT_PATH } from './font';
+export type { Point, Rect, Size } from './geometry';
+export {
+  convertToRasterImage,
+  createImagePipeline,
+  decodeImage,
+  encodeJpeg,
+  type RasterImage,
+} from './raster-image';

@@ -1,6 +1,66 @@
+import sharp, { type Sharp } from 'sharp';
+
+import { DocumentError } from './errors';
+import { MAX_IMAGE_PIXELS } from './limits';
+
+import type { Size } from './geometry';
+
+const PIXELS_PER_MEGAPIXEL = 1_000_000;
+const JPEG_QUALITY = 85;
+
 /** Decoded pixels: row-major 8-bit RGB without alpha or row padding. */
 export interface RasterImage {
   data: Uint8Array;
   width: number;
   height: number;
+}
+
+function throwCorruptImage(): never {
+  throw new DocumentError('corrupt_file', 'The image is damaged or truncated.');
+}
+
+/** Reads the size after EXIF orientation from the header, and enforces the pixel limit. */
+export async function readImageSize(bytes: Uint8Array): Promise<Size> {
+  const metadata = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(throwCorruptImage);
+  const { width, height } = metadata.autoOrient;
+  if (width * height > MAX_IMAGE_PIXELS) {
+    throw new DocumentError(
+      'image_too_large',
+      `The image is ${width} x ${height} pixels; the limit is ${MAX_IMAGE_PIXELS / PIXELS_PER_MEGAPIXEL} megapixels.`,
+    );
+  }
+  return { width, height };
+}
+
+/** Applies EXIF orientation, composites alpha over white and downscales to fit `maxSide`. */
+export async function decodeImage(
+  bytes: Uint8Array,
+  { maxSide }: { maxSide?: number } = {},
+): Promise<RasterImage> {
+  await readImageSize(bytes);
+  // Phone cameras write JPEGs that trigger decoder warnings, so only truncation is an error.
+  const pipeline = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
+    .resize({ width: maxSide, height: maxSide, fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb');
+  return convertToRasterImage(pipeline).catch(throwCorruptImage);
+}
+
+export function createImagePipeline({ data, width, height }: RasterImage): Sharp {
+  return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
+/** `pipeline` must produce three channels. */
+export async function convertToRasterImage(pipeline: Sharp): Promise<RasterImage> {
+  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
+export function encodeJpeg(image: RasterImage): Promise<Buffer> {
+  // Chroma subsampling blurs thin red strokes such as seals and form rules.
+  return createImagePipeline(image)
+    .jpeg({ quality: JPEG_QUALITY, chromaSubsampling: '4:4:4' })
+    .toBuffer();
 }

@@ -1,0 +1,21 @@
+export type DocumentErrorCode =
+  | 'empty_file'
+  | 'unsupported_format'
+  | 'corrupt_file'
+  | 'password_protected'
+  | 'file_too_large'
+  | 'image_too_large'
+  | 'too_many_pages'
+  | 'archive_too_large';
+
+/** A file that cannot be opened. The message names the cause and never quotes file content. */
+export class DocumentError extends Error {
+  override readonly name = 'DocumentError';
+
+  constructor(
+    readonly code: DocumentErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
