@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './api';
+export * from './buyer-profiles';
 export * from './files';
 export * from './folders';
 export * from './inbox';

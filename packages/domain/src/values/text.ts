@@ -10,3 +10,8 @@ export function normalizeText(text: string): string {
 export function normalizeIdentifier(text: string): string {
   return normalizeText(text.normalize('NFKC')).replaceAll(' ', '').toUpperCase();
 }
+
+/** Compares names or identifiers, ignoring whitespace, case and character width. */
+export function isEquivalentText(first: string, second: string): boolean {
+  return normalizeIdentifier(first) === normalizeIdentifier(second);
+}

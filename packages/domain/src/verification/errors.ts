@@ -1,5 +1,4 @@
 export const VERIFICATION_ERROR_STATUSES = {
-  verification_superseded: 409,
   verification_inputs_missing: 422,
   verification_limit_reached: 429,
 } as const;

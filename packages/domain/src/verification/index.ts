@@ -1,1 +1,5 @@
+export * from './buyer-check';
+export * from './endpoints';
+export * from './inputs';
 export * from './status';
+export * from './summary';

@@ -1,0 +1,2 @@
+export * from './buyer-profile';
+export * from './endpoints';
