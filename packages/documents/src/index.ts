@@ -1,6 +1,17 @@
+export { detectFormat, type FileFormat } from './detect-format';
 export { DocumentError } from './errors';
 export { FONT_PATH } from './font';
-export type { Point, Rect, Size } from './geometry';
+export {
+  createPageRotationMatrix,
+  POINTS_PER_MILLIMETER,
+  transformRect,
+  type Point,
+  type Rect,
+  type Size,
+} from './geometry';
+export { assertPageCount, MAX_ARCHIVE_DEPTH } from './limits';
+export type { Glyph, PagedDocument, PageText } from './paged-document';
+export { countPdfPages, openPdf, renderPdfPage } from './pdf/open-pdf';
 export {
   convertToRasterImage,
   createImagePipeline,
@@ -8,3 +19,5 @@ export {
   encodeJpeg,
   type RasterImage,
 } from './raster-image';
+export { findChild, findDescendants, getChildren, getText, parseXml, type XmlElement } from './xml';
+export { createUnpackQuota, openZip, type UnpackQuota, type ZipEntry } from './zip';

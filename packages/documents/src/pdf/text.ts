@@ -1,0 +1,92 @@
+import { readFloat, withMemory, WORD_BYTES, type Pdfium } from './memory';
+import { createPageRotationMatrix, multiplyMatrices, type Matrix, type Rect } from '../geometry';
+import { createGlyph, type Glyph, type PageText } from '../paged-document';
+
+import type { PageHandle } from './handles';
+
+/** Fits the largest output struct, FS_MATRIX. */
+const SCRATCH_BYTES = 6 * WORD_BYTES;
+const MAX_CODE_POINT = 0x10ffff;
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+interface TextPageHandle {
+  api: Pdfium;
+  textPage: number;
+  scratch: number;
+  pageMatrix: Matrix;
+}
+
+/** Reads an FS_RECTF. In PDF user space y increases upwards, so `y` is the bottom edge. */
+function readRect(api: Pdfium, pointer: number): Rect {
+  const left = readFloat(api, pointer, 0);
+  const top = readFloat(api, pointer, 1);
+  const right = readFloat(api, pointer, 2);
+  const bottom = readFloat(api, pointer, 3);
+  return { x: left, y: bottom, width: right - left, height: top - bottom };
+}
+
+/** Maps user space to the displayed page: crop box origin, y downwards, then /Rotate. */
+function getPageMatrix({ api, page }: PageHandle, scratch: number): Matrix {
+  api.FPDF_GetPageBoundingBox(page, scratch);
+  const box = readRect(api, scratch);
+  return multiplyMatrices(
+    [1, 0, 0, -1, -box.x, box.y + box.height],
+    createPageRotationMatrix(box, api.FPDFPage_GetRotation(page) * 90),
+  );
+}
+
+/** Maps the character's em square, with y downwards, to user space. */
+function getCharacterMatrix({ api, textPage, scratch }: TextPageHandle, index: number): Matrix {
+  const yPointer = scratch + Float64Array.BYTES_PER_ELEMENT;
+  api.FPDFText_GetCharOrigin(textPage, index, scratch, yPointer);
+  const x = api.pdfium.getValue(scratch, 'double');
+  const y = api.pdfium.getValue(yPointer, 'double');
+
+  const fontSize = api.FPDFText_GetFontSize(textPage, index);
+  api.FPDFText_GetMatrix(textPage, index, scratch);
+  const readScaled = (member: number): number => readFloat(api, scratch, member) * fontSize;
+  return [readScaled(0), readScaled(1), -readScaled(2), -readScaled(3), x, y];
+}
+
+function readGlyph(handle: TextPageHandle, index: number): Glyph | null {
+  const { api, textPage, scratch, pageMatrix } = handle;
+  const codePoint = api.FPDFText_GetUnicode(textPage, index);
+  const isMapped = codePoint > 0 && codePoint <= MAX_CODE_POINT;
+  const text = isMapped ? String.fromCodePoint(codePoint) : REPLACEMENT_CHARACTER;
+  if (text.trim() === '') return null;
+
+  const matrix = getCharacterMatrix(handle, index);
+  const [emWidthX, emWidthY] = [Math.abs(matrix[0]), Math.abs(matrix[1])];
+  api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+  const { width, height } = readRect(api, scratch);
+  const advanceEm = emWidthX >= emWidthY ? width / emWidthX : height / emWidthY;
+  if (!Number.isFinite(advanceEm)) return null;
+  return createGlyph(text, advanceEm, multiplyMatrices(matrix, pageMatrix));
+}
+
+function readGlyphs(handle: TextPageHandle): Glyph[] {
+  const glyphs: Glyph[] = [];
+  const characterCount = handle.api.FPDFText_CountChars(handle.textPage);
+  for (let index = 0; index < characterCount; index += 1) {
+    const glyph = readGlyph(handle, index);
+    if (glyph === null) continue;
+    const previous = glyphs.at(-1);
+    // PDFium reports a character outside the Basic Multilingual Plane as two surrogates.
+    if (previous && /^[\udc00-\udfff]/.test(glyph.text)) previous.text += glyph.text;
+    else glyphs.push(glyph);
+  }
+  return glyphs;
+}
+
+export function extractPageText(handle: PageHandle): PageText {
+  const { api, page } = handle;
+  const textPage = api.FPDFText_LoadPage(page);
+  try {
+    const glyphs = withMemory(api, SCRATCH_BYTES, (scratch) =>
+      readGlyphs({ api, textPage, scratch, pageMatrix: getPageMatrix(handle, scratch) }),
+    );
+    return { width: api.FPDF_GetPageWidthF(page), height: api.FPDF_GetPageHeightF(page), glyphs };
+  } finally {
+    api.FPDFText_ClosePage(textPage);
+  }
+}
