@@ -1,0 +1,150 @@
+/** The recognizer's output for one line: a distribution over `vocabulary` for each time step. */
+export interface CtcOutput {
+  probabilities: Float32Array;
+  vocabulary: Vocabulary;
+}
+
+export interface Vocabulary {
+  /** The text of each output class. */
+  symbols: string[];
+  /** The classes of each NFKC-normalized symbol, so that "¥" also finds "￥". */
+  classesBySymbol: Map<string, number[]>;
+}
+
+export interface DecodedSymbol {
+  text: string;
+  /** The middle of the time steps that emitted the symbol, as a fraction of the line's width. */
+  position: number;
+  confidence: number;
+}
+
+interface Prediction {
+  text: string;
+  probability: number;
+}
+
+const BLANK = '';
+const SPACE = ' ';
+/** Keeps the score of a text finite when the model rules out one of its characters. */
+const MIN_PROBABILITY = 1e-7;
+
+/** PP-OCR's classes are the CTC blank, the dictionary's entries and a space. */
+export function createVocabulary(dictionaryEntries: readonly string[]): Vocabulary {
+  const symbols = [BLANK, ...dictionaryEntries, SPACE];
+  const classesBySymbol = new Map<string, number[]>();
+  symbols.forEach((symbol, classIndex) => {
+    const key = symbol.normalize('NFKC');
+    classesBySymbol.set(key, [...(classesBySymbol.get(key) ?? []), classIndex]);
+  });
+  return { symbols, classesBySymbol };
+}
+
+function splitSteps({ probabilities, vocabulary }: CtcOutput): Float32Array[] {
+  const classCount = vocabulary.symbols.length;
+  return Array.from({ length: probabilities.length / classCount }, (_, stepIndex) =>
+    probabilities.subarray(stepIndex * classCount, (stepIndex + 1) * classCount),
+  );
+}
+
+function getClasses(vocabulary: Vocabulary, symbol: string): number[] {
+  return vocabulary.classesBySymbol.get(symbol.normalize('NFKC')) ?? [];
+}
+
+function getSeparatorClasses(vocabulary: Vocabulary): number[] {
+  return [...getClasses(vocabulary, BLANK), ...getClasses(vocabulary, SPACE)];
+}
+
+function sumProbabilities(step: Float32Array, classes: readonly number[]): number {
+  return classes.reduce((sum, classIndex) => sum + (step[classIndex] ?? 0), 0);
+}
+
+function findBestClass(step: Float32Array): number {
+  let bestClass = 0;
+  let bestProbability = 0;
+  // No class can beat a probability above 0.5, and most steps are blanks, which come first.
+  for (let classIndex = 0; classIndex < step.length && bestProbability <= 0.5; classIndex++) {
+    const probability = step[classIndex] ?? 0;
+    if (probability > bestProbability) {
+      bestClass = classIndex;
+      bestProbability = probability;
+    }
+  }
+  return bestClass;
+}
+
+/** Merges repeated predictions and removes blanks. */
+function collapsePredictions(predictions: readonly Prediction[]): DecodedSymbol[] {
+  const symbols: DecodedSymbol[] = [];
+  predictions.forEach(({ text, probability }, stepIndex) => {
+    if (text === BLANK) return;
+    const lastSymbol = symbols.at(-1);
+    if (lastSymbol && predictions[stepIndex - 1]?.text === text) {
+      lastSymbol.position += 0.5 / predictions.length;
+      lastSymbol.confidence = Math.max(lastSymbol.confidence, probability);
+    } else {
+      const position = (stepIndex + 0.5) / predictions.length;
+      symbols.push({ text, position, confidence: probability });
+    }
+  });
+  return symbols;
+}
+
+export function decodeGreedy(output: CtcOutput): DecodedSymbol[] {
+  const predictions = splitSteps(output).map((step) => {
+    const classIndex = findBestClass(step);
+    const text = output.vocabulary.symbols[classIndex] ?? BLANK;
+    return { text, probability: step[classIndex] ?? 0 };
+  });
+  return collapsePredictions(predictions);
+}
+
+/**
+ * Replaces each predicted symbol with the most probable one in `alphabet`. Confidences are not
+ * renormalized, so a replacement that the model finds unlikely has a low confidence.
+ */
+export function decodeWithAlphabet(output: CtcOutput, alphabet: string): DecodedSymbol[] {
+  const { vocabulary } = output;
+  const separatorClasses = getSeparatorClasses(vocabulary);
+  const candidates = [...alphabet].map((text) => ({ text, classes: getClasses(vocabulary, text) }));
+  const predictions = splitSteps(output).map((step) => {
+    let best = { text: BLANK, probability: 0 };
+    if (separatorClasses.includes(findBestClass(step))) return best;
+    for (const { text, classes } of candidates) {
+      const probability = Math.min(sumProbabilities(step, classes), 1);
+      if (probability > best.probability) best = { text, probability };
+    }
+    return best;
+  });
+  return collapsePredictions(predictions);
+}
+
+/**
+ * Returns the log probability of `text` by the CTC forward algorithm. Unless `isWholeLine`, the
+ * text may start and end at any step, and the best such span counts.
+ */
+export function scoreText(output: CtcOutput, text: string, isWholeLine: boolean): number {
+  const { vocabulary } = output;
+  const separatorClasses = getSeparatorClasses(vocabulary);
+  const states = [BLANK, ...[...text.replaceAll(SPACE, '')].flatMap((symbol) => [symbol, BLANK])];
+  const stateClasses = states.map((symbol) =>
+    symbol === BLANK ? separatorClasses : getClasses(vocabulary, symbol),
+  );
+  let forward: number[] = states.map((_, stateIndex) => (stateIndex === 0 ? 1 : 0));
+  let probability = 0;
+  for (const step of splitSteps(output)) {
+    const previous = forward;
+    // Every path that is not already emitting the first symbol may start the text here.
+    if (!isWholeLine) previous[0] = Math.max(0, 1 - (previous[1] ?? 0));
+    forward = stateClasses.map((classes, index) => {
+      const canSkipBlank = states[index] !== states[index - 2];
+      const incoming =
+        (previous[index] ?? 0) +
+        (previous[index - 1] ?? 0) +
+        (canSkipBlank ? (previous[index - 2] ?? 0) : 0);
+      return incoming * Math.max(sumProbabilities(step, classes), MIN_PROBABILITY);
+    });
+    const endProbability = (forward.at(-1) ?? 0) + (forward.at(-2) ?? 0);
+    probability = isWholeLine ? endProbability : Math.max(probability, endProbability);
+  }
+  return Math.log(Math.max(probability, Number.MIN_VALUE));
+}

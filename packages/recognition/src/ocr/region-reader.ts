@@ -1,0 +1,66 @@
+import { recognizeBox } from './line-recognizer';
+import { toImageBox, toLocalRect, type OrientedBox } from './oriented-box';
+import { alignDetections, detectText } from './text-detector';
+
+import type { OcrModels } from './models';
+import type { RecognizedLine, RegionReader } from '../page-content';
+import type { RasterImage, Rect } from '@shipiao/documents';
+
+/** A page's position in its image, with the boxes of its lines in image coordinates. */
+export interface PageGeometry {
+  frame: OrientedBox;
+  lineBoxes: OrientedBox[];
+  /** The median height of `lineBoxes`. */
+  lineHeight: number;
+}
+
+/** A typical line's height in the detector's input when a region is detected again. */
+const REGION_LINE_HEIGHT = 32;
+const MAX_REGION_PIXEL_COUNT = 640 * 640;
+
+/** Returns the intersection over union of the vertical extents, times the horizontal overlap. */
+function measureLineOverlap(line: Rect, rect: Rect): number {
+  const width = Math.min(line.x + line.width, rect.x + rect.width) - Math.max(line.x, rect.x);
+  const height = Math.min(line.y + line.height, rect.y + rect.height) - Math.max(line.y, rect.y);
+  if (width <= 0 || height <= 0) return 0;
+  return (width * height) / (line.height + rect.height - height);
+}
+
+/** Restores the slope that `toLocalRect` dropped from the detected line under `rect`. */
+function followLineSlope({ frame, lineBoxes }: PageGeometry, rect: Rect): OrientedBox {
+  let best = { box: toImageBox(frame, rect), overlap: 0 };
+  for (const lineBox of lineBoxes) {
+    const line = toLocalRect(frame, lineBox);
+    const overlap = measureLineOverlap(line, rect);
+    if (overlap <= best.overlap) continue;
+    const centerDistance = rect.x + rect.width / 2 - (line.x + line.width / 2);
+    const y = rect.y + centerDistance * Math.sin(lineBox.angle - frame.angle);
+    best = { box: { ...toImageBox(frame, { ...rect, y }), angle: lineBox.angle }, overlap };
+  }
+  return best.box;
+}
+
+export function createRegionReader(
+  models: OcrModels,
+  image: RasterImage,
+  geometry: PageGeometry,
+): RegionReader {
+  const { frame, lineHeight } = geometry;
+  return {
+    recognizeLine: (rect, options) =>
+      recognizeBox(models, image, frame, followLineSlope(geometry, rect), options),
+
+    async recognizeRegion(rect, options) {
+      if (rect.width <= 0 || rect.height <= 0) return [];
+      const maxScale = Math.sqrt(MAX_REGION_PIXEL_COUNT / (rect.width * rect.height));
+      const scale = Math.min(REGION_LINE_HEIGHT / lineHeight, maxScale);
+      const region = toImageBox(frame, rect);
+      const detections = await detectText(models.detector, image, region, scale, options);
+      const lines: RecognizedLine[] = [];
+      for (const box of alignDetections(detections, frame.angle)) {
+        lines.push(await recognizeBox(models, image, frame, box, options));
+      }
+      return lines.filter(({ text }) => text.trim() !== '');
+    },
+  };
+}
