@@ -1,0 +1,67 @@
+import { hasTaxIdChecksumError, isTaxIdFormatValid } from '@shipiao/domain';
+
+import { repairDigits } from './digits';
+import { getDigitConfidence, type ValueFormat } from './value-format';
+
+import type { TextMatch } from '../text/text-page';
+
+const CREDIT_CODE_LENGTH = 18;
+const REGION_CODE_END = 8;
+
+const VALID_CHECKSUM_CONFIDENCE = 0.99;
+const REPAIRED_CONFIDENCE = 0.8;
+const INVALID_CHECKSUM_CONFIDENCE = 0.15;
+
+/** The alphabet of a credit code leaves out these letters. */
+const REPLACEMENT_BY_UNUSED_LETTER: Record<string, string> = {
+  I: '1',
+  O: '0',
+  S: '5',
+  V: 'Y',
+  Z: '2',
+};
+
+const CONFUSABLE_GROUPS = ['0DQ', '0U', '0C', '8B', '6G', '1L', '1T', '1J', '7T', '4A', 'MN', 'MW'];
+
+/** Applies the corrections that the structure of a credit code makes certain. */
+function normalizeCreditCode(text: string): string {
+  const regionCode = repairDigits(text.slice(2, REGION_CODE_END));
+  return (text.slice(0, 2) + regionCode + text.slice(REGION_CODE_END)).replace(
+    /[IOSVZ]/g,
+    (letter) => REPLACEMENT_BY_UNUSED_LETTER[letter] ?? letter,
+  );
+}
+
+/** Returns the only valid code that differs from `creditCode` by one confusable character. */
+function repairCreditCode(creditCode: string): string | null {
+  const validCodes = [...creditCode]
+    .flatMap((character, index) =>
+      CONFUSABLE_GROUPS.filter((group) => group.includes(character))
+        .flatMap((group) => [...group])
+        .map((other) => creditCode.slice(0, index) + other + creditCode.slice(index + 1)),
+    )
+    .filter((code) => /^\d{8}/.test(code) && !hasTaxIdChecksumError(code));
+  return validCodes.length === 1 ? (validCodes[0] ?? null) : null;
+}
+
+function parseTaxId(match: TextMatch): { taxId: string; confidence: number } | null {
+  const text = match.text.toUpperCase();
+  if (!isTaxIdFormatValid(text)) return null;
+
+  const confidence = getDigitConfidence(match);
+  if (confidence === 1 || text.length !== CREDIT_CODE_LENGTH) return { taxId: text, confidence };
+
+  const taxId = normalizeCreditCode(text);
+  if (!hasTaxIdChecksumError(taxId)) return { taxId, confidence: VALID_CHECKSUM_CONFIDENCE };
+  const repairedTaxId = repairCreditCode(taxId);
+  return repairedTaxId === null
+    ? { taxId, confidence: INVALID_CHECKSUM_CONFIDENCE }
+    : { taxId: repairedTaxId, confidence: REPAIRED_CONFIDENCE };
+}
+
+/** A taxpayer ID. The check character of an 18-character ID confirms or repairs OCR text. */
+export const TAX_ID_FORMAT: ValueFormat<string> = {
+  pattern: /(?<![0-9A-Z.])(?=[0-9A-Z]*\d{4})[0-9A-Z]{14,21}(?![0-9A-Z])/i,
+  parse: (match) => parseTaxId(match)?.taxId ?? null,
+  getConfidence: (match) => parseTaxId(match)?.confidence ?? 0,
+};

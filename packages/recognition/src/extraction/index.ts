@@ -1,0 +1,3 @@
+export { extractInvoice, type ExtractedInvoice } from './extract-invoice';
+export { parseQrPayload } from './qr-payload';
+export { parseReversedInvoice } from './reversed-invoice';

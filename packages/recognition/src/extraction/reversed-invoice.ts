@@ -1,0 +1,24 @@
+import type { RecognizedInvoice } from '../recognized-invoice';
+import type { TextPage } from './text/text-page';
+
+const DIGITAL_REFERENCE_PATTERN = /(?:被红冲|对应正数|蓝字)\D{0,8}号码:?(\d{20})/;
+const CODE_AND_NUMBER_REFERENCE_PATTERN =
+  /(?:被红冲|对应正数|蓝字|原)\D{0,6}代码:?(\d{12}|\d{10})\D{0,14}号码:?(\d{8})/;
+
+/** Finds the invoice that the remark of a red invoice names. */
+export function findReversedInvoice(
+  pages: readonly TextPage[],
+): RecognizedInvoice['reversedInvoice'] {
+  return parseReversedInvoice(
+    pages.flatMap((page) => page.compactRows.map((row) => row.text)).join(''),
+  );
+}
+
+export function parseReversedInvoice(remark: string): RecognizedInvoice['reversedInvoice'] {
+  const text = remark.normalize('NFKC').replace(/\s/g, '');
+  const [, digitalNumber] = DIGITAL_REFERENCE_PATTERN.exec(text) ?? [];
+  if (digitalNumber) return { invoiceCode: null, invoiceNumber: digitalNumber };
+
+  const [, invoiceCode, invoiceNumber] = CODE_AND_NUMBER_REFERENCE_PATTERN.exec(text) ?? [];
+  return invoiceCode && invoiceNumber ? { invoiceCode, invoiceNumber } : null;
+}

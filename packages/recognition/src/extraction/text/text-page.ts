@@ -1,0 +1,108 @@
+import { getBoundingRect } from '../rects';
+import { groupIntoRows, type RowCharacter } from './rows';
+
+import type { PageContent, TextLine } from '../../page-content';
+import type { Rect } from '@shipiao/documents';
+
+/** A row as a string, with the character behind each UTF-16 code unit (none for a separator). */
+interface IndexedText {
+  text: string;
+  characters: (RowCharacter | undefined)[];
+}
+
+/** A page prepared for searching. All text is NFKC-normalized. */
+export interface TextPage {
+  pageIndex: number;
+  width: number;
+  height: number;
+  /** True for text taken from a PDF or OFD, which has no recognition errors. */
+  isExact: boolean;
+  /** The median line height: the unit of distance on a page of unknown scale. */
+  lineHeight: number;
+  /** Rows with a tab at each wide gap and a space between non-Han words. */
+  rows: IndexedText[];
+  /** The same rows without separators. */
+  compactRows: IndexedText[];
+}
+
+export interface TextMatch {
+  text: string;
+  /** The capture groups of the pattern; index 0 is the first group. */
+  groups: (string | undefined)[];
+  box: Rect;
+  characters: RowCharacter[];
+}
+
+function indexRow(row: RowCharacter[], includeSeparators: boolean): IndexedText {
+  const indexed: IndexedText = { text: '', characters: [] };
+  for (const character of row) {
+    if (includeSeparators && character.separator !== '') {
+      indexed.text += character.separator;
+      indexed.characters.push(undefined);
+    }
+    indexed.text += character.text;
+    while (indexed.characters.length < indexed.text.length) indexed.characters.push(character);
+  }
+  return indexed;
+}
+
+function getMedianHeight(lines: readonly TextLine[]): number {
+  const heights = lines.map((line) => line.box.height).sort((first, second) => first - second);
+  return heights[Math.floor(heights.length / 2)] ?? 1;
+}
+
+export function createTextPage(
+  { width, height, lines }: Pick<PageContent, 'width' | 'height' | 'lines'>,
+  pageIndex = 0,
+  isExact = lines.every((line) => line.confidence === 1),
+): TextPage {
+  const rows = groupIntoRows(lines, isExact);
+  return {
+    pageIndex,
+    width,
+    height,
+    isExact,
+    lineHeight: getMedianHeight(lines),
+    rows: rows.map((row) => indexRow(row, true)),
+    compactRows: rows.map((row) => indexRow(row, false)),
+  };
+}
+
+function findMatches(rows: IndexedText[], pattern: RegExp): TextMatch[] {
+  const globalPattern = pattern.global ? pattern : new RegExp(pattern, `${pattern.flags}g`);
+  return rows.flatMap((row) =>
+    [...row.text.matchAll(globalPattern)].flatMap((match) => {
+      const [text, ...groups] = match;
+      const units = row.characters.slice(match.index, match.index + text.length);
+      const characters = [...new Set(units)].filter((character) => character !== undefined);
+      if (characters.length === 0) return [];
+      return [{ text, groups, characters, box: getBoundingRect(characters.map(({ box }) => box)) }];
+    }),
+  );
+}
+
+/** Finds `pattern` in the rows with their separators, from top to bottom. */
+export function findText(page: TextPage, pattern: RegExp): TextMatch[] {
+  return findMatches(page.rows, pattern);
+}
+
+/** Finds `pattern` in the rows without separators, so /名称/ also matches "名    称". */
+export function findLabels(page: TextPage, pattern: RegExp): TextMatch[] {
+  return findMatches(page.compactRows, pattern);
+}
+
+export function hasLabel(page: TextPage, pattern: RegExp): boolean {
+  return page.compactRows.some((row) => row.text.search(pattern) >= 0);
+}
+
+/** Caches the result of `analyzePage` for each page, for analyses that several locators share. */
+export function memoizeByPage<Result>(
+  analyzePage: (page: TextPage) => Result,
+): (page: TextPage) => Result {
+  const cache = new WeakMap<TextPage, { result: Result }>();
+  return (page) => {
+    const entry = cache.get(page) ?? { result: analyzePage(page) };
+    cache.set(page, entry);
+    return entry.result;
+  };
+}

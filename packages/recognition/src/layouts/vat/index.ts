@@ -1,0 +1,3 @@
+import type { Layout } from '../../extraction/toolkit';
+
+export const VAT_LAYOUTS: Layout[] = [];
