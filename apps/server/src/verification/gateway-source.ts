@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import type { SourceResponse, VerificationSource } from './verification-source';
 
-export const GATEWAY_TIMEOUT_MS = 15_000;
+const GATEWAY_TIMEOUT_MS = 15_000;
 
 const gatewayResponseSchema = z
   .object({
