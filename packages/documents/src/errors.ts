@@ -19,3 +19,8 @@ export class DocumentError extends Error {
     super(message);
   }
 }
+
+/** A `catch` handler for optional parts of a file. Rethrows anything but a DocumentError. */
+export function ignoreDocumentError(error: unknown): undefined {
+  if (!(error instanceof DocumentError)) throw error;
+}

@@ -10,8 +10,10 @@ export {
   type Size,
 } from './geometry';
 export { assertPageCount, MAX_ARCHIVE_DEPTH } from './limits';
-export type { Glyph, PagedDocument, PageText } from './paged-document';
+export { openOfd } from './ofd/open-ofd';
+export type { Glyph, NamedValue, PagedDocument, PageText } from './paged-document';
 export { countPdfPages, openPdf, renderPdfPage } from './pdf/open-pdf';
+export { writePdf } from './pdf/write-pdf';
 export {
   convertToRasterImage,
   createImagePipeline,
@@ -19,5 +21,13 @@ export {
   encodeJpeg,
   type RasterImage,
 } from './raster-image';
-export { findChild, findDescendants, getChildren, getText, parseXml, type XmlElement } from './xml';
+export {
+  findChild,
+  findDescendants,
+  getChildren,
+  getText,
+  parseOptionalXml,
+  parseXml,
+  type XmlElement,
+} from './xml';
 export { createUnpackQuota, openZip, type UnpackQuota, type ZipEntry } from './zip';

@@ -18,13 +18,27 @@ export interface PageText extends Size {
   glyphs: Glyph[];
 }
 
+export interface NamedValue {
+  name: string;
+  value: string;
+}
+
+export interface PdfPage {
+  bytes: Uint8Array;
+  pageIndex: number;
+}
+
 /** An open PDF or OFD. */
 export interface PagedDocument {
   pageCount: number;
   extractText(pageIndex: number): PageText;
   /** Draws the page, seals included, with its longer side `maxSide` pixels long. */
   renderPage(pageIndex: number, options: { maxSide: number }): Promise<RasterImage>;
+  /** Returns a PDF that contains the page. */
+  getPdfPage(pageIndex: number): Promise<PdfPage>;
   readAttachments(): Uint8Array[];
+  /** Returns the custom data and tagged text of each document in an OFD. A PDF has none. */
+  readMetadata(): NamedValue[][];
   close(): void;
 }
 

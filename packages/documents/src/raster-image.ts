@@ -1,9 +1,7 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { DocumentError } from './errors';
 import { MAX_IMAGE_PIXELS } from './limits';
-
-import type { Size } from './geometry';
 
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const JPEG_QUALITY = 85;
@@ -19,19 +17,19 @@ function throwCorruptImage(): never {
   throw new DocumentError('corrupt_file', 'The image is damaged or truncated.');
 }
 
-/** Reads the size after EXIF orientation from the header, and enforces the pixel limit. */
-export async function readImageSize(bytes: Uint8Array): Promise<Size> {
+/** Reads the header only, and enforces the pixel limit. */
+export async function readImageMetadata(bytes: Uint8Array): Promise<Metadata> {
   const metadata = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(throwCorruptImage);
-  const { width, height } = metadata.autoOrient;
+  const { width, height } = metadata;
   if (width * height > MAX_IMAGE_PIXELS) {
     throw new DocumentError(
       'image_too_large',
       `The image is ${width} x ${height} pixels; the limit is ${MAX_IMAGE_PIXELS / PIXELS_PER_MEGAPIXEL} megapixels.`,
     );
   }
-  return { width, height };
+  return metadata;
 }
 
 /** Applies EXIF orientation, composites alpha over white and downscales to fit `maxSide`. */
@@ -39,7 +37,7 @@ export async function decodeImage(
   bytes: Uint8Array,
   { maxSide }: { maxSide?: number } = {},
 ): Promise<RasterImage> {
-  await readImageSize(bytes);
+  await readImageMetadata(bytes);
   // Phone cameras write JPEGs that trigger decoder warnings, so only truncation is an error.
   const pipeline = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
     .resize({ width: maxSide, height: maxSide, fit: 'inside', withoutEnlargement: true })

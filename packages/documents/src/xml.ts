@@ -1,7 +1,7 @@
 import { DOMParser, ParseError, type Element } from '@xmldom/xmldom';
 import { decodeBuffer } from 'encoding-sniffer';
 
-import { DocumentError } from './errors';
+import { DocumentError, ignoreDocumentError } from './errors';
 import { MAX_XML_BYTES, MEGABYTE } from './limits';
 
 export type XmlElement = Element;
@@ -35,6 +35,15 @@ export function parseXml(bytes: Uint8Array): XmlElement {
   const root = parseRootElement(decodeXmlText(bytes).replace(EMPTY_PREFIX_PATTERN, '$1'));
   if (root === null) throw new DocumentError('corrupt_file', 'The XML is malformed or truncated.');
   return root;
+}
+
+/** Parses a part that the document is usable without, such as an attachment. */
+export function parseOptionalXml(bytes: Uint8Array): XmlElement | undefined {
+  try {
+    return parseXml(bytes);
+  } catch (error) {
+    return ignoreDocumentError(error);
+  }
 }
 
 // Namespace prefixes and URIs differ between issuers, so elements are matched by local name.

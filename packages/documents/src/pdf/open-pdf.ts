@@ -18,7 +18,9 @@ export async function openPdf(bytes: Uint8Array): Promise<PagedDocument> {
       flattenAnnotations(handle, pageIndex);
       return withPage(handle, pageIndex, (page) => renderPageImage(page, maxSide));
     },
+    getPdfPage: async (pageIndex) => ({ bytes, pageIndex }),
     readAttachments: () => readPdfAttachments(handle),
+    readMetadata: () => [],
     close: handle.close,
   };
 }
