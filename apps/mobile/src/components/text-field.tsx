@@ -1,0 +1,77 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { SPACING, TYPOGRAPHY, createStyles, useTheme } from '@/theme';
+
+import { FieldFrame, INPUT_TEXT_STYLE, type FieldProps } from './field-frame';
+import { Text } from './text';
+
+export interface TextFieldProps extends TextInputProps, FieldProps {
+  prefix?: string;
+  isLarge?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  warning,
+  hint,
+  counter,
+  trailing,
+  containerStyle,
+  prefix,
+  isLarge,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const frameProps = { label, error, warning, hint, counter, trailing, containerStyle };
+
+  return (
+    <FieldFrame {...frameProps} isFocused={isFocused}>
+      {prefix ? (
+        <Text aria-hidden variant={isLarge ? 'title' : 'body'} color="textSecondary">
+          {prefix}
+        </Text>
+      ) : null}
+      <TextInput
+        aria-label={label}
+        accessibilityHint={error ?? warning ?? hint}
+        placeholderTextColor={colors.textTertiary}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isLarge && styles.large,
+          inputProps.multiline && styles.multiline,
+          inputProps.editable === false && styles.readOnly,
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: { ...INPUT_TEXT_STYLE, color: colors.textPrimary },
+  large: {
+    minHeight: 64,
+    fontSize: TYPOGRAPHY.figure.fontSize,
+    fontWeight: TYPOGRAPHY.figure.fontWeight,
+    fontVariant: ['tabular-nums'],
+  },
+  multiline: { minHeight: 88, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  readOnly: { color: colors.textSecondary },
+}));

@@ -1,0 +1,2 @@
+/** The expo-font config plugin embeds the four weights in the native build. */
+export const FONT_FAMILY = 'Inter';
