@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { createVocabulary, type Vocabulary } from './ctc';
+import { optimizeModel } from './graph/optimize-model';
 import { CHANNEL_COUNT, type PlanarImage } from './image-sampler';
 
 export interface Model {
@@ -71,7 +72,7 @@ export async function loadModels(options: ModelOptions): Promise<OcrModels> {
   const { threadCount = 1, modelDirectory } = options;
   const paths = getModelPaths(modelDirectory);
   const loadModel = async (modelPath: string): Promise<Model> =>
-    createModel(await readFile(modelPath), threadCount);
+    createModel(optimizeModel(await readFile(modelPath)), threadCount);
   const dictionary = await readFile(paths.dictionary, 'utf8');
   return {
     detector: await loadModel(paths.detector),

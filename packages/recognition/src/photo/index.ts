@@ -1,0 +1,2 @@
+export type { PhotoInvoice } from './photo-invoice';
+export { recognizePhoto } from './recognize-photo';
