@@ -1,1 +1,3 @@
-export * from './errors';
+export * from './eligibility';
+export * from './endpoints';
+export * from './reimbursement';
