@@ -1,0 +1,72 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+
+import { uploadStorage } from '@/storage/file-storage';
+import { settingsStorage } from '@/storage/settings-storage';
+
+import type { UploadItem } from './upload-item';
+
+interface UploadQueueState {
+  /** The items of all users, oldest first. */
+  items: UploadItem[];
+  /** Batches whose files are still being copied into the queue. */
+  pendingBatchIds: string[];
+}
+
+const queueStorage: StateStorage = {
+  ...settingsStorage,
+  setItem(key, value) {
+    try {
+      settingsStorage.setItem(key, value);
+    } catch {
+      // With a full disk the queue continues from memory, and each completed upload frees space.
+    }
+  },
+};
+
+/** After a restart, every unfinished item is queued again unless it awaits the user's action. */
+function getPersistedItems(items: UploadItem[]): UploadItem[] {
+  return items
+    .filter(({ state }) => state.status !== 'completed')
+    .map((item) =>
+      item.state.status === 'failed' ? item : { ...item, state: { status: 'queued' } },
+    );
+}
+
+export const useUploadQueueStore = create<UploadQueueState>()(
+  persist((): UploadQueueState => ({ items: [], pendingBatchIds: [] }), {
+    name: 'upload-queue',
+    storage: createJSONStorage(() => queueStorage),
+    partialize: ({ items }) => ({ items: getPersistedItems(items) }),
+  }),
+);
+
+export function addUploadItem(item: UploadItem): void {
+  useUploadQueueStore.setState(({ items }) => ({ items: [...items, item] }));
+}
+
+export function updateUploadItem(itemId: string, changes: Partial<UploadItem>): void {
+  useUploadQueueStore.setState(({ items }) => ({
+    items: items.map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
+  }));
+}
+
+export async function removeUploadItem(itemId: string): Promise<void> {
+  useUploadQueueStore.setState(({ items }) => ({
+    items: items.filter((item) => item.id !== itemId),
+  }));
+  await uploadStorage.remove(itemId);
+}
+
+export async function removeUserUploadItems(userId: string): Promise<void> {
+  const userItems = useUploadQueueStore.getState().items.filter((item) => item.userId === userId);
+  await Promise.all(userItems.map((item) => removeUploadItem(item.id)));
+}
+
+export function setBatchPending(batchId: string, isPending: boolean): void {
+  useUploadQueueStore.setState(({ pendingBatchIds }) => ({
+    pendingBatchIds: isPending
+      ? [...pendingBatchIds, batchId]
+      : pendingBatchIds.filter((id) => id !== batchId),
+  }));
+}
