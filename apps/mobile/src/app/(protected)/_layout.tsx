@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+
+import { useStackScreenOptions } from '@/navigation/use-stack-screen-options';
+import { SessionProvider } from '@/providers/session-provider';
+import { useSessionStore } from '@/stores/session-store';
+import { DURATION_MS } from '@/theme';
+
+import type { ReactElement } from 'react';
+
+// A link straight into a modal still has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+// Modals are full-screen cards: a native iOS modal would cover the toasts.
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: DURATION_MS.normal,
+  animationMatchesGesture: true,
+} as const;
+
+export default function ProtectedLayout(): ReactElement | null {
+  const session = useSessionStore((state) => state.session);
+  const screenOptions = useStackScreenOptions();
+  if (!session) return null;
+
+  return (
+    <SessionProvider key={session.token} session={session}>
+      <Stack
+        screenOptions={({ route }) => ({
+          ...screenOptions,
+          ...(route.name.startsWith('(modals)/') && MODAL_OPTIONS),
+        })}
+      >
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+
+import { AppServicesContext, type AppServices } from '@/services/app-services';
+
+import type { ReactElement } from 'react';
+
+const routes = require.context('./app', true, /\.tsx?$/);
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  return (
+    <AppServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </AppServicesContext>
+  );
+}
