@@ -57,3 +57,13 @@ export function createPageRotationMatrix({ width, height }: Size, degrees: numbe
       return IDENTITY_MATRIX;
   }
 }
+
+/** Expresses the part of `rect` that lies inside `container` as fractions of `container`. */
+export function convertToFractions(rect: Rect, container: Rect): Rect {
+  const clampFraction = (fraction: number): number => Math.min(Math.max(fraction, 0), 1);
+  const x = clampFraction((rect.x - container.x) / container.width);
+  const y = clampFraction((rect.y - container.y) / container.height);
+  const right = clampFraction((rect.x + rect.width - container.x) / container.width);
+  const bottom = clampFraction((rect.y + rect.height - container.y) / container.height);
+  return { x, y, width: right - x, height: bottom - y };
+}

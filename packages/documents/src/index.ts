@@ -2,6 +2,7 @@ export { detectFormat, type FileFormat } from './detect-format';
 export { DocumentError } from './errors';
 export { FONT_PATH } from './font';
 export {
+  convertToFractions,
   createPageRotationMatrix,
   POINTS_PER_MILLIMETER,
   transformRect,
@@ -9,11 +10,13 @@ export {
   type Rect,
   type Size,
 } from './geometry';
-export { assertPageCount, MAX_ARCHIVE_DEPTH } from './limits';
+export { assertPageCount, MAX_ARCHIVE_DEPTH, MAX_ARCHIVE_ENTRY_COUNT } from './limits';
 export { openOfd } from './ofd/open-ofd';
 export type { Glyph, NamedValue, PagedDocument, PageText } from './paged-document';
 export { countPdfPages, openPdf, renderPdfPage } from './pdf/open-pdf';
+export { loadPdfium } from './pdf/pdfium';
 export { writePdf } from './pdf/write-pdf';
+export { createPrintPdf, type PrintSheet, type PrintSource } from './print/create-print-pdf';
 export {
   convertToRasterImage,
   createImagePipeline,
@@ -30,4 +33,5 @@ export {
   parseXml,
   type XmlElement,
 } from './xml';
+export { withDocument } from './with-document';
 export { createUnpackQuota, openZip, type UnpackQuota, type ZipEntry } from './zip';

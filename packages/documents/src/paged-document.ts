@@ -13,7 +13,7 @@ export interface Glyph {
   angleDegrees: number;
 }
 
-/** A page's size in points, and its non-whitespace characters in drawing order. */
+/** A page's size in points, and its characters in drawing order. */
 export interface PageText extends Size {
   glyphs: Glyph[];
 }

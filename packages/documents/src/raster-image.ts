@@ -32,15 +32,17 @@ export async function readImageMetadata(bytes: Uint8Array): Promise<Metadata> {
   return metadata;
 }
 
-/** Applies EXIF orientation, composites alpha over white and downscales to fit `maxSide`. */
+/** Applies EXIF orientation, composites alpha over white and downscales to the given limits. */
 export async function decodeImage(
   bytes: Uint8Array,
-  { maxSide }: { maxSide?: number } = {},
+  { maxSide = Infinity, maxPixels = Infinity } = {},
 ): Promise<RasterImage> {
-  await readImageMetadata(bytes);
+  const { width, height } = await readImageMetadata(bytes);
+  const areaScale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
+  const side = Math.min(maxSide, Math.round(Math.max(width, height) * areaScale));
   // Phone cameras write JPEGs that trigger decoder warnings, so only truncation is an error.
   const pipeline = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
-    .resize({ width: maxSide, height: maxSide, fit: 'inside', withoutEnlargement: true })
+    .resize({ width: side, height: side, fit: 'inside' })
     .flatten({ background: 'white' })
     .toColourspace('srgb');
   return convertToRasterImage(pipeline).catch(throwCorruptImage);

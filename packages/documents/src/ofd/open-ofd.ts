@@ -24,12 +24,10 @@ const MILLIMETERS_TO_POINTS: Matrix = [POINTS_PER_MILLIMETER, 0, 0, POINTS_PER_M
 
 function createGlyphs({ characters, fontSize, matrix }: OfdText): Glyph[] {
   const objectMatrix = multiplyMatrices(matrix, MILLIMETERS_TO_POINTS);
-  return characters
-    .filter(({ text }) => text.trim() !== '')
-    .map(({ text, x, y, advance }) => {
-      const emMatrix = multiplyMatrices([fontSize, 0, 0, fontSize, x, y], objectMatrix);
-      return createGlyph(text, advance / fontSize, emMatrix);
-    });
+  return characters.map(({ text, x, y, advance }) => {
+    const emMatrix = multiplyMatrices([fontSize, 0, 0, fontSize, x, y], objectMatrix);
+    return createGlyph(text, advance / fontSize, emMatrix);
+  });
 }
 
 class OfdDocument implements PagedDocument {

@@ -1,6 +1,8 @@
 import { allocateMemory, freeMemory, writeBytes, type Pdfium } from './memory';
 import { DocumentError } from '../errors';
 
+import type { Size } from '../geometry';
+
 // FPDF_GetLastError results.
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
@@ -52,4 +54,9 @@ export function withPage<Result>(
   } finally {
     api.FPDF_ClosePage(page);
   }
+}
+
+/** Returns the displayed size in points, after /Rotate. */
+export function getPageSize({ api, page }: PageHandle): Size {
+  return { width: api.FPDF_GetPageWidthF(page), height: api.FPDF_GetPageHeightF(page) };
 }

@@ -1,6 +1,6 @@
+import { getPageSize, type PageHandle } from './handles';
 import { readBytes, withMemory } from './memory';
 
-import type { PageHandle } from './handles';
 import type { RasterImage } from '../raster-image';
 
 const CHANNEL_COUNT = 3;
@@ -11,9 +11,9 @@ const FPDF_BITMAP_BGR = 2;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 
-export function renderPageImage({ api, page }: PageHandle, maxSide: number): RasterImage {
-  const pageWidth = api.FPDF_GetPageWidthF(page);
-  const pageHeight = api.FPDF_GetPageHeightF(page);
+export function renderPageImage(handle: PageHandle, maxSide: number): RasterImage {
+  const { api, page } = handle;
+  const { width: pageWidth, height: pageHeight } = getPageSize(handle);
   const scale = maxSide / Math.max(pageWidth, pageHeight);
   const width = Math.max(1, Math.round(pageWidth * scale));
   const height = Math.max(1, Math.round(pageHeight * scale));

@@ -1,11 +1,12 @@
+import { getPageSize, type PageHandle } from './handles';
 import { readFloat, withMemory, WORD_BYTES, type Pdfium } from './memory';
 import { createPageRotationMatrix, multiplyMatrices, type Matrix, type Rect } from '../geometry';
 import { createGlyph, type Glyph, type PageText } from '../paged-document';
 
-import type { PageHandle } from './handles';
-
 /** Fits the largest output struct, FS_MATRIX. */
 const SCRATCH_BYTES = 6 * WORD_BYTES;
+const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+const FIRST_CJK_CODE_POINT = 0x2e80;
 const MAX_CODE_POINT = 0x10ffff;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
@@ -53,7 +54,11 @@ function readGlyph(handle: TextPageHandle, index: number): Glyph | null {
   const codePoint = api.FPDFText_GetUnicode(textPage, index);
   const isMapped = codePoint > 0 && codePoint <= MAX_CODE_POINT;
   const text = isMapped ? String.fromCodePoint(codePoint) : REPLACEMENT_CHARACTER;
-  if (text.trim() === '') return null;
+  // PDFium generates spaces and line breaks between text objects.
+  if (api.FPDFText_IsGenerated(textPage, index)) return null;
+  // Invisible text is a scanner's own OCR result, which must not pass for exact text.
+  const textObject = api.FPDFText_GetTextObject(textPage, index);
+  if (api.FPDFTextObj_GetTextRenderMode(textObject) === FPDF_TEXTRENDERMODE_INVISIBLE) return null;
 
   const matrix = getCharacterMatrix(handle, index);
   const [emWidthX, emWidthY] = [Math.abs(matrix[0]), Math.abs(matrix[1])];
@@ -78,15 +83,38 @@ function readGlyphs(handle: TextPageHandle): Glyph[] {
   return glyphs;
 }
 
-export function extractPageText(handle: PageHandle): PageText {
-  const { api, page } = handle;
+function withTextPage<Result>(
+  { api, page }: PageHandle,
+  callback: (textPage: number) => Result,
+): Result {
   const textPage = api.FPDFText_LoadPage(page);
   try {
-    const glyphs = withMemory(api, SCRATCH_BYTES, (scratch) =>
-      readGlyphs({ api, textPage, scratch, pageMatrix: getPageMatrix(handle, scratch) }),
-    );
-    return { width: api.FPDF_GetPageWidthF(page), height: api.FPDF_GetPageHeightF(page), glyphs };
+    return callback(textPage);
   } finally {
     api.FPDFText_ClosePage(textPage);
   }
+}
+
+export function extractPageText(handle: PageHandle): PageText {
+  const { api } = handle;
+  const glyphs = withTextPage(handle, (textPage) =>
+    withMemory(api, SCRATCH_BYTES, (scratch) =>
+      readGlyphs({ api, textPage, scratch, pageMatrix: getPageMatrix(handle, scratch) }),
+    ),
+  );
+  return { ...getPageSize(handle), glyphs };
+}
+
+/** Latin fonts are not checked, because every viewer and printer can substitute them. */
+export function usesUnembeddedCjkFont(handle: PageHandle): boolean {
+  const { api } = handle;
+  return withTextPage(handle, (textPage) => {
+    const characterCount = api.FPDFText_CountChars(textPage);
+    for (let index = 0; index < characterCount; index += 1) {
+      if (api.FPDFText_GetUnicode(textPage, index) < FIRST_CJK_CODE_POINT) continue;
+      const font = api.FPDFTextObj_GetFont(api.FPDFText_GetTextObject(textPage, index));
+      if (api.FPDFFont_GetIsEmbedded(font) === 0) return true;
+    }
+    return false;
+  });
 }
