@@ -1,0 +1,65 @@
+import { findLabels, hasLabel, type TextPage } from '../extraction/toolkit';
+
+import type { Rect } from '@shipiao/documents';
+
+/**
+ * - `invoice`: has the title or the labels of an invoice, in a known layout or not.
+ * - `other_document`: is titled as a trip list, bill or the like, whatever it quotes.
+ * - `unreadable`: a scan, or text without a Unicode mapping.
+ * - `unknown`: any other text.
+ */
+export type PageCategory = 'invoice' | 'other_document' | 'unreadable' | 'unknown';
+
+const INVOICE_TITLE =
+  /电子发票\(.{2,16}\)|(?:增值税(?:电子)?)?(?:普通|专用|统一|机打|定额|电子)发票(?![代号])|电子客票行程单|[票收]据\(电子\)/;
+const OTHER_DOCUMENT_TITLE =
+  /(?:(?<!客票)行程|汇总|报销|结账|结算|确认|通知|[账帐水清订运])单|[汇明][总细]表|(?:行程|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录)|查验(?:结果|证明|凭证)|合同|folio|statement|(?:information|proforma)invoice/i;
+const INVOICE_WORD = /发票|票据|收据|[客车船]票|invoice|receipt/i;
+const INVOICE_LABEL = /(?:发票|票据)(?:代码|号码)|价税合计/;
+const UNMAPPED_CHARACTER = /[\p{Co}\p{Cc}\p{Cn}\ufffd]/gu;
+
+const MIN_CHARACTER_COUNT = 30;
+const MAX_UNMAPPED_FRACTION = 0.2;
+/** A heading is this much larger than the body text, or lies in the first rows. */
+const MIN_HEADING_SIZE_RATIO = 1.15;
+const HEADING_ROW_COUNT = 2;
+
+function findLargeText(page: TextPage, pattern: RegExp): Rect[] {
+  return findLabels(page, pattern)
+    .filter(({ characters }) =>
+      characters.every(({ box }) => box.height >= MIN_HEADING_SIZE_RATIO * page.lineHeight),
+    )
+    .map(({ box }) => box);
+}
+
+/** Returns the height of the largest heading that matches `pattern`, or 0 if there is none. */
+function getHeadingHeight(page: TextPage, pattern: RegExp): number {
+  const firstRows = { ...page, compactRows: page.compactRows.slice(0, HEADING_ROW_COUNT) };
+  const boxes = [
+    ...findLargeText(page, pattern),
+    ...findLabels(firstRows, pattern).map(({ box }) => box),
+  ];
+  return Math.max(0, ...boxes.map(({ height }) => height));
+}
+
+export function findInvoiceTitles(page: TextPage): Rect[] {
+  return findLargeText(page, INVOICE_TITLE);
+}
+
+function isUnreadable(page: TextPage): boolean {
+  const text = page.compactRows.map((row) => row.text).join('');
+  const unmappedCount = text.match(UNMAPPED_CHARACTER)?.length ?? 0;
+  return text.length < MIN_CHARACTER_COUNT || unmappedCount > MAX_UNMAPPED_FRACTION * text.length;
+}
+
+export function classifyPage(page: TextPage): PageCategory {
+  if (isUnreadable(page)) return 'unreadable';
+
+  // At equal size the other title wins, as in "电子发票汇总单".
+  const otherTitleHeight = getHeadingHeight(page, OTHER_DOCUMENT_TITLE);
+  if (otherTitleHeight * MIN_HEADING_SIZE_RATIO > getHeadingHeight(page, INVOICE_TITLE)) {
+    return 'other_document';
+  }
+  const hasInvoiceHeading = getHeadingHeight(page, INVOICE_WORD) > 0;
+  return hasInvoiceHeading || hasLabel(page, INVOICE_LABEL) ? 'invoice' : 'unknown';
+}

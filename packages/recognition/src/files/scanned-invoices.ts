@@ -1,0 +1,75 @@
+import { getLowConfidenceFields } from '@shipiao/domain';
+
+import { recognizePhoto } from '../photo';
+import { isSameInvoice, mergeFields } from './merge-invoices';
+import { renderRegion } from '../preview/render-region';
+
+import type { DocumentInvoice } from './document-result';
+import type { PageSection } from './page-sections';
+import type { OcrEngine } from '../ocr';
+import type { PagedDocument, RasterImage } from '@shipiao/documents';
+
+/** About 220 dpi on A4. */
+const OCR_PAGE_SIDE = 2560;
+/** Pages with readable text rarely hide an invoice, so a long report is not recognized in full. */
+const MAX_TEXT_PAGE_MISS_COUNT = 2;
+
+export async function recognizeImage(
+  engine: OcrEngine,
+  image: RasterImage,
+  pageIndex: number,
+): Promise<DocumentInvoice[]> {
+  const invoices = await recognizePhoto(engine, image);
+  return invoices.map(({ region, ...invoice }) => ({
+    ...invoice,
+    pages: [{ pageIndex, ...region }],
+  }));
+}
+
+/** Appends `invoice`, or merges it into the invoice of which it is a further page. */
+function addInvoice(invoices: DocumentInvoice[], invoice: DocumentInvoice): DocumentInvoice[] {
+  const existing = invoices.find((candidate) => isSameInvoice(candidate, invoice));
+  if (!existing) return [...invoices, invoice];
+  const merged = {
+    ...mergeFields(existing, invoice),
+    pages: [...existing.pages, ...invoice.pages],
+  };
+  return invoices.with(invoices.indexOf(existing), merged);
+}
+
+/** Draws the pages of `sections` and recognizes them like photos. */
+export async function recognizeSections(
+  engine: OcrEngine,
+  document: PagedDocument,
+  sections: PageSection[],
+): Promise<DocumentInvoice[]> {
+  const pageInvoices: DocumentInvoice[] = [];
+  let textPageMissCount = 0;
+  for (const { category, region } of sections) {
+    const hasText = category !== 'unreadable';
+    if (hasText && textPageMissCount >= MAX_TEXT_PAGE_MISS_COUNT) continue;
+    // Drawing a shared page would recognize its other invoices a second time.
+    if (region.crop !== null) continue;
+
+    const image = await document.renderPage(region.pageIndex, { maxSide: OCR_PAGE_SIDE });
+    const invoices = await recognizeImage(engine, image, region.pageIndex);
+    if (hasText && invoices.length === 0) textPageMissCount += 1;
+    pageInvoices.push(...invoices);
+  }
+  return pageInvoices.reduce(addInvoice, []);
+}
+
+/** Fills in the fields that the text layer left uncertain from the drawn page and its QR code. */
+export async function completeFromImage(
+  engine: OcrEngine,
+  document: PagedDocument,
+  invoice: DocumentInvoice,
+): Promise<DocumentInvoice> {
+  const fieldNames = getLowConfidenceFields(invoice.confidence);
+  const [region] = invoice.pages;
+  if (fieldNames.length === 0 || !region) return invoice;
+
+  const image = await renderRegion(document, region, OCR_PAGE_SIDE);
+  const [recognized] = await recognizePhoto(engine, image);
+  return recognized ? mergeFields(invoice, recognized, fieldNames) : invoice;
+}

@@ -1,0 +1,92 @@
+import { convertToFractions } from '@shipiao/documents';
+import { isDigitalType, isVatType, type FieldBoxes } from '@shipiao/domain';
+
+import { extractInvoice, type ExtractedInvoice } from '../extraction';
+import { hasLabel } from '../extraction/toolkit';
+
+import type { DocumentInvoice } from './document-result';
+import type { PageSection } from './page-sections';
+
+/** Printed on every VAT form, but not in a letter or order that lists an invoice's key fields. */
+const VAT_FORM_LABEL = /[大小]写|开票人|收款员|规格型号/;
+
+interface SectionGroup {
+  /** The result for the first section alone. */
+  firstResult: ExtractedInvoice;
+  sections: PageSection[];
+  /** Sales lists, which are previewed and printed with the invoice but not extracted from. */
+  annexes: PageSection[];
+}
+
+function containsNumber({ textPage }: PageSection, { firstResult }: SectionGroup): boolean {
+  const { invoiceNumber } = firstResult.fields;
+  return (
+    invoiceNumber !== null && textPage.compactRows.some(({ text }) => text.includes(invoiceNumber))
+  );
+}
+
+async function groupSections(sections: PageSection[]): Promise<SectionGroup[]> {
+  const groups: SectionGroup[] = [];
+  for (const section of sections) {
+    const isExtractable = section.category === 'invoice' || section.category === 'unknown';
+    const result = isExtractable ? await extractInvoice(section.content) : null;
+    const invoiceNumber = result?.fields.invoiceNumber ?? null;
+    const group = groups.findLast((candidate) =>
+      invoiceNumber === null
+        ? containsNumber(section, candidate)
+        : candidate.firstResult.fields.invoiceNumber === invoiceNumber &&
+          candidate.firstResult.fields.invoiceCode === result?.fields.invoiceCode,
+    );
+    if (group) (result ? group.sections : group.annexes).push(section);
+    else if (result) groups.push({ firstResult: result, sections: [section], annexes: [] });
+  }
+  return groups;
+}
+
+function convertBoxes(boxes: FieldBoxes, sections: PageSection[]): FieldBoxes {
+  return Object.fromEntries(
+    Object.entries(boxes).flatMap(([name, box]) => {
+      const page = sections[box.pageIndex]?.content;
+      if (!page) return [];
+      return [[name, { ...box, ...convertToFractions(box, { ...page, x: 0, y: 0 }) }]];
+    }),
+  );
+}
+
+async function extractGroup(group: SectionGroup): Promise<DocumentInvoice> {
+  const { firstResult, sections, annexes } = group;
+  const pages = sections.map((section) => section.content);
+  const combinedResult = pages.length > 1 ? await extractInvoice({ pages }) : null;
+  const { fields, confidence, boxes, reversedInvoice } = combinedResult ?? firstResult;
+  return {
+    fields,
+    confidence,
+    reversedInvoice,
+    boxes: convertBoxes(boxes, sections),
+    pages: [...sections, ...annexes].map((section) => section.region),
+  };
+}
+
+function isQuotation({ firstResult, sections }: SectionGroup): boolean {
+  const { type } = firstResult.fields;
+  const hasForm = sections.some(({ textPage }) => hasLabel(textPage, VAT_FORM_LABEL));
+  return (isVatType(type) || isDigitalType(type)) && !hasForm;
+}
+
+interface TextResult {
+  invoices: DocumentInvoice[];
+  /** Sections whose text shows neither an invoice nor another type of document. */
+  unresolvedSections: PageSection[];
+}
+
+/** Extracts invoices from the text layer. Sections with the same invoice number are one invoice. */
+export async function extractTextInvoices(sections: PageSection[]): Promise<TextResult> {
+  const groups = await groupSections(sections);
+  const groupedSections = new Set(groups.flatMap((group) => [...group.sections, ...group.annexes]));
+  return {
+    invoices: await Promise.all(groups.filter((group) => !isQuotation(group)).map(extractGroup)),
+    unresolvedSections: sections.filter(
+      (section) => !groupedSections.has(section) && section.category !== 'other_document',
+    ),
+  };
+}
