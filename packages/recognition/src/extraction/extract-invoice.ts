@@ -106,5 +106,7 @@ export async function extractInvoice(
   );
   const evidence = collectEvidence(layout, textPages, ownQrRecords);
   if (regionReader) await retryUncertainFields(evidence, regionReader);
-  return assembleInvoice(evidence, records, typeConfidence);
+  const invoice = assembleInvoice(evidence, records, typeConfidence);
+  const { invoiceCode, invoiceNumber, totalAmount } = invoice.fields;
+  return (invoiceCode ?? invoiceNumber ?? totalAmount) === null ? null : invoice;
 }

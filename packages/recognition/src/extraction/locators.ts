@@ -8,6 +8,7 @@ import type { Rect } from '@shipiao/documents';
 // A value one row away from its label is as unlikely as one this many line heights to its right.
 const ROW_OFFSET_COST = 8;
 const SEARCH_REGION_WIDTH = 14;
+const UNCONFIRMED_WEIGHT = 0.84;
 
 export function createCandidate<Value>(
   page: TextPage,
@@ -71,31 +72,44 @@ export function locateInRegion<Value>(
   };
 }
 
-/** Locates the nearest value to the right of each label. Distances are in label heights. */
+/** Distances from a label, in label heights. */
+interface LabelTolerance {
+  maxRowOffset?: number;
+  maxGap?: number;
+}
+
+/** Returns the nearest value to the right of `labelBox`, or the region in which it is expected. */
+export function findValueAfter<Value>(
+  page: TextPage,
+  labelBox: Rect,
+  format: ValueFormat<Value>,
+  { maxRowOffset = 0.6, maxGap = 10 }: LabelTolerance = {},
+): Candidate<Value> {
+  const getGap = (box: Rect): number => (box.x - getRight(labelBox)) / labelBox.height;
+  const getRowOffset = (box: Rect): number =>
+    Math.abs(getCenterY(box) - getCenterY(labelBox)) / labelBox.height;
+  const nearby = findCandidates(page, format).filter(
+    ({ box }) => getGap(box) > -1 && getGap(box) <= maxGap && getRowOffset(box) <= maxRowOffset,
+  );
+  const region = createRect({
+    left: getRight(labelBox),
+    top: labelBox.y - maxRowOffset * labelBox.height,
+    right: getRight(labelBox) + SEARCH_REGION_WIDTH * labelBox.height,
+    bottom: getBottom(labelBox) + maxRowOffset * labelBox.height,
+  });
+  return (
+    selectBest(nearby, (box) => getGap(box) + ROW_OFFSET_COST * getRowOffset(box)) ??
+    createSearchRegion(page, region, format)
+  );
+}
+
 export function locateAfterLabel<Value>(
   label: RegExp,
   format: ValueFormat<Value>,
-  { maxRowOffset = 0.6, maxGap = 10 } = {},
+  tolerance?: LabelTolerance,
 ): Locator<Value> {
   return (page) =>
-    findLabels(page, label).map(({ box: labelBox }) => {
-      const getGap = (box: Rect): number => (box.x - getRight(labelBox)) / labelBox.height;
-      const getRowOffset = (box: Rect): number =>
-        Math.abs(getCenterY(box) - getCenterY(labelBox)) / labelBox.height;
-      const nearby = findCandidates(page, format).filter(
-        ({ box }) => getGap(box) > -1 && getGap(box) <= maxGap && getRowOffset(box) <= maxRowOffset,
-      );
-      const region = createRect({
-        left: getRight(labelBox),
-        top: labelBox.y - maxRowOffset * labelBox.height,
-        right: getRight(labelBox) + SEARCH_REGION_WIDTH * labelBox.height,
-        bottom: getBottom(labelBox) + maxRowOffset * labelBox.height,
-      });
-      return (
-        selectBest(nearby, (box) => getGap(box) + ROW_OFFSET_COST * getRowOffset(box)) ??
-        createSearchRegion(page, region, format)
-      );
-    });
+    findLabels(page, label).map(({ box }) => findValueAfter(page, box, format, tolerance));
 }
 
 /** Locates the nearest value under each heading. Distances are in heading heights. */
@@ -148,4 +162,9 @@ export function locateFirst<Value>(...locators: Locator<Value>[]): Locator<Value
 export function applyWeight<Value>(weight: number, locate: Locator<Value>): Locator<Value> {
   return (page) =>
     locate(page).map((candidate) => ({ ...candidate, weight: candidate.weight * weight }));
+}
+
+/** Keeps an OCR value below the confidence threshold unless a second source agrees with it. */
+export function requireConfirmation<Value>(locate: Locator<Value>): Locator<Value> {
+  return (page) => applyWeight(page.isExact ? 1 : UNCONFIRMED_WEIGHT, locate)(page);
 }

@@ -17,12 +17,14 @@ const DEFAULT_RETRY_OPTIONS: readonly RegionOptions[] = [
 ];
 
 // Key fields are retried well above the threshold, since an unmarked error there costs the most.
-const KEY_FIELD_TARGET_CONFIDENCE = 0.98;
+const KEY_FIELD_TARGET_CONFIDENCE = 0.97;
 const MAX_ATTEMPTS_FOR_OTHER_FIELDS = 2;
-const MAX_REGION_SEARCH_ATTEMPTS = 2;
+const MAX_DETECTION_ATTEMPTS = 2;
 const MAX_OCCURRENCES_PER_FIELD = 3;
 /** In line heights. Leaves room for a character that the first recognition dropped. */
 const LINE_PADDING = 0.5;
+/** In line heights. */
+const MAX_SINGLE_LINE_HEIGHT = 1.6;
 
 function isKeyField(name: string): boolean {
   return KEY_FIELD_NAMES.some((keyName) => keyName === name);
@@ -33,11 +35,15 @@ function needsRetry(evidence: InvoiceEvidence, name: string): boolean {
   return confidence < (isKeyField(name) ? KEY_FIELD_TARGET_CONFIDENCE : CONFIDENCE_THRESHOLD);
 }
 
-/** Returns one candidate for each occurrence, or the search regions of a missing required field. */
-function selectTargets(evidence: InvoiceEvidence, name: string, attempt: number): Candidate[] {
+/** A region that is one line high is recognized directly, which also reads text too faint to detect. */
+function needsDetection({ text, box }: Candidate, page: TextPage): boolean {
+  return text === '' && box.height > MAX_SINGLE_LINE_HEIGHT * page.lineHeight;
+}
+
+/** Returns one candidate for each occurrence, and the search regions of a missing required field. */
+function selectTargets(evidence: InvoiceEvidence, name: string): Candidate[] {
   const candidates = evidence.candidates.get(name) ?? [];
   const shouldSearchRegions =
-    attempt < MAX_REGION_SEARCH_ATTEMPTS &&
     evidence.layout.requiredFields.some((requiredName) => requiredName === name) &&
     candidates.every(({ value, weight }) => value === null || weight < CONFIDENCE_THRESHOLD);
   return [
@@ -68,10 +74,9 @@ async function recognizeAgain(
   const box = getRetryBox(target, page);
   if (box.width < 1 || box.height < 1) return undefined;
 
-  const lines =
-    target.text === ''
-      ? await reader.recognizeRegion(box, options)
-      : [await reader.recognizeLine(box, options)];
+  const lines = needsDetection(target, page)
+    ? await reader.recognizeRegion(box, options)
+    : [await reader.recognizeLine(box, options)];
   const regionPage = createTextPage({ ...page, lines }, page.pageIndex, false);
   const candidate = selectBest(findCandidates(regionPage, target.format), (found) =>
     Math.hypot(getCenterX(found) - getCenterX(box), getCenterY(found) - getCenterY(box)),
@@ -101,7 +106,8 @@ export async function retryUncertainFields(
     .sort((first, second) => first.index - second.index);
 
   for (const { name, options, index } of attempts) {
-    for (const target of selectTargets(evidence, name, index)) {
+    for (const target of selectTargets(evidence, name)) {
+      if (index >= MAX_DETECTION_ATTEMPTS && needsDetection(target, page)) continue;
       if (!needsRetry(evidence, name)) break;
       const candidate = await recognizeAgain(target, page, reader, options);
       if (candidate) evidence.candidates.get(name)?.push(candidate);

@@ -1,0 +1,129 @@
+import { findTotalRow } from './form-sections';
+import {
+  AMOUNT_FORMAT,
+  AMOUNT_IN_WORDS_FORMAT,
+  createRect,
+  createSearchRegion,
+  findCandidates,
+  getCenterX,
+  getCenterY,
+  getRight,
+  memoizeByPage,
+  requireConfirmation,
+  selectBest,
+  type Candidate,
+  type FieldLocators,
+  type Locator,
+  type TextPage,
+} from '../../extraction/toolkit';
+
+import type { Rect } from '@shipiao/documents';
+
+// Distances are in line heights.
+const SAME_ROW_OFFSET = 0.65;
+const MAX_DRIFT = 1.1;
+const MAX_SUBTOTAL_DISTANCE = 2.5;
+const MAX_NET_OFFSET_FROM_LABEL = 2;
+const FIGURES_REGION_WIDTH = 8;
+const WORDS_REGION_WIDTH = 18;
+
+const findAmounts = memoizeByPage((page) => findCandidates(page, AMOUNT_FORMAT));
+
+function createRegionAfter(page: TextPage, label: Rect, width: number): Rect {
+  const halfHeight = (MAX_DRIFT + 0.5) * page.lineHeight;
+  return createRect({
+    left: getRight(label),
+    right: getRight(label) + width * page.lineHeight,
+    top: getCenterY(label) - halfHeight,
+    bottom: getCenterY(label) + halfHeight,
+  });
+}
+
+/**
+ * All values drift together, so the total is level with the amount in words, even when the net
+ * amount has landed beside its label. The two labels give the slope of the row.
+ */
+function getExpectedTotalY(page: TextPage): number | null {
+  const row = findTotalRow(page);
+  if (!row) return null;
+  const { words, wordsLabel, figuresLabel, anchor } = row;
+  if (!words) return getCenterY(figuresLabel ?? anchor);
+  const rise = wordsLabel && figuresLabel ? getCenterY(figuresLabel) - getCenterY(wordsLabel) : 0;
+  return getCenterY(words.box) + rise;
+}
+
+const findTotal = memoizeByPage((page): Candidate<number> | undefined => {
+  const row = findTotalRow(page);
+  const expectedY = getExpectedTotalY(page);
+  if (!row || expectedY === null) return undefined;
+
+  const getOffset = (box: Rect): number => (getCenterY(box) - expectedY) / page.lineHeight;
+  const nearby = findAmounts(page).filter(
+    ({ box }) =>
+      box.x > (row.figuresLabel ?? row.anchor).x &&
+      Math.abs(getOffset(box)) <= (row.words && !page.isExact ? SAME_ROW_OFFSET : MAX_DRIFT),
+  );
+  // Without the amount in words the drift is unknown, and the total is the lowest amount.
+  return selectBest(nearby, (box) => (row.words ? Math.abs(getOffset(box)) : -getOffset(box)));
+});
+
+/** The amounts of the 合计 row, from left to right. A traveler table may separate it from the total. */
+function findSubtotalRow(page: TextPage): Candidate<number>[] {
+  const total = findTotal(page);
+  const totalY = total ? getCenterY(total.box) : getExpectedTotalY(page);
+  // The earlier pages of a long invoice print an empty total row under the page's own subtotal.
+  if (totalY === null || (page.isExact && !total)) return [];
+
+  const getDistance = (box: Rect): number => (totalY - getCenterY(box)) / page.lineHeight;
+  const amountsAbove = findAmounts(page).filter(({ box }) => getDistance(box) > SAME_ROW_OFFSET);
+  const nearest = selectBest(
+    amountsAbove.filter(
+      ({ box, text }) => text.includes('¥') || getDistance(box) <= MAX_SUBTOTAL_DISTANCE,
+    ),
+    getDistance,
+  );
+  if (!nearest) return [];
+  return amountsAbove
+    .filter(({ box }) => getDistance(box) - getDistance(nearest.box) <= SAME_ROW_OFFSET)
+    .sort((first, second) => first.box.x - second.box.x);
+}
+
+const findSubtotals = memoizeByPage((page): Record<'net' | 'tax', Candidate<number>[]> => {
+  const amounts = findSubtotalRow(page);
+  if (amounts.length > 1) return { net: amounts.slice(-2, -1), tax: amounts.slice(-1) };
+
+  // The net column is above the label 小写, and the tax column is further right.
+  const figuresLabel = findTotalRow(page)?.figuresLabel;
+  const total = findTotal(page);
+  const labelLimit =
+    figuresLabel && getRight(figuresLabel) + MAX_NET_OFFSET_FROM_LABEL * page.lineHeight;
+  const taxColumnLeft = labelLimit ?? (total ? getCenterX(total.box) : Infinity);
+  return {
+    net: amounts.filter(({ box }) => box.x < taxColumnLeft),
+    tax: amounts.filter(({ box }) => box.x >= taxColumnLeft),
+  };
+});
+
+const locateTotalInFigures: Locator<number> = (page) => {
+  const total = findTotal(page);
+  if (total) return [total];
+  const label = findTotalRow(page)?.figuresLabel;
+  if (!label) return [];
+  return [
+    createSearchRegion(page, createRegionAfter(page, label, FIGURES_REGION_WIDTH), AMOUNT_FORMAT),
+  ];
+};
+
+const locateTotalInWords: Locator<number> = (page) => {
+  const { words, wordsLabel } = findTotalRow(page) ?? {};
+  if (words && words.value !== null) return [words];
+  const region = wordsLabel && createRegionAfter(page, wordsLabel, WORDS_REGION_WIDTH);
+  const searchRegion = region && createSearchRegion(page, region, AMOUNT_IN_WORDS_FORMAT);
+  return [words, searchRegion].filter((candidate) => candidate !== undefined);
+};
+
+export const AMOUNT_LOCATORS: FieldLocators = {
+  totalAmount: [requireConfirmation(locateTotalInFigures), requireConfirmation(locateTotalInWords)],
+  amountExclTax: [(page) => findSubtotals(page).net],
+  taxAmount: [(page) => findSubtotals(page).tax],
+};

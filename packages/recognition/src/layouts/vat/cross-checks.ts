@@ -1,0 +1,43 @@
+import { parseInvoiceCode } from './invoice-code';
+import { checkExemptTax, checkTaxRate } from './tax-rate';
+import { checkPlausibility, checkSum, hasLabel, type CrossCheck } from '../../extraction/toolkit';
+
+const MAX_FORM_AGE_YEARS = 5;
+const RED_INVOICE_LABEL = /销项负数|\(负数\)|被红冲|对应正数/;
+
+/** OCR easily loses a minus sign, which would turn a reversal into an expense. */
+export const checkRedInvoiceSign = checkPlausibility(
+  'totalAmount',
+  (amount, { pages }) => amount < 0 || !pages.some((page) => hasLabel(page, RED_INVOICE_LABEL)),
+);
+
+export const checkDateAgainstCode = checkPlausibility('issueDate', (date, { getEstimates }) => {
+  const structure = parseInvoiceCode(getEstimates('invoiceCode')[0]?.value ?? '');
+  if (!structure) return true;
+  const formAge = Number(date.slice(0, 4)) - structure.year;
+  // Forms for a new year are handed out from the December before it.
+  return (
+    (formAge >= 0 && formAge <= MAX_FORM_AGE_YEARS) || date.startsWith(`${structure.year - 1}-12`)
+  );
+});
+
+function startsWithYear(number: string | undefined, date: string | undefined): boolean {
+  return number === undefined || date === undefined || number.startsWith(date.slice(2, 4));
+}
+
+/** A digital invoice's number starts with the last two digits of the year of issue. */
+export const DIGITAL_YEAR_CHECKS: CrossCheck[] = [
+  checkPlausibility('issueDate', (date, { getEstimates }) =>
+    startsWithYear(getEstimates('invoiceNumber')[0]?.value, date),
+  ),
+  checkPlausibility('invoiceNumber', (number, { getEstimates }) =>
+    startsWithYear(number, getEstimates('issueDate')[0]?.value),
+  ),
+];
+
+export const AMOUNT_CHECKS: CrossCheck[] = [
+  checkSum('totalAmount', ['amountExclTax', 'taxAmount']),
+  checkExemptTax,
+  checkTaxRate,
+  checkRedInvoiceSign,
+];

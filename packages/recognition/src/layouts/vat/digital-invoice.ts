@@ -1,0 +1,57 @@
+import { AMOUNT_LOCATORS } from './amount-locators';
+import { AMOUNT_CHECKS, DIGITAL_YEAR_CHECKS } from './cross-checks';
+import { locateDigitalNumber, locateIssueDate } from './header-locators';
+import { createHeaderTest, hasDigitalNumber, hasInvoiceCode, TABLE_MARKERS } from './markers';
+import { SIDE_BY_SIDE_PARTY_LOCATORS } from './party-locators';
+import { PASSENGER_FLAG_LOCATORS, TRAVELER_LOCATORS } from './passenger-locators';
+import { locateTaxRate } from './tax-rate';
+
+import type { Layout } from '../../extraction/toolkit';
+
+/** The fully digital form (数电发票): a 20-digit number and no code. */
+const DIGITAL_FORM = {
+  markers: [
+    ...TABLE_MARKERS,
+    { test: createHeaderTest(/电子发/), weight: 1 },
+    { test: /信用代码.?纳税人/, weight: 3 },
+    { test: /征收率/, weight: 1 },
+    { test: hasDigitalNumber, weight: 3 },
+    { test: hasInvoiceCode, weight: -6 },
+  ],
+  fields: {
+    invoiceNumber: [locateDigitalNumber],
+    issueDate: [locateIssueDate],
+    ...AMOUNT_LOCATORS,
+    taxRate: [locateTaxRate],
+    ...SIDE_BY_SIDE_PARTY_LOCATORS,
+    ...PASSENGER_FLAG_LOCATORS,
+    ...TRAVELER_LOCATORS,
+  },
+  crossChecks: [...AMOUNT_CHECKS, ...DIGITAL_YEAR_CHECKS],
+  requiredFields: [
+    'invoiceNumber',
+    'issueDate',
+    'totalAmount',
+    'amountExclTax',
+    'buyerName',
+    'sellerName',
+    'sellerTaxId',
+  ],
+} satisfies Partial<Layout>;
+
+export const DIGITAL_ORDINARY_LAYOUT: Layout = {
+  ...DIGITAL_FORM,
+  name: 'digital-ordinary',
+  type: 'digital_ordinary',
+  markers: [...DIGITAL_FORM.markers, { test: createHeaderTest(/普通|通发|普.发票/), weight: 4 }],
+};
+
+export const DIGITAL_SPECIAL_LAYOUT: Layout = {
+  ...DIGITAL_FORM,
+  name: 'digital-special',
+  type: 'digital_special',
+  markers: [
+    ...DIGITAL_FORM.markers,
+    { test: createHeaderTest(/增值|值税|专用(?!章)|用发票/), weight: 4 },
+  ],
+};

@@ -1,0 +1,135 @@
+import { findHeader, isInHeader, ISSUE_DATE_LABEL } from './form-sections';
+import { parseInvoiceCode } from './invoice-code';
+import {
+  applyWeight,
+  containsCenter,
+  createDigitsFormat,
+  DATE_FORMAT,
+  findText,
+  getDigitConfidence,
+  locateAfterLabel,
+  locateFirst,
+  locateInRegion,
+  memoizeByPage,
+  requireConfirmation,
+  type Locator,
+  type ValueFormat,
+} from '../../extraction/toolkit';
+
+const DIGITAL_NUMBER_LENGTH = 20;
+const CHECK_CODE_LENGTH = 20;
+const RESTORED_ZEROS_CONFIDENCE = 0.3;
+const UNLABELED_WEIGHT = 0.9;
+// Values are printed on a preprinted form and drift from their labels by up to a row.
+const DRIFT_TOLERANCE = { maxRowOffset: 1.2 };
+
+const NUMBER_LABEL = /(?:发.号码|票号码|发票.码|发票号\D):?/;
+const CHECK_CODE_LABEL = /(?:校.码|验码|校验\D):?/;
+
+export const CODE_FORMAT = createDigitsFormat(10, 12);
+export const NUMBER_FORMAT = createDigitsFormat(8);
+
+/** Without a label, only its structure tells a code from a machine number. */
+const STRUCTURED_CODE_FORMAT: ValueFormat<string> = {
+  pattern: CODE_FORMAT.pattern,
+  parse: ({ text }) => (parseInvoiceCode(text) ? text : null),
+};
+
+/** The large number after "№", which may run into the reprint of the code. */
+const PREPRINTED_NUMBER_FORMAT: ValueFormat<string> = {
+  pattern: /N[oOe][.:]?\s?(\d{8})(?=\d{6}|\D|$)/,
+  parse: ({ groups: [digits] }) => digits ?? null,
+};
+
+/** OCR drops digits from the run of zeros in most of these numbers. Restoring them is a guess. */
+const DIGITAL_NUMBER_FORMAT: ValueFormat<string> = {
+  pattern: /(?<!\d)\d(?: ?\d){15,21}(?!\d)/,
+  parse: ({ text, characters }) => {
+    const digits = text.replaceAll(' ', '');
+    const isExact = characters.every(({ confidence }) => confidence === 1);
+    const missingZeros = '0'.repeat(Math.max(0, DIGITAL_NUMBER_LENGTH - digits.length));
+    const number = isExact ? digits : digits.replace('000', `000${missingZeros}`);
+    return number.length === DIGITAL_NUMBER_LENGTH ? number : null;
+  },
+  getConfidence: (match) =>
+    match.characters.length === DIGITAL_NUMBER_LENGTH
+      ? getDigitConfidence(match)
+      : RESTORED_ZEROS_CONFIDENCE,
+};
+
+const CHECK_CODE_FORMAT: ValueFormat<string> = {
+  pattern: /(?<!\d)(?:\d{5}(?:\s\d{5}){3}(?!\d)|\d(?: ?\d){8,21})/,
+  parse: ({ text }) => {
+    const digits = text.replace(/\s/g, '');
+    return digits.length === CHECK_CODE_LENGTH ? digits.slice(-6) : null;
+  },
+  getConfidence: (match) =>
+    getDigitConfidence({ ...match, characters: match.characters.slice(-6) }),
+};
+
+function restrictToHeader<Value>(locate: Locator<Value>): Locator<Value> {
+  return (page) => locate(page).filter(({ box }) => isInHeader(page, box));
+}
+
+/** Locates digits in the header that no label claims for another field. */
+function locateUnlabeled(format: ValueFormat<string>): Locator<string> {
+  return (page) => {
+    const labeledValues = findText(page, /(?:[校验]码|编号|日期):?\s?[\d ]+/);
+    return locateInRegion(
+      findHeader,
+      format,
+    )(page).filter(
+      ({ box, text }) => !text || !labeledValues.some((value) => containsCenter(value.box, box)),
+    );
+  };
+}
+
+/** Paper invoices print the code twice and without a label. */
+export const locateInvoiceCode = memoizeByPage(
+  locateFirst(
+    restrictToHeader(locateAfterLabel(/(?:发.代码|票代码|发票代\D):?/, CODE_FORMAT)),
+    applyWeight(UNLABELED_WEIGHT, locateUnlabeled(STRUCTURED_CODE_FORMAT)),
+  ),
+);
+
+/** A code whose first digits the QR code covers also has 8 digits, but it is at the left. */
+const locateReprintedNumber: Locator<string> = (page) => {
+  const codes = locateInvoiceCode(page).flatMap(({ value }) => value ?? []);
+  return locateUnlabeled(NUMBER_FORMAT)(page).filter(
+    ({ text }) => !text || !codes.some((code) => code.includes(text)),
+  );
+};
+
+export const locateInvoiceNumber = locateFirst(
+  restrictToHeader(locateAfterLabel(NUMBER_LABEL, NUMBER_FORMAT)),
+  requireConfirmation((page) => [
+    ...locateInRegion(findHeader, PREPRINTED_NUMBER_FORMAT)(page).filter(({ text }) => text),
+    ...locateReprintedNumber(page),
+  ]),
+);
+
+export const locateLabeledDigitalNumber = memoizeByPage(
+  restrictToHeader(locateAfterLabel(NUMBER_LABEL, DIGITAL_NUMBER_FORMAT)),
+);
+
+export const locateDigitalNumber = locateFirst(
+  locateLabeledDigitalNumber,
+  applyWeight(UNLABELED_WEIGHT, locateUnlabeled(DIGITAL_NUMBER_FORMAT)),
+);
+
+export const locateIssueDate = locateFirst(
+  restrictToHeader(locateAfterLabel(ISSUE_DATE_LABEL, DATE_FORMAT, DRIFT_TOLERANCE)),
+  applyWeight(UNLABELED_WEIGHT, locateInRegion(findHeader, DATE_FORMAT)),
+);
+
+/** A seal often hides the end of the code, so a partial match is widened to the full length. */
+export const locateCheckCode: Locator<string> = (page) =>
+  locateAfterLabel(
+    CHECK_CODE_LABEL,
+    CHECK_CODE_FORMAT,
+  )(page).map((candidate) => {
+    const digitCount = candidate.text.replace(/\s/g, '').length;
+    if (digitCount === 0 || digitCount >= CHECK_CODE_LENGTH) return candidate;
+    const width = (candidate.box.width * (CHECK_CODE_LENGTH + 1)) / digitCount;
+    return { ...candidate, box: { ...candidate.box, width } };
+  });

@@ -1,0 +1,61 @@
+import { findTotalRow, isInHeader, ISSUE_DATE_LABEL, TAX_ID_LABEL } from './form-sections';
+import { locateInvoiceCode, locateLabeledDigitalNumber } from './header-locators';
+import { parseInvoiceCode } from './invoice-code';
+import { findLabels, hasLabel, type Marker, type TextPage } from '../../extraction/toolkit';
+
+const VETO_WEIGHT = -20;
+
+type PageTest = (page: TextPage) => boolean;
+
+/** Remarks and seals also say 专用 or 普通, so title words count only in the header. */
+export function createHeaderTest(pattern: RegExp): PageTest {
+  return (page) => findLabels(page, pattern).some(({ box }) => isInHeader(page, box));
+}
+
+export function createCodeVariantTest(variant: 'vat_special' | 'vat_ordinary'): PageTest {
+  return (page) =>
+    locateInvoiceCode(page).some(({ value }) => parseInvoiceCode(value ?? '')?.variant === variant);
+}
+
+export function hasInvoiceCode(page: TextPage): boolean {
+  return locateInvoiceCode(page).some(({ value }) => value !== null);
+}
+
+export function hasDigitalNumber(page: TextPage): boolean {
+  return !hasInvoiceCode(page) && locateLabeledDigitalNumber(page).some(({ text }) => text !== '');
+}
+
+/**
+ * A notice or trip list that quotes an invoice lacks the form's table, and a contract or billing
+ * details card lacks its header.
+ */
+function isOtherDocument(page: TextPage): boolean {
+  const tableParts = [
+    Boolean(findTotalRow(page)?.words),
+    ...[
+      /[大小]写/,
+      /规格型号|征收率|货物或应税/,
+      /开户行及|地址.?电话|代码.?纳税人/,
+      TAX_ID_LABEL,
+    ].map((label) => hasLabel(page, label)),
+  ];
+  const hasHeader =
+    hasLabel(page, ISSUE_DATE_LABEL) || hasInvoiceCode(page) || hasDigitalNumber(page);
+  return page.pageIndex === 0 && (!hasHeader || tableParts.filter(Boolean).length < 2);
+}
+
+/** Shared by the VAT and digital layouts, which print the same table. */
+export const TABLE_MARKERS: Marker[] = [
+  { test: /价税.计|价.合计/, weight: 2 },
+  { test: /小写/, weight: 0.5 },
+  { test: /规格型号/, weight: 1 },
+  { test: /税率|税额/, weight: 1 },
+  { test: TAX_ID_LABEL, weight: 1 },
+  { test: ISSUE_DATE_LABEL, weight: 0.5 },
+  { test: isOtherDocument, weight: VETO_WEIGHT },
+  {
+    test: createHeaderTest(/电子客票|行程单|销售统一|通用.?(?:机打|电子|定额|手工)|票据/),
+    weight: VETO_WEIGHT,
+  },
+  { test: /发动机号码|转入地车辆管理所/, weight: -6 },
+];
