@@ -31,8 +31,13 @@ export interface RegionOptions {
   channel?: 'gray' | 'red' | 'green' | 'blue';
   /** Maps the region's darkest ink to black and its paper to white. */
   normalizeContrast?: boolean;
-  /** Joins the dots of dot-matrix print: `blur` smooths them, `thicken` also dilates the ink. */
-  strokeFilter?: 'blur' | 'thicken';
+  /**
+   * Joins broken strokes: `blur` smooths them and `thicken` also dilates the ink. `dotMatrix` blurs
+   * more, normalizes contrast and darkens the result, which turns slashed zeros into plain ones.
+   */
+  strokeFilter?: 'blur' | 'thicken' | 'dotMatrix';
+  /** The line's height in the recognizer's input. 32 takes a third less time than the default 48. */
+  inputHeight?: 32 | 48;
   /** Horizontal stretch of the line. About 1.4 separates repeated digits. */
   widthScale?: number;
 }

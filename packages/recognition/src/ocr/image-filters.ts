@@ -1,6 +1,7 @@
-import { CHANNEL_COUNT, type PlanarImage } from './image-sampler';
+import { getGrayValue, getPlane, PLANE_INDEXES, type PlanarImage } from './planar-image';
 
 import type { RegionOptions } from '../page-content';
+import type { Size } from '@shipiao/documents';
 
 export interface ContrastLevels {
   /** The fraction of pixels that become black. */
@@ -12,21 +13,10 @@ export interface ContrastLevels {
 }
 
 const REGION_LEVELS: ContrastLevels = { blackFraction: 0.02, whiteFraction: 0.3, maxGain: 8 };
+/** Dot pitch grows with the line height, and so does the blur that joins the dots. */
+const LINE_HEIGHT_PER_BLUR = 16;
 const HISTOGRAM_BIN_COUNT = 256;
 const HISTOGRAM_SAMPLE_COUNT = 20_000;
-const PLANE_INDEXES = { blue: 0, green: 1, red: 2 };
-
-function getPlane({ data, width, height }: PlanarImage, planeIndex: number): Float32Array {
-  return data.subarray(planeIndex * width * height, (planeIndex + 1) * width * height);
-}
-
-export function getGrayValue({ data, width, height }: PlanarImage, pixelIndex: number): number {
-  const planeSize = width * height;
-  const blue = data[pixelIndex] ?? 0;
-  const green = data[planeSize + pixelIndex] ?? 0;
-  const red = data[2 * planeSize + pixelIndex] ?? 0;
-  return (blue + 2 * green + red) / 4;
-}
 
 function computeHistogram(image: PlanarImage): Float32Array {
   const pixelCount = image.width * image.height;
@@ -59,41 +49,58 @@ export function stretchContrast(image: PlanarImage, levels: ContrastLevels): voi
   }
 }
 
-function selectChannel(image: PlanarImage, channel: NonNullable<RegionOptions['channel']>): void {
-  const values =
-    channel === 'gray'
-      ? getPlane(image, 0).map((_, index) => getGrayValue(image, index))
-      : getPlane(image, PLANE_INDEXES[channel]);
-  for (let index = 0; index < CHANNEL_COUNT; index++) getPlane(image, index).set(values);
+function selectChannel(
+  image: PlanarImage,
+  channel: NonNullable<RegionOptions['channel']>,
+): Float32Array {
+  if (channel === 'gray') return getPlane(image, 0).map((_, index) => getGrayValue(image, index));
+  return getPlane(image, PLANE_INDEXES[channel]);
 }
 
-type Kernel = (previous: number, current: number, next: number) => number;
-
-const BLUR_KERNEL: Kernel = (previous, current, next) => (previous + current + next) / 3;
-
-/** Applies a separable 3 x 3 filter in place. */
-function applyKernel({ data, width, height }: PlanarImage, kernel: Kernel): void {
-  for (const { step, length } of [
-    { step: 1, length: width },
-    { step: width, length: height },
-  ]) {
-    const source = data.slice();
-    for (let index = 0; index < data.length; index++) {
-      const position = ((index / step) | 0) % length;
-      if (position === 0 || position === length - 1) continue;
-      data[index] = kernel(
-        source[index - step] ?? 0,
-        source[index] ?? 0,
-        source[index + step] ?? 0,
-      );
+/** Replaces each pixel with the mean or the minimum of its 3 x 3 neighborhood, in place. */
+function filterPlane(
+  plane: Float32Array,
+  { width, height }: Size,
+  operation: 'mean' | 'minimum',
+): void {
+  const isMean = operation === 'mean';
+  const filterRun = (start: number, step: number, length: number): void => {
+    let previous = plane[start] ?? 0;
+    for (let index = start + step; index < start + (length - 1) * step; index += step) {
+      const current = plane[index] ?? 0;
+      const next = plane[index + step] ?? 0;
+      plane[index] = isMean ? (previous + current + next) / 3 : Math.min(previous, current, next);
+      previous = current;
     }
+  };
+  for (let row = 0; row < height; row++) filterRun(row * width, 1, width);
+  for (let column = 0; column < width; column++) filterRun(column, width, height);
+}
+
+/** Applies a gamma of 2, which restores the weight of strokes that blurring made gray. */
+function darkenMidtones({ data }: PlanarImage): void {
+  for (let index = 0; index < data.length; index++) {
+    const brightness = ((data[index] ?? 0) + 1) / 2;
+    data[index] = 2 * brightness * brightness - 1;
   }
 }
 
-/** Applies the filters named in `options` to `image` in place. */
+/** Applies the filters named in `options` in place. `dotMatrix` expects a single line. */
 export function applyFilters(image: PlanarImage, options: RegionOptions): void {
-  if (options.channel) selectChannel(image, options.channel);
-  if (options.strokeFilter === 'thicken') applyKernel(image, Math.min);
-  if (options.strokeFilter) applyKernel(image, BLUR_KERNEL);
-  if (options.normalizeContrast) stretchContrast(image, REGION_LEVELS);
+  const { channel, strokeFilter, normalizeContrast } = options;
+  const isDotMatrix = strokeFilter === 'dotMatrix';
+  const blurCount = isDotMatrix
+    ? Math.round(image.height / LINE_HEIGHT_PER_BLUR)
+    : strokeFilter
+      ? 1
+      : 0;
+  const planes = Object.values(PLANE_INDEXES).map((index) => getPlane(image, index));
+  const selectedPlane = channel && selectChannel(image, channel);
+  for (const plane of selectedPlane ? [selectedPlane] : planes) {
+    if (strokeFilter === 'thicken') filterPlane(plane, image, 'minimum');
+    for (let count = 0; count < blurCount; count++) filterPlane(plane, image, 'mean');
+  }
+  if (selectedPlane) for (const plane of planes) plane.set(selectedPlane);
+  if (normalizeContrast || isDotMatrix) stretchContrast(image, REGION_LEVELS);
+  if (isDotMatrix) darkenMidtones(image);
 }

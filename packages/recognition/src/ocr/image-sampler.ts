@@ -1,13 +1,7 @@
 import { rotatePoint, toImagePoint, type OrientedBox } from './oriented-box';
+import { CHANNEL_COUNT, type PlanarImage } from './planar-image';
 
 import type { Point, RasterImage, Size } from '@shipiao/documents';
-
-/** The input format of all three models: blue, green and red planes with values in [-1, 1]. */
-export interface PlanarImage extends Size {
-  data: Float32Array;
-}
-
-export const CHANNEL_COUNT = 3;
 
 const BYTE_TO_UNIT = 2 / 255;
 /** From this many source pixels per output pixel, bilinear interpolation skips thin strokes. */

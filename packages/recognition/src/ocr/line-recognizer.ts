@@ -7,11 +7,6 @@ import type { OcrModels } from './models';
 import type { RecognizedLine, RegionOptions, TextLine } from '../page-content';
 import type { RasterImage, Rect } from '@shipiao/documents';
 
-interface LineOptions extends RegionOptions {
-  /** Squeezes the line vertically to this many pixels. Inference time is proportional to it. */
-  inputHeight?: number;
-}
-
 const TRAINED_INPUT_HEIGHT = 48;
 /** The recognizer emits one time step for this many input columns. */
 const STEP_WIDTH = 8;
@@ -56,7 +51,7 @@ export async function recognizeBox(
   image: RasterImage,
   frame: OrientedBox,
   box: OrientedBox,
-  options: LineOptions = {},
+  options: RegionOptions = {},
 ): Promise<RecognizedLine> {
   const { widthScale = 1, inputHeight = TRAINED_INPUT_HEIGHT } = options;
   const size = { width: getInputWidth(box, widthScale), height: inputHeight };

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { createVocabulary, type Vocabulary } from './ctc';
 import { optimizeModel } from './graph/optimize-model';
-import { CHANNEL_COUNT, type PlanarImage } from './image-sampler';
+import { CHANNEL_COUNT, type PlanarImage } from './planar-image';
 
 export interface Model {
   runInference(input: PlanarImage): Promise<Float32Array>;

@@ -29,6 +29,12 @@ export interface OcrPage extends RegionReader {
 }
 
 const DEFAULT_DETECTION_SIZE = 960;
+const FIRST_PASS_HEIGHT_RATIO = 0.85;
+const FIRST_PASS_OPTIONS = {
+  inputHeight: 32,
+  normalizeContrast: true,
+  widthScale: FIRST_PASS_HEIGHT_RATIO,
+} as const;
 const QR_SEARCH_SIZE = 1400;
 
 export async function openPage(
@@ -56,7 +62,15 @@ export async function openPage(
       const lines: TextLine[] = [];
       for (const rect of rects) {
         const box = boxesByRect.get(rect);
-        if (box) lines.push(await recognizeBox(models, image, frame, box));
+        if (!box) continue;
+        const trimmedBox = { ...box, height: box.height * FIRST_PASS_HEIGHT_RATIO };
+        const line = await recognizeBox(models, image, frame, trimmedBox, FIRST_PASS_OPTIONS);
+        lines.push({
+          text: line.text,
+          confidence: line.confidence,
+          characters: line.characters,
+          box: rect,
+        });
       }
       return lines.filter(({ text }) => text.trim() !== '');
     },

@@ -3,9 +3,7 @@ import { createRequire } from 'node:module';
 
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
-import { getGrayValue } from './image-filters';
-
-import type { PlanarImage } from './image-sampler';
+import { getGrayValue, type PlanarImage } from './planar-image';
 
 const RGBA_CHANNEL_COUNT = 4;
 

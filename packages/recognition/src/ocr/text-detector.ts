@@ -58,8 +58,13 @@ export async function detectText(
     height: toInputLength(region.height * scale),
   };
   const input = sampleBox(image, region, size);
-  applyFilters(input, filters);
-  if (!filters.normalizeContrast) stretchContrast(input, DETECTION_LEVELS);
+  // The detector needs joined dots only; the full dot-matrix filter would merge adjacent lines.
+  const inputFilters: RegionOptions =
+    filters.strokeFilter === 'dotMatrix'
+      ? { ...filters, strokeFilter: 'blur', normalizeContrast: true }
+      : filters;
+  applyFilters(input, inputFilters);
+  if (!inputFilters.normalizeContrast) stretchContrast(input, DETECTION_LEVELS);
   const scores = await detector.runInference(input);
 
   const stepX = region.width / size.width;
