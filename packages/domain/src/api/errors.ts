@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EXPORT_ERROR_STATUSES } from '../exports/errors';
 import { REIMBURSEMENT_ERROR_STATUSES } from '../reimbursements/errors';
 import { VERIFICATION_ERROR_STATUSES } from '../verification/errors';
 
@@ -28,9 +29,14 @@ export const ERROR_STATUSES = {
   service_unavailable: 503,
   ...VERIFICATION_ERROR_STATUSES,
   ...REIMBURSEMENT_ERROR_STATUSES,
+  ...EXPORT_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export function isErrorCode(code: unknown): code is ErrorCode {
+  return typeof code === 'string' && code in ERROR_STATUSES;
+}
 
 export const errorResponseSchema = z.object({
   code: z.string(),

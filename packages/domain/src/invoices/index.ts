@@ -1,4 +1,5 @@
 export * from './confidence';
+export * from './duplicates';
 export * from './endpoints';
 export * from './fields';
 export * from './invoice';

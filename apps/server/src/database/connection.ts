@@ -1,0 +1,40 @@
+import { userInfo } from 'node:os';
+
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+import { SECOND_MS } from '../durations';
+
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+
+const POOL_SIZE = 12;
+const CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
+
+// For a URL without a user, pg reads $USER, which containers often lack. psql asks the system.
+pg.defaults.user ??= userInfo().username;
+
+/** The connection pool or an open transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+function ignoreConnectionError(): void {
+  // pg also rejects the affected query and discards the client, so nothing is left to handle.
+}
+
+export function connectDatabase(databaseUrl: string): { db: Database; pool: pg.Pool } {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An "error" event without a listener would terminate the process when a connection drops.
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return { db: drizzle({ client: pool, casing: 'snake_case' }), pool };
+}
+
+/** Describes the target of `databaseUrl` without its password. */
+export function describeConnection(databaseUrl: string): string {
+  const { database, host, port, user } = new pg.Client(databaseUrl);
+  return `database "${database}" at ${host}:${port} as user "${user}"`;
+}
