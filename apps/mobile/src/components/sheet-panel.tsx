@@ -22,12 +22,12 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
-  /** Pinned between the title and the scrolling content. */
-  header?: ReactNode;
   /** A pinned row below the scrolling content. */
   footer?: ReactNode;
   /** Keeps the sheet at its maximum height, for content that changes size as the user types. */
   isFullHeight?: boolean;
+  /** Set to false if the children have their own scroll view and padding. */
+  isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -36,9 +36,9 @@ export function SheetPanel({
   isVisible,
   title,
   onClose,
-  header,
   footer,
   isFullHeight,
+  isScrollable = true,
   scrollRef,
   children,
 }: SheetProps): ReactNode {
@@ -89,15 +89,18 @@ export function SheetPanel({
             </Text>
             <IconButton icon="close" label={t('close')} color="textSecondary" onPress={onClose} />
           </View>
-          {header ? <View style={styles.header}>{header}</View> : null}
-          <ScrollView
-            ref={scrollRef}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </BottomSheetView>
@@ -130,7 +133,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: SPACING.lg,
   },
   title: { flex: 1 },
-  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   footer: {
     flexDirection: 'row',

@@ -1,5 +1,7 @@
 import {
+  MAX_ATTACHMENT_MEGABYTES,
   MAX_BULK_INVOICE_COUNT,
+  MAX_DAILY_EMAIL_COUNT,
   MAX_DAILY_VERIFICATION_COUNT,
   MAX_UPLOAD_BYTES,
 } from '@shipiao/domain';
@@ -10,6 +12,8 @@ import { fieldErrorTranslations } from './field-error-translations';
 
 const LIMITS = {
   maxUploadMegabytes: MAX_UPLOAD_BYTES / 2 ** 20,
+  maxAttachmentMegabytes: MAX_ATTACHMENT_MEGABYTES,
+  maxEmailCount: MAX_DAILY_EMAIL_COUNT,
   maxInvoiceCount: MAX_BULK_INVOICE_COUNT,
   maxVerificationCount: MAX_DAILY_VERIFICATION_COUNT,
 };

@@ -5,16 +5,15 @@ import { useLayout } from '@/theme';
 
 import { BottomTabBar } from './bottom-tab-bar';
 import { Sidebar } from './sidebar';
-import { useIsTabBarHidden } from './tab-bar-visibility';
 import { TABS, type TabItem } from './tabs';
+import { HIDDEN_TAB_BAR_STYLE } from './use-hide-tab-bar';
 
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const t = useTranslations(commonTranslations);
   const { isWide } = useLayout();
-  const isHidden = useIsTabBarHidden();
   const activeRoute = state.routes[state.index];
 
   const items = TABS.flatMap(({ name, icon, activeIcon }): TabItem[] => {
@@ -35,5 +34,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   // Pushed screens have footers, which the raised Scan button would overlap.
   const nestedRouteName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
   const isTabRoot = nestedRouteName === undefined || nestedRouteName === 'index';
+  const tabBarStyle = activeRoute && descriptors[activeRoute.key]?.options.tabBarStyle;
+  const isHidden = tabBarStyle === HIDDEN_TAB_BAR_STYLE;
   return isTabRoot && !isHidden ? <BottomTabBar items={items} /> : null;
 }

@@ -1,0 +1,1 @@
+export { SortUnfiledScreen as default } from '@/features/folders/screens/sort-unfiled-screen';

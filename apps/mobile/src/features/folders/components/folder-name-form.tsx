@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  MAX_FOLDER_NAME_LENGTH,
+  folderEndpoints,
+  getFolderNameLength,
+  type Folder,
+} from '@shipiao/domain';
+import { useEffect, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { TextField } from '@/components/text-field';
+import { commonTranslations, translateError, useTranslations } from '@/i18n';
+import { useIsOnline } from '@/services/connectivity';
+import { DURATION_MS } from '@/theme';
+
+import { useFolderRepository } from '../hooks/use-folder-repository';
+import { folderTranslations } from '../translations';
+
+// Android shows no keyboard for an input that is focused while its sheet is still opening, or
+// while the menu that opened the sheet is still closing.
+const FOCUS_DELAY_MS = DURATION_MS.normal + 50;
+
+interface FolderNameFormProps {
+  /** The folder to rename. Without it, the form creates a folder. */
+  folder?: Folder;
+  initialName?: string;
+  onSaved: (folder: Folder) => void;
+}
+
+export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormProps): ReactNode {
+  const t = useTranslations(folderTranslations);
+  const tCommon = useTranslations(commonTranslations);
+  const isOnline = useIsOnline();
+  const repository = useFolderRepository();
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(folderEndpoints.create.schema.body),
+    defaultValues: { name: folder?.name ?? initialName ?? '' },
+  });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+    formState: { isSubmitting },
+  } = useController({ control, name: 'name' });
+
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('name'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
+
+  function saveName({ name }: { name: string }): Promise<void> {
+    const request = folder ? repository.renameFolder(folder, name) : repository.createFolder(name);
+    return request.then(onSaved, (requestError: unknown) =>
+      setError('name', { type: 'server', message: translateError(requestError) }),
+    );
+  }
+
+  function submitForm(): void {
+    if (isOnline && !isSubmitting) void handleSubmit(saveName)();
+  }
+
+  const nameLength = getFolderNameLength(value);
+
+  function getErrorText(): string | undefined {
+    if (nameLength > MAX_FOLDER_NAME_LENGTH || error?.message === 'too_long') {
+      return t('form.tooLong', { maxLength: MAX_FOLDER_NAME_LENGTH });
+    }
+    return error?.message === 'required' ? t('form.required') : error?.message;
+  }
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label={t('form.name')}
+        placeholder={t('form.placeholder')}
+        value={value}
+        onChangeText={onChange}
+        counter={`${nameLength} / ${MAX_FOLDER_NAME_LENGTH}`}
+        error={getErrorText()}
+        hint={isOnline ? undefined : tCommon('needsConnection')}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        size="large"
+        label={tCommon('save')}
+        disabled={!isOnline}
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

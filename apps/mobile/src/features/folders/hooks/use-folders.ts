@@ -1,0 +1,54 @@
+import { folderEndpoints, type Folder } from '@shipiao/domain';
+import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useTranslations } from '@/i18n';
+import { useApi } from '@/providers/session-context';
+import { ApiError } from '@/services/api/api-error';
+
+import { FOLDERS_KEY } from '../folder-repository';
+import { folderTranslations } from '../translations';
+
+import type { LoadState } from '@/components/data-boundary';
+
+const NO_FOLDERS: readonly Folder[] = [];
+const OFFLINE_ERROR = new ApiError('network_error');
+
+interface FoldersResult extends LoadState {
+  /** In no particular order. */
+  folders: readonly Folder[];
+  /** False until the list has been fetched or restored from the cache. */
+  isLoaded: boolean;
+}
+
+export function useFolders(): FoldersResult {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  // A refetch would overwrite the optimistic changes of pending writes.
+  const hasNoPendingWrites = (): boolean =>
+    queryClient.isMutating({ mutationKey: FOLDERS_KEY }) === 0;
+
+  const { data, error, isPaused, refetch } = useQuery({
+    queryKey: FOLDERS_KEY,
+    queryFn: async () => (await api.request(folderEndpoints.list)).folders,
+    refetchOnMount: hasNoPendingWrites,
+    refetchOnWindowFocus: hasNoPendingWrites,
+  });
+
+  const isLoaded = data !== undefined;
+  const loadError = isPaused && !isLoaded ? OFFLINE_ERROR : error;
+  return {
+    folders: data ?? NO_FOLDERS,
+    isLoaded,
+    isLoading: !isLoaded && loadError === null,
+    error: loadError,
+    // Offline, a refetch would stay pending until the device reconnects.
+    refresh: async () => onlineManager.isOnline() && refetch(),
+  };
+}
+
+/** Returns the name of Unfiled if `folderId` is null or the folder no longer exists. */
+export function useFolderName(folderId: string | null): string {
+  const t = useTranslations(folderTranslations);
+  const { folders } = useFolders();
+  return folders.find((folder) => folder.id === folderId)?.name ?? t('unfiled');
+}
