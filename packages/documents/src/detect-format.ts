@@ -6,7 +6,7 @@ import { listZipEntries } from './zip';
 
 export type FileFormat = 'image' | 'pdf' | 'ofd' | 'xml' | 'zip';
 
-const IMAGE_EXTENSIONS = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif'];
+const IMAGE_EXTENSIONS = ['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif', 'bmp'];
 /** PDF readers accept a header anywhere in the first kilobyte. */
 const HEADER_BYTES = 1024;
 

@@ -1,9 +1,9 @@
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
+import { convertBmpToPng, isBmp } from './bmp';
 import { DocumentError } from './errors';
-import { MAX_IMAGE_PIXELS } from './limits';
+import { assertImageSize } from './limits';
 
-const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const JPEG_QUALITY = 85;
 
 /** Decoded pixels: row-major 8-bit RGB without alpha or row padding. */
@@ -13,39 +13,38 @@ export interface RasterImage {
   height: number;
 }
 
-function throwCorruptImage(): never {
-  throw new DocumentError('corrupt_file', 'The image is damaged or truncated.');
-}
-
-/** Reads the header only, and enforces the pixel limit. */
-export async function readImageMetadata(bytes: Uint8Array): Promise<Metadata> {
-  const metadata = await sharp(bytes, { limitInputPixels: false })
-    .metadata()
-    .catch(throwCorruptImage);
-  const { width, height } = metadata;
-  if (width * height > MAX_IMAGE_PIXELS) {
-    throw new DocumentError(
-      'image_too_large',
-      `The image is ${width} x ${height} pixels; the limit is ${MAX_IMAGE_PIXELS / PIXELS_PER_MEGAPIXEL} megapixels.`,
-    );
-  }
-  return metadata;
+interface DecodedImage extends RasterImage {
+  /** The file had transparency, which was composited over white. */
+  hadAlpha: boolean;
 }
 
 /** Applies EXIF orientation, composites alpha over white and downscales to the given limits. */
 export async function decodeImage(
   bytes: Uint8Array,
   { maxSide = Infinity, maxPixels = Infinity } = {},
-): Promise<RasterImage> {
-  const { width, height } = await readImageMetadata(bytes);
-  const areaScale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
-  const side = Math.min(maxSide, Math.round(Math.max(width, height) * areaScale));
-  // Phone cameras write JPEGs that trigger decoder warnings, so only truncation is an error.
-  const pipeline = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
-    .resize({ width: side, height: side, fit: 'inside' })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb');
-  return convertToRasterImage(pipeline).catch(throwCorruptImage);
+): Promise<DecodedImage> {
+  try {
+    const input = isBmp(bytes) ? await convertBmpToPng(bytes) : bytes;
+    // Phone cameras write JPEGs that trigger decoder warnings, so only truncation is an error.
+    const pipeline = sharp(input, {
+      autoOrient: true,
+      failOn: 'truncated',
+      limitInputPixels: false,
+    });
+    const { width, height, hasAlpha } = await pipeline.metadata();
+    assertImageSize(width, height);
+
+    const areaScale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
+    const side = Math.min(maxSide, Math.round(Math.max(width, height) * areaScale));
+    pipeline
+      .resize({ width: side, height: side, fit: 'inside' })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb');
+    return { ...(await convertToRasterImage(pipeline)), hadAlpha: hasAlpha };
+  } catch (error) {
+    if (error instanceof DocumentError) throw error;
+    throw new DocumentError('corrupt_file', 'The image is damaged or truncated.');
+  }
 }
 
 export function createImagePipeline({ data, width, height }: RasterImage): Sharp {

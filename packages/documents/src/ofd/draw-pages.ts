@@ -47,7 +47,8 @@ function setMultiplyBlendMode(pdf: PDFKit.PDFDocument): void {
 function drawImage(pdf: PDFKit.PDFDocument, object: OfdImage, images: EmbeddedImages): void {
   const image = images.get(object.bytes);
   if (!image) return;
-  if (object.isOverprinted || image.hasAlpha) setMultiplyBlendMode(pdf);
+  // Transparent pixels were decoded as white, which the multiply mode leaves invisible.
+  if (object.isOverprinted || image.hadAlpha) setMultiplyBlendMode(pdf);
   const name = `Image${image.reference.id}`;
   pdf.page.xobjects[name] = image.reference;
   // In PDF image space the first row is at y = 1.

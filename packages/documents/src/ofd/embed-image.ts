@@ -1,5 +1,5 @@
 import { extractJbig2Stream } from './jbig2';
-import { decodeImage, encodeJpeg, readImageMetadata } from '../raster-image';
+import { decodeImage, encodeJpeg } from '../raster-image';
 
 import type { Size } from '../geometry';
 
@@ -10,8 +10,7 @@ const MAX_LOSSLESS_PIXELS = 500_000;
 
 export interface EmbeddedImage {
   reference: PDFKit.PDFKitReference;
-  /** The source had transparency, which was composited over white. */
-  hasAlpha: boolean;
+  hadAlpha: boolean;
 }
 
 function writeImageObject(
@@ -37,15 +36,14 @@ export async function embedImage(
   const jbig2Stream = extractJbig2Stream(bytes);
   if (jbig2Stream) {
     const encoding = { ColorSpace: 'DeviceGray', BitsPerComponent: 1, Filter: 'JBIG2Decode' };
-    return { reference: writeImageObject(pdf, jbig2Stream, encoding), hasAlpha: false };
+    return { reference: writeImageObject(pdf, jbig2Stream, encoding), hadAlpha: false };
   }
 
-  const { hasAlpha } = await readImageMetadata(bytes);
-  const image = await decodeImage(bytes, { maxSide: MAX_IMAGE_SIDE });
+  const { hadAlpha, ...image } = await decodeImage(bytes, { maxSide: MAX_IMAGE_SIDE });
   const rgb = { ColorSpace: 'DeviceRGB', BitsPerComponent: 8 };
   if (image.width * image.height <= MAX_LOSSLESS_PIXELS) {
-    return { reference: writeImageObject(pdf, image, rgb), hasAlpha };
+    return { reference: writeImageObject(pdf, image, rgb), hadAlpha };
   }
   const jpeg = { ...image, data: await encodeJpeg(image) };
-  return { reference: writeImageObject(pdf, jpeg, { ...rgb, Filter: 'DCTDecode' }), hasAlpha };
+  return { reference: writeImageObject(pdf, jpeg, { ...rgb, Filter: 'DCTDecode' }), hadAlpha };
 }
