@@ -15,7 +15,9 @@ const INVOICE_TITLE =
 const OTHER_DOCUMENT_TITLE =
   /(?:(?<!客票)行程|汇总|报销|结账|结算|确认|通知|[账帐水清订运])单|[汇明][总细]表|(?:行程|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录)|查验(?:结果|证明|凭证)|合同|folio|statement|(?:information|proforma)invoice/i;
 const INVOICE_WORD = /发票|票据|收据|[客车船]票|invoice|receipt/i;
-const INVOICE_LABEL = /(?:发票|票据)(?:代码|号码)|价税合计/;
+export const NUMBER_LABEL = /(?:发票|票据)号码/;
+/** Tells a form from a letter or bill that only quotes an invoice's number. */
+const FORM_LABEL = /[大小]写|开票人/;
 const UNMAPPED_CHARACTER = /[\p{Co}\p{Cc}\p{Cn}\ufffd]/gu;
 
 const MIN_CHARACTER_COUNT = 30;
@@ -61,5 +63,6 @@ export function classifyPage(page: TextPage): PageCategory {
     return 'other_document';
   }
   const hasInvoiceHeading = getHeadingHeight(page, INVOICE_WORD) > 0;
-  return hasInvoiceHeading || hasLabel(page, INVOICE_LABEL) ? 'invoice' : 'unknown';
+  const hasInvoiceLabels = hasLabel(page, NUMBER_LABEL) && hasLabel(page, FORM_LABEL);
+  return hasInvoiceHeading || hasInvoiceLabels ? 'invoice' : 'unknown';
 }

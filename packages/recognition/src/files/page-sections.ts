@@ -1,6 +1,6 @@
 import { convertToFractions, type PageText, type Rect } from '@shipiao/documents';
 
-import { classifyPage, findInvoiceTitles, type PageCategory } from './classify-page';
+import { classifyPage, findInvoiceTitles, NUMBER_LABEL, type PageCategory } from './classify-page';
 import { createUprightPage } from './text-lines';
 import {
   containsCenter,
@@ -15,8 +15,6 @@ import {
 
 import type { PageContent } from '../page-content';
 import type { PageRegion } from '../recognized-invoice';
-
-const NUMBER_LABEL = /(?:发票|票据)号码|No/;
 
 // Distances are multiples of the title height.
 const MIN_INVOICE_HEIGHT = 8;

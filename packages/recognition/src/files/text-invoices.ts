@@ -1,14 +1,10 @@
 import { convertToFractions } from '@shipiao/documents';
-import { isDigitalType, isVatType, type FieldBoxes } from '@shipiao/domain';
+import { getLowConfidenceFields, type FieldBoxes } from '@shipiao/domain';
 
 import { extractInvoice, type ExtractedInvoice } from '../extraction';
-import { hasLabel } from '../extraction/toolkit';
 
 import type { DocumentInvoice } from './document-result';
 import type { PageSection } from './page-sections';
-
-/** Printed on every VAT form, but not in a letter or order that lists an invoice's key fields. */
-const VAT_FORM_LABEL = /[大小]写|开票人|收款员|规格型号/;
 
 interface SectionGroup {
   /** The result for the first section alone. */
@@ -25,11 +21,21 @@ function containsNumber({ textPage }: PageSection, { firstResult }: SectionGroup
   );
 }
 
+/** A page that does not call itself an invoice must match a layout completely. */
+async function extractSection({
+  category,
+  content,
+}: PageSection): Promise<ExtractedInvoice | null> {
+  if (category === 'other_document' || category === 'unreadable') return null;
+  const result = await extractInvoice(content);
+  const isComplete = result !== null && getLowConfidenceFields(result.confidence).length === 0;
+  return category === 'invoice' || isComplete ? result : null;
+}
+
 async function groupSections(sections: PageSection[]): Promise<SectionGroup[]> {
   const groups: SectionGroup[] = [];
   for (const section of sections) {
-    const isExtractable = section.category === 'invoice' || section.category === 'unknown';
-    const result = isExtractable ? await extractInvoice(section.content) : null;
+    const result = await extractSection(section);
     const invoiceNumber = result?.fields.invoiceNumber ?? null;
     const group = groups.findLast((candidate) =>
       invoiceNumber === null
@@ -67,12 +73,6 @@ async function extractGroup(group: SectionGroup): Promise<DocumentInvoice> {
   };
 }
 
-function isQuotation({ firstResult, sections }: SectionGroup): boolean {
-  const { type } = firstResult.fields;
-  const hasForm = sections.some(({ textPage }) => hasLabel(textPage, VAT_FORM_LABEL));
-  return (isVatType(type) || isDigitalType(type)) && !hasForm;
-}
-
 interface TextResult {
   invoices: DocumentInvoice[];
   /** Sections whose text shows neither an invoice nor another type of document. */
@@ -84,7 +84,7 @@ export async function extractTextInvoices(sections: PageSection[]): Promise<Text
   const groups = await groupSections(sections);
   const groupedSections = new Set(groups.flatMap((group) => [...group.sections, ...group.annexes]));
   return {
-    invoices: await Promise.all(groups.filter((group) => !isQuotation(group)).map(extractGroup)),
+    invoices: await Promise.all(groups.map(extractGroup)),
     unresolvedSections: sections.filter(
       (section) => !groupedSections.has(section) && section.category !== 'other_document',
     ),

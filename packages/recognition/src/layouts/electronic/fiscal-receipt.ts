@@ -1,0 +1,53 @@
+import { locateName } from './shared-locators';
+import {
+  AMOUNT_FORMAT,
+  AMOUNT_IN_WORDS_FORMAT,
+  createDigitsFormat,
+  DATE_FORMAT,
+  hasLabel,
+  locateAfterLabel,
+  TAX_ID_FORMAT,
+  type Layout,
+  type Locator,
+  type ValueFormat,
+} from '../../extraction/toolkit';
+
+/** The values are filled into a separate blank form and sit up to a row above their labels. */
+const MAX_ROW_OFFSET = 0.85;
+
+const CHECK_CODE_FORMAT: ValueFormat<string> = {
+  pattern: /(?<![\dA-Za-z])[\dA-Za-z]{6}(?![\dA-Za-z])/,
+  parse: ({ text }) => text,
+};
+
+function locateValue<Value>(label: RegExp, format: ValueFormat<Value>): Locator<Value> {
+  return locateAfterLabel(label, format, { maxRowOffset: MAX_ROW_OFFSET });
+}
+
+/** 财政电子票据: the receipts of hospitals, schools, charities and authorities. They bear no VAT. */
+export const FISCAL_RECEIPT_LAYOUT: Layout = {
+  name: 'fiscal-receipt',
+  type: 'other',
+  markers: [
+    { test: /(?:票据|缴款书)\(电子\)|电子票据/, weight: 3 },
+    { test: /票据代码/, weight: 2 },
+    { test: /票据号码/, weight: 2 },
+    { test: /[交缴]款人/, weight: 2 },
+    { test: /财政[部厅局]监制|非税收入|收费票据/, weight: 2 },
+    { test: /金额合计/, weight: 1 },
+    { test: /收款单位|执收单位/, weight: 1 },
+    // A toll summary lists 票据代码 and 票据号码 as table headings.
+    { test: (page) => !hasLabel(page, /[交缴付]款人|收款单位|执收单位/), weight: -8 },
+  ],
+  fields: {
+    invoiceCode: [locateValue(/(?:票据|缴款书)代码/, createDigitsFormat(8))],
+    invoiceNumber: [locateValue(/(?:票据|缴款书)号码/, createDigitsFormat(10))],
+    issueDate: [locateValue(/(?:开票|填制)日期/, DATE_FORMAT)],
+    checkCodeLast6: [locateValue(/校验码/, CHECK_CODE_FORMAT)],
+    totalAmount: [locateValue(/小写/, AMOUNT_FORMAT), locateValue(/大写/, AMOUNT_IN_WORDS_FORMAT)],
+    sellerName: [locateName(/收款单位(?:\(盖?章\))?|执收单位名称/, MAX_ROW_OFFSET)],
+    buyerName: [locateName(/[交缴]款人(?!统)/, MAX_ROW_OFFSET)],
+    buyerTaxId: [locateValue(/信用代码/, TAX_ID_FORMAT)],
+  },
+  requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount'],
+};

@@ -1,0 +1,11 @@
+import { AIR_ITINERARY_LAYOUT } from './air-itinerary';
+import { FISCAL_RECEIPT_LAYOUT } from './fiscal-receipt';
+import { RAILWAY_TICKET_LAYOUT } from './railway-ticket';
+
+import type { Layout } from '../../extraction/toolkit';
+
+export const ELECTRONIC_LAYOUTS: Layout[] = [
+  RAILWAY_TICKET_LAYOUT,
+  AIR_ITINERARY_LAYOUT,
+  FISCAL_RECEIPT_LAYOUT,
+];
