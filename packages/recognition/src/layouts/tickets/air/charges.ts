@@ -1,0 +1,69 @@
+// The charges of an itinerary are one printed row: fare, up to three taxes, total. The values run
+// across the preprinted cells, so they are identified by their order and their two-letter tax codes.
+import {
+  findCandidates,
+  findLabels,
+  getCenterX,
+  getCharacterConfidence,
+  getRight,
+  memoizeByPage,
+  repairDigits,
+  type Candidate,
+  type Locator,
+  type TextPage,
+  type ValueFormat,
+} from '../../../extraction/toolkit';
+import { isInFormRegion } from './form-grid';
+
+const DIGIT = String.raw`[\dOoQUZIl]`;
+const REPAIRED_CONFIDENCE_FACTOR = 0.8;
+
+function getChargeDigits(groups: (string | undefined)[]): string {
+  const [yuan = '', fraction = '00'] = groups.filter((group) => group !== undefined);
+  return yuan + fraction;
+}
+
+/** "610.00", or "CNY610" as some airlines print it. */
+export const CHARGE_FORMAT: ValueFormat<number> = {
+  pattern: new RegExp(
+    String.raw`(?<![\d.:-])(\d${DIGIT}{0,4}) ?[.,] ?(${DIGIT}{2})|C[NH][YX]\s?(${DIGIT}{2,5})(?!${DIGIT}| ?[.,])`,
+  ),
+  parse: ({ groups }) => Number(repairDigits(getChargeDigits(groups).replaceAll('U', '0'))),
+  getConfidence: ({ groups, characters }) =>
+    getCharacterConfidence(characters.filter(({ text }) => new RegExp(DIGIT).test(text))) *
+    (/\D/.test(getChargeDigits(groups)) ? REPAIRED_CONFIDENCE_FACTOR : 1),
+};
+
+/** Returns the taxes and surcharges from left to right. */
+const findTaxes = memoizeByPage((page) =>
+  findCandidates(page, CHARGE_FORMAT)
+    .filter(({ box }) => isInFormRegion(page, 'taxes', box))
+    .sort((first, second) => first.box.x - second.box.x),
+);
+
+/** The fuel surcharge follows the code YQ. Its column may hold another tax with another code. */
+export function locateFuelSurcharge(page: TextPage): Candidate<number>[] {
+  const taxes = findTaxes(page);
+  const codes = findLabels(page, /Y[QO]|XT|EXEMPT/).filter(({ box }) =>
+    isInFormRegion(page, 'charges', box),
+  );
+  const fuelCode = codes.find(({ text }) => text.startsWith('Y'));
+  if (!fuelCode) {
+    const hasOtherTaxCodes = codes.some(({ text }) => text === 'XT');
+    return hasOtherTaxCodes ? [] : taxes.filter(({ box }) => isInFormRegion(page, 'fuel', box));
+  }
+  const [next] = [...taxes, ...codes]
+    .filter(({ box }) => getCenterX(box) > getRight(fuelCode.box))
+    .sort((first, second) => first.box.x - second.box.x);
+  return taxes.filter((tax) => tax === next);
+}
+
+/** Locates one of the taxes other than the fuel surcharge, counted from the left. */
+export function locateOtherTax(index: number): Locator<number> {
+  return (page) => {
+    const [fuelSurcharge] = locateFuelSurcharge(page);
+    return findTaxes(page)
+      .filter((tax) => tax !== fuelSurcharge)
+      .slice(index, index + 1);
+  };
+}

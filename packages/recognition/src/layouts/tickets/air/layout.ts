@@ -1,0 +1,101 @@
+import { CHARGE_FORMAT, locateFuelSurcharge, locateOtherTax } from './charges';
+import { locateInForm } from './form-grid';
+import {
+  checkPlausibility,
+  checkSum,
+  DATE_FORMAT,
+  getDigitConfidence,
+  locateFirst,
+  locateFlag,
+  type Layout,
+  type ValueFormat,
+} from '../../../extraction/toolkit';
+import { COMPANY_NAME_FORMAT, createHanNameFormat } from '../formats';
+import { NOT_ELECTRONIC_MARKER } from '../markers';
+
+import type { RegionOptions } from '../../../page-content';
+
+const TICKET_NUMBER_LENGTH = 13;
+/** Airlines outside the national booking system print 10 digits, but so does a clipped number. */
+const SHORT_NUMBER_CONFIDENCE_FACTOR = 0.5;
+const MS_PER_YEAR = 366 * 24 * 60 * 60 * 1000;
+
+const TICKET_NUMBER_FORMAT: ValueFormat<string> = {
+  pattern: /\d{3}[- ]?\d{6,11}/,
+  parse: ({ text }) => /^(?:\d{10}|\d{13})$/.exec(text.replace(/\D/, ''))?.[0] ?? null,
+  getConfidence: (match) =>
+    getDigitConfidence(match) *
+    (match.text.length < TICKET_NUMBER_LENGTH ? SHORT_NUMBER_CONFIDENCE_FACTOR : 1),
+};
+
+/** The two-character carrier and the flight number may follow an airport without a gap. */
+const AIRPORT_FORMAT = createHanNameFormat(
+  /(?![自至]|.航)(\p{Script=Han}[\p{Script=Han}-]+?)(?=\p{Script=Han}{2}\s?[A-Z\d]{2}\w{3}(?<!VOID.?)|.航|[^\p{Script=Han}-]|$)/u,
+);
+
+const HAN_NAME_FORMAT = createHanNameFormat(
+  /(?<!\p{Script=Han})(?!.{0,3}(?:旅客|姓名|身份))([\p{Script=Han}·]{1,12})/u,
+);
+const LATIN_NAME_FORMAT: ValueFormat<string> = {
+  pattern: /[A-Z]{2,}\/[A-Z]{2,}(?: [A-Z]+)*/,
+  parse: ({ text }) => text,
+};
+
+const locateAirports = locateInForm('airports', AIRPORT_FORMAT);
+
+/** The green channel hides the form's green security pattern. */
+const RETRIES: readonly RegionOptions[] = [
+  { channel: 'green', normalizeContrast: true, widthScale: 1.2 },
+  { channel: 'gray', normalizeContrast: true, strokeFilter: 'blur' },
+  { widthScale: 1.5 },
+];
+
+export const PAPER_AIR_LAYOUT: Layout = {
+  name: 'paper-air-itinerary',
+  type: 'air_itinerary',
+  markers: [
+    { test: /航空运|客票行程单|RECEIPTOFE|AIRTRANS/, weight: 4 },
+    { test: /印刷序号|SERIALN?UMBER/, weight: 3 },
+    { test: /电子客.号码|E-?TICKETNO/, weight: 2 },
+    { test: /填开[单日]|ISSUEDBY|DATEOFISS/, weight: 2 },
+    { test: /销售单位代号|AGENTCODE/, weight: 2 },
+    { test: /民航发展|机场建设|FAREBASIS/, weight: 1 },
+    { test: /验真|TRAVELSKY|付款凭证/, weight: 2 },
+    { test: /购买方|增值税税[率额]|开具状态/, weight: -6 },
+    NOT_ELECTRONIC_MARKER,
+  ],
+  fields: {
+    invoiceNumber: [locateInForm('ticketNumber', TICKET_NUMBER_FORMAT)],
+    issueDate: [locateInForm('issueDate', DATE_FORMAT)],
+    totalAmount: [locateInForm('total', CHARGE_FORMAT)],
+    fareAmount: [locateInForm('fare', CHARGE_FORMAT)],
+    fuelSurcharge: [locateFuelSurcharge],
+    sellerName: [locateInForm('seller', COMPANY_NAME_FORMAT)],
+    passengerName: [
+      locateFirst(
+        locateInForm('passenger', HAN_NAME_FORMAT),
+        locateInForm('passenger', LATIN_NAME_FORMAT),
+      ),
+    ],
+    travelDate: [(page) => locateInForm('flightDate', DATE_FORMAT)(page).slice(0, 1)],
+    origin: [(page) => locateAirports(page).slice(0, 1)],
+    destination: [(page) => locateAirports(page).slice(1).slice(-1)],
+    isInternational: [locateFlag(/国际\(|(?<!\p{Script=Han})国际(?!\p{Script=Han})/u)],
+    isRefundFee: [locateFlag(/退票费(?![\d%])/)],
+  },
+  auxiliaryAmounts: {
+    firstTax: [locateOtherTax(0)],
+    secondTax: [locateOtherTax(1)],
+    thirdTax: [locateOtherTax(2)],
+  },
+  crossChecks: [
+    checkSum('totalAmount', ['fareAmount'], ['fuelSurcharge', 'firstTax', 'secondTax', 'thirdTax']),
+    checkPlausibility('issueDate', (date, { getEstimates }) => {
+      const flightDate = getEstimates('travelDate')[0]?.value ?? date;
+      return Math.abs(Date.parse(date) - Date.parse(flightDate)) < MS_PER_YEAR;
+    }),
+  ],
+  requiredFields: ['invoiceNumber', 'issueDate', 'totalAmount', 'fareAmount', 'passengerName'],
+  constants: { isPassengerTransport: true },
+  retryOptions: { invoiceNumber: RETRIES, issueDate: RETRIES, totalAmount: RETRIES },
+};

@@ -1,0 +1,19 @@
+import { PAPER_AIR_LAYOUT } from './air/layout';
+import { COACH_AND_FERRY_LAYOUT } from './other/coach-and-ferry';
+import { FIXED_AMOUNT_LAYOUT } from './other/fixed-amount';
+import { GENERAL_PRINTED_LAYOUT } from './other/general';
+import { VEHICLE_SALE_LAYOUT } from './other/vehicle-sale';
+import { TAXI_LAYOUT } from './taxi/layout';
+import { PAPER_TRAIN_LAYOUT } from './train/layout';
+
+import type { Layout } from '../../extraction/toolkit';
+
+export const TICKET_LAYOUTS: readonly Layout[] = [
+  TAXI_LAYOUT,
+  PAPER_TRAIN_LAYOUT,
+  PAPER_AIR_LAYOUT,
+  GENERAL_PRINTED_LAYOUT,
+  FIXED_AMOUNT_LAYOUT,
+  COACH_AND_FERRY_LAYOUT,
+  VEHICLE_SALE_LAYOUT,
+];

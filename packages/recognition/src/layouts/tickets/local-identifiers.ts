@@ -1,0 +1,192 @@
+// The code and number of a locally printed invoice: taxi, bus, toll, fixed-amount and the like.
+import { getCenterDistance, isWithinRows, overlapsHorizontally } from './positions';
+import {
+  checkPlausibility,
+  createSearchRegion,
+  findCandidates,
+  findLabels,
+  getDigitConfidence,
+  getRight,
+  memoizeByPage,
+  repairDigits,
+  type Candidate,
+  type CrossCheck,
+  type FieldLocators,
+  type TextPage,
+  type ValueFormat,
+} from '../../extraction/toolkit';
+
+import type { RegionOptions } from '../../page-content';
+import type { Rect } from '@shipiao/documents';
+
+/** Tax authority, province, city and print year. A few cities put a letter in the batch number. */
+const CODE_STRUCTURE = /^[012](?:1[1-5]|2[1-3]|3[1-7]|4[1-6]|5[0-4]|6[1-5])\d\d[0-3]\d\w{5}$/;
+const MAX_STOCK_AGE_YEARS = 5;
+
+const CODE_LABEL = /[发票]代码|发.代码|发票代|(?<!\p{Script=Han})代码/u;
+const NUMBER_LABEL = /[发票]号码|发.号码|发票号|(?<!\p{Script=Han})号码|^N[oO]/u;
+/** The labels of other values that may have 8 or 12 digits. */
+const DECOY_LABEL = /电话|Tel|[证税工编账]号|注册号|识别[号码]|查询码|校验码|密码|单位/;
+
+const WEIGHTS = { certain: 1, likely: 0.95, possible: 0.6, unlikely: 0.2 };
+/** A value assembled from separately detected pieces may repeat or lack a digit at the joint. */
+const JOINED_CONFIDENCE_FACTOR = 0.8;
+
+function createIdentifierFormat(length: number, valuePattern: RegExp): ValueFormat<string> {
+  const findWholePiece = (text: string): string | undefined =>
+    text.split(' ').find((piece) => piece.length === length);
+  return {
+    pattern: new RegExp(
+      String.raw`(?<![\d*.~-])[\dO](?: ?[\dA-Z](?<![A-Z] ?[A-Z])){${length - 4},${length}} ?[\dO](?![\d*~-]|\.\d)`,
+    ),
+    parse: ({ text }) => {
+      const value = findWholePiece(text) ?? text.replaceAll(' ', '');
+      return [value, repairDigits(value)].find((variant) => valuePattern.test(variant)) ?? null;
+    },
+    getConfidence: (match) =>
+      getDigitConfidence(match) * (findWholePiece(match.text) ? 1 : JOINED_CONFIDENCE_FACTOR),
+  };
+}
+
+const CODE_FORMAT = createIdentifierFormat(12, /^\d{8}[\dA-HJ-NP-Z]\d{3}$/);
+const NUMBER_FORMAT = createIdentifierFormat(8, /^\d{8}$/);
+
+function isBesideLabel(page: TextPage, box: Rect, label: RegExp): boolean {
+  return findLabels(page, label).some(({ box: labelBox }) => {
+    const gap = (box.x - getRight(labelBox)) / box.height;
+    return gap > -1 && gap < 5 && isWithinRows(labelBox, box, [-0.6, 0.6]);
+  });
+}
+
+function isLabeled(page: TextPage, box: Rect, label: RegExp): boolean {
+  const isBelow = (labelBox: Rect): boolean =>
+    overlapsHorizontally(labelBox, box) && isWithinRows(box, labelBox, [0.5, 1.7]);
+  return (
+    isBesideLabel(page, box, label) || findLabels(page, label).some((match) => isBelow(match.box))
+  );
+}
+
+/** Nearly every form prints the number directly under the code. */
+function isStacked(codeBox: Rect, numberBox: Rect): boolean {
+  return overlapsHorizontally(codeBox, numberBox) && isWithinRows(numberBox, codeBox, [0.4, 1.7]);
+}
+
+/** Returns the candidates with their weights, the best first. A near miss ranks below its equals. */
+function rankCandidates(
+  candidates: Candidate<string>[],
+  getWeight: (candidate: Candidate<string>) => number,
+): Candidate<string>[] {
+  const getRank = ({ value, weight }: Candidate<string>): number => weight * (value ? 1 : 0.9);
+  return candidates
+    .map((candidate) => ({ ...candidate, weight: getWeight(candidate) }))
+    .filter(({ weight }) => weight > WEIGHTS.unlikely)
+    .sort((first, second) => getRank(second) - getRank(first));
+}
+
+/** Keeps the best candidate and its reprints. A stub may also show the next invoice's number. */
+function selectWithReprints(
+  best: Candidate<string>,
+  candidates: Candidate<string>[],
+): Candidate<string>[] {
+  return [
+    best,
+    ...candidates.filter(({ value, box }) => value && value === best.value && box !== best.box),
+  ];
+}
+
+function createLabelSearchRegions(
+  page: TextPage,
+  label: RegExp,
+  format: ValueFormat<string>,
+): Candidate<string>[] {
+  return findLabels(page, label).map(({ box: { x, y, height } }) =>
+    createSearchRegion(
+      page,
+      { x, y: y - height / 2, width: 13 * height, height: 3 * height },
+      format,
+    ),
+  );
+}
+
+const locateCode = memoizeByPage((page): Candidate<string>[] => {
+  const numbers = findCandidates(page, NUMBER_FORMAT);
+  const codes = findCandidates(page, CODE_FORMAT);
+  const [best] = rankCandidates(codes, ({ value, box }) => {
+    const hasStructure = value !== null && CODE_STRUCTURE.test(value);
+    const hasNumber = numbers.some((number) => isStacked(box, number.box));
+    if (isLabeled(page, box, CODE_LABEL)) return hasStructure ? WEIGHTS.certain : WEIGHTS.likely;
+    if (isBesideLabel(page, box, DECOY_LABEL)) return WEIGHTS.unlikely;
+    if (hasNumber) return hasStructure || value === null ? WEIGHTS.certain : WEIGHTS.possible;
+    return hasStructure ? WEIGHTS.likely : WEIGHTS.unlikely;
+  });
+  return best
+    ? selectWithReprints(best, codes)
+    : createLabelSearchRegions(page, CODE_LABEL, CODE_FORMAT);
+});
+
+/** Returns the box of the printed code, which heads the invoice. */
+export function findCodeBox(page: TextPage): Rect | undefined {
+  return locateCode(page).find(({ text }) => text !== '')?.box;
+}
+
+export function hasLocalCode(page: TextPage): boolean {
+  return locateCode(page).some(
+    ({ value }) => value?.[0] !== '0' && CODE_STRUCTURE.test(value ?? ''),
+  );
+}
+
+function locateNumber(page: TextPage): Candidate<string>[] {
+  const codeBox = findCodeBox(page);
+  const getDistance = ({ box }: Candidate<string>): number =>
+    codeBox ? getCenterDistance(box, codeBox) : 0;
+  const numbers = findCandidates(page, NUMBER_FORMAT).sort(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
+  const [best] = rankCandidates(numbers, ({ box }) => {
+    if (isBesideLabel(page, box, NUMBER_LABEL)) return WEIGHTS.certain;
+    if (isBesideLabel(page, box, DECOY_LABEL)) return WEIGHTS.unlikely;
+    const isUnderCode = codeBox !== undefined && isStacked(codeBox, box);
+    return isUnderCode || isLabeled(page, box, NUMBER_LABEL) ? WEIGHTS.certain : WEIGHTS.unlikely;
+  });
+  if (best) return selectWithReprints(best, numbers);
+  if (!codeBox) return createLabelSearchRegions(page, NUMBER_LABEL, NUMBER_FORMAT);
+
+  const { x, y, width, height } = codeBox;
+  const region = {
+    x: x - height,
+    y: y + height / 2,
+    width: width + 2 * height,
+    height: 2.5 * height,
+  };
+  return [createSearchRegion(page, region, NUMBER_FORMAT)];
+}
+
+function isDateWithinStockAge(code: string, isoDate: string): boolean {
+  const stockAge = Number(isoDate.slice(2, 4)) - Number(code.slice(5, 7));
+  return stockAge >= 0 && stockAge <= MAX_STOCK_AGE_YEARS;
+}
+
+export const LOCAL_IDENTIFIER_FIELDS: FieldLocators = {
+  invoiceCode: [locateCode],
+  invoiceNumber: [locateNumber],
+};
+
+export const LOCAL_IDENTIFIER_CHECKS: CrossCheck[] = [
+  checkPlausibility('invoiceCode', (code) => CODE_STRUCTURE.test(code)),
+  checkPlausibility('issueDate', (date, { getEstimates }) => {
+    const codes = getEstimates('invoiceCode').filter(({ value }) => CODE_STRUCTURE.test(value));
+    return codes.length === 0 || codes.some(({ value }) => isDateWithinStockAge(value, date));
+  }),
+];
+
+/** For letterpress digits, which are often pale red and therefore darkest in the green channel. */
+export const RED_PRINT_RETRIES: readonly RegionOptions[] = [
+  { channel: 'green', normalizeContrast: true },
+  { channel: 'green', strokeFilter: 'dotMatrix', widthScale: 0.85 },
+  { normalizeContrast: true, widthScale: 1.3 },
+];
+
+export const LOCAL_IDENTIFIER_RETRIES = {
+  invoiceCode: RED_PRINT_RETRIES,
+  invoiceNumber: RED_PRINT_RETRIES,
+};

@@ -1,0 +1,66 @@
+import { TAXI_CROSS_CHECKS } from './cross-checks';
+import { locateDate, locateFare, locateSurcharge, locateTotal } from './locators';
+import { DISTANCE_LABEL, findWaitingTimeBox, WAITING_LABEL } from './meter-grid';
+import { locateAfterLabel, type Layout } from '../../../extraction/toolkit';
+import { COMPANY_NAME_FORMAT } from '../formats';
+import {
+  LOCAL_IDENTIFIER_CHECKS,
+  LOCAL_IDENTIFIER_FIELDS,
+  LOCAL_IDENTIFIER_RETRIES,
+} from '../local-identifiers';
+import { LOCAL_INVOICE_MARKERS } from '../markers';
+
+import type { RegionOptions } from '../../../page-content';
+
+/** The red channel hides the stamp. Narrowing gives the wide meter digits their usual shape. */
+const METER_RETRIES: readonly RegionOptions[] = [
+  { channel: 'red', strokeFilter: 'dotMatrix', widthScale: 0.75 },
+  { channel: 'red', strokeFilter: 'dotMatrix', widthScale: 0.95 },
+  { channel: 'gray', strokeFilter: 'dotMatrix', widthScale: 0.65 },
+  { channel: 'red', strokeFilter: 'blur', normalizeContrast: true, widthScale: 0.85 },
+];
+
+export const TAXI_LAYOUT: Layout = {
+  name: 'taxi',
+  type: 'taxi',
+  markers: [
+    ...LOCAL_INVOICE_MARKERS,
+    { test: /出租|租汽?车|TAXI|TaxiNo/, weight: 2 },
+    { test: /车号|车牌/, weight: 1 },
+    { test: /[证工]号/, weight: 0.5 },
+    { test: /上车(?!地|站)|Geton|\d[:·]\d\d-\d\d[:·]\d\d/, weight: 1.5 },
+    { test: /下车|Getoff|Priceper/, weight: 1.5 },
+    { test: DISTANCE_LABEL, weight: 1.5 },
+    { test: WAITING_LABEL, weight: 2 },
+    { test: (page) => findWaitingTimeBox(page) !== undefined, weight: 1 },
+    { test: /\d(?:km|公里)|Distance|Mileage/i, weight: 1 },
+    { test: /电[召调]|叫车|卡号/, weight: 1 },
+    // A ride-hailing trip list has the same words, but is not an invoice.
+    { test: /行程单|行程人|[入出]口/, weight: -6 },
+  ],
+  fields: {
+    ...LOCAL_IDENTIFIER_FIELDS,
+    issueDate: [locateDate],
+    totalAmount: [locateTotal],
+    fareAmount: [locateFare],
+    fuelSurcharge: [locateSurcharge(/燃[油料气]|油附加/)],
+    sellerName: [locateAfterLabel(/单位名称:?/, COMPANY_NAME_FORMAT)],
+  },
+  auxiliaryAmounts: {
+    bookingFee: [locateSurcharge(/预约|叫车|电[召调]费/)],
+    otherSurcharge: [locateSurcharge(/^(?:另收)?附加费|路桥费|过[路桥]费/)],
+  },
+  crossChecks: [...LOCAL_IDENTIFIER_CHECKS, ...TAXI_CROSS_CHECKS],
+  requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount', 'fareAmount'],
+  constants: { isPassengerTransport: true },
+  fallbackFields: { travelDate: 'issueDate', fareAmount: 'totalAmount' },
+  retryOptions: {
+    ...LOCAL_IDENTIFIER_RETRIES,
+    issueDate: METER_RETRIES,
+    totalAmount: METER_RETRIES,
+    fareAmount: METER_RETRIES,
+    fuelSurcharge: METER_RETRIES.slice(0, 2),
+    bookingFee: METER_RETRIES.slice(0, 1),
+    otherSurcharge: METER_RETRIES.slice(0, 1),
+  },
+};

@@ -1,0 +1,70 @@
+import { DIGIT, repairMeterDigits, REPAIRED_CONFIDENCE_FACTOR } from './meter-digits';
+import {
+  getCharacterConfidence,
+  type TextMatch,
+  type ValueFormat,
+} from '../../../extraction/toolkit';
+
+// Some meters print # for ¥. 羊 and 半 are misrecognitions of it.
+const CURRENCY_SIGN = String.raw`[¥#羊半]\s?`;
+const POINT = String.raw` ?[.·,。] ?`;
+const YUAN = String.raw`(?:\d${DIGIT}{0,3}|[日O])`;
+const START = String.raw`(?<![\d.·]|\d:)`;
+const END = String.raw`(?!\d|[.:·]\d|\s?[kK公]|元\/)`;
+
+// Each alternative captures the digits before and after the decimal point.
+const AMOUNT_PATTERNS = [
+  String.raw`${CURRENCY_SIGN}(${YUAN})(?:${POINT}|[:#-])(${DIGIT}{1,2})${END}元?`,
+  String.raw`${START}(${YUAN})${POINT}(${DIGIT}{2})${END}元?`,
+  String.raw`${START}(${YUAN})(?:${POINT}|[: -])(${DIGIT}{1,2})元(?!\/)`,
+  String.raw`(?:${CURRENCY_SIGN}|${START})(\d{1,5})()元(?!\/)`,
+  String.raw`¥\s?(\d{1,5})()${END}`,
+];
+
+const MISSING_POINT_CONFIDENCE_FACTOR = 0.6;
+const FRACTIONAL_JIAO_CONFIDENCE_FACTOR = 0.3;
+
+interface MeterAmount {
+  fen: number;
+  confidenceFactor: number;
+}
+
+function interpretDigits(yuan: string, fraction: string): MeterAmount {
+  // "2600元" is 26.00 with an unrecognized point far more often than a 2,600 yuan ride.
+  if (fraction === '' && /^\d{2,}0$/.test(yuan)) {
+    return { fen: Number(yuan), confidenceFactor: MISSING_POINT_CONFIDENCE_FACTOR };
+  }
+  const digits = yuan + fraction.padEnd(2, '0');
+  if (digits.endsWith('0')) return { fen: Number(digits), confidenceFactor: 1 };
+  // Meters count in steps of 0.10 yuan, so a final 6, 8 or 9 is a slashed zero.
+  return /[689]$/.test(digits)
+    ? { fen: Number(digits.slice(0, -1)) * 10, confidenceFactor: REPAIRED_CONFIDENCE_FACTOR }
+    : { fen: Number(digits), confidenceFactor: FRACTIONAL_JIAO_CONFIDENCE_FACTOR };
+}
+
+function interpretMatch({ groups }: TextMatch): MeterAmount {
+  const [yuan = '', fraction = ''] = groups.filter((group) => group !== undefined);
+  return interpretDigits(repairMeterDigits(yuan), repairMeterDigits(fraction));
+}
+
+/** A charge as taximeters print it: "¥16.50", "16.5元", "#16·50" or "16元". */
+export const METER_AMOUNT_FORMAT: ValueFormat<number> = {
+  pattern: new RegExp(AMOUNT_PATTERNS.join('|')),
+  parse: (match) => interpretMatch(match).fen,
+  getConfidence: (match) => {
+    const digits = match.characters.filter(({ text }) => /\d/.test(repairMeterDigits(text)));
+    return getCharacterConfidence(digits) * interpretMatch(match).confidenceFactor;
+  },
+};
+
+/** The lowest flag-fall in use, in fen. Unit prices and surcharges are nearly always below it. */
+const MIN_FARE = 400;
+
+/** A smaller amount is a near miss: a fare that lost a digit, or the value of another row. */
+export const FARE_FORMAT: ValueFormat<number> = {
+  ...METER_AMOUNT_FORMAT,
+  parse: (match) => {
+    const { fen } = interpretMatch(match);
+    return fen >= MIN_FARE ? fen : null;
+  },
+};

@@ -1,0 +1,99 @@
+// A taximeter prints a right-aligned column of values on a roll with preprinted labels. The paper
+// feed is imprecise, so the whole column may be more than a row above or below its labels. Values
+// with an unmistakable shape reveal that offset, which then gives the cell of every other label.
+import { METER_DATE_FORMAT } from './meter-date';
+import {
+  findCandidates,
+  findLabels,
+  findText,
+  getCenterY,
+  getRight,
+  memoizeByPage,
+  type TextPage,
+} from '../../../extraction/toolkit';
+import { findNearestRow, isWithinRows } from '../positions';
+
+import type { Rect } from '@shipiao/documents';
+
+export const DATE_LABEL = /日期|^期/;
+export const WAITING_LABEL = /等[候侯待]|[候侯计]时|低速|^候/;
+export const DISTANCE_LABEL = /[里计路]程/;
+
+/** Hours, minutes and seconds. The hours are nearly always 00, in slashed zeros. */
+const DURATION_PATTERN =
+  /(?<![\d.·-])[089O日][\dO日] ?[:.·*] ?[\d日]{2} ?[:.·*] ?[\d日]{2}(?![\d·-])/;
+/** Also accepts a colon that was lost or recognized as 1 or 8. Only safe next to the label. */
+const LOOSE_DURATION_PATTERN = /(?<![\d.·¥-])[089][089] ?[:.·*18]? ?\d\d ?[:.·*18] ?\d\d(?![\d元])/;
+export const DISTANCE_PATTERN = /(?:(\d{1,3}) ?[.·] ?(\d\d?)|\d*) ?(?:[kK][mMnH]|公里|(?<=\d)公)/;
+const TIME_RANGE_PATTERN = /\d\d[:·.]\d\d ?- ?\d\d[:·.]\d\d/;
+
+/** In label heights. */
+const MAX_PRINT_OFFSET = 2.6;
+/** In value heights. */
+const CELL_PADDING = 0.3;
+/** The distance from a label's left edge to the column's right edge, in label heights. */
+const DEFAULT_COLUMN_WIDTH = 9;
+
+interface Anchor {
+  /** The box of the label. */
+  box: Rect;
+  valueBox: Rect;
+}
+
+export interface MeterCell {
+  box: Rect;
+  /** False if no anchor was found, so that the cell is only assumed to be level with its label. */
+  isCalibrated: boolean;
+}
+
+function findAnchor(page: TextPage, label: RegExp, values: { box: Rect }[]): Anchor | undefined {
+  const [anchor] = findLabels(page, label).flatMap(({ box }) => {
+    const nearbyValues = values.filter(
+      (value) =>
+        value.box.x > box.x && isWithinRows(value.box, box, [-MAX_PRINT_OFFSET, MAX_PRINT_OFFSET]),
+    );
+    const value = findNearestRow(nearbyValues, box);
+    return value ? [{ box, valueBox: value.box }] : [];
+  });
+  return anchor;
+}
+
+function findWaitingAnchor(page: TextPage): Anchor | undefined {
+  return (
+    findAnchor(page, WAITING_LABEL, findText(page, DURATION_PATTERN)) ??
+    findAnchor(page, WAITING_LABEL, findText(page, LOOSE_DURATION_PATTERN))
+  );
+}
+
+/** Returns the box of the waiting time, which is the last value above the fare on most forms. */
+export function findWaitingTimeBox(page: TextPage): Rect | undefined {
+  return findWaitingAnchor(page)?.valueBox ?? findText(page, DURATION_PATTERN).at(-1)?.box;
+}
+
+const findAnchors = memoizeByPage((page): Anchor[] => {
+  const dates = findCandidates(page, METER_DATE_FORMAT).filter(({ value }) => value !== null);
+  const distances = findText(page, DISTANCE_PATTERN).filter(({ text }) => /\d|^k/.test(text));
+  return [
+    findAnchor(page, DATE_LABEL, dates),
+    findAnchor(page, /(?<!候)时间/, findText(page, TIME_RANGE_PATTERN)),
+    findAnchor(page, DISTANCE_LABEL, distances.slice(-1)),
+    findWaitingAnchor(page),
+  ].filter((anchor) => anchor !== undefined);
+});
+
+/** Predicts where the value of `label` is printed. `aspectRatio` is the cell's width per height. */
+export function predictCell(page: TextPage, label: RegExp, aspectRatio: number): MeterCell | null {
+  const labelBox = findLabels(page, label)[0]?.box;
+  if (!labelBox) return null;
+
+  const anchor = findNearestRow(findAnchors(page), labelBox);
+  const { box, valueBox } = anchor ?? {
+    box: labelBox,
+    valueBox: { ...labelBox, width: DEFAULT_COLUMN_WIDTH * labelBox.height },
+  };
+  const { height } = valueBox;
+  const width = aspectRatio * height;
+  const x = getRight(valueBox) + CELL_PADDING * height - width;
+  const y = valueBox.y + getCenterY(labelBox) - getCenterY(box);
+  return { box: { x, y, width, height }, isCalibrated: anchor !== undefined };
+}
