@@ -13,7 +13,6 @@ import { getReimbursement, getReimbursementRow } from './reimbursement-repositor
 import { advanceState, assertNotPaid, resetToDraft } from './reimbursement-state';
 import { reimbursements, type ReimbursementRow } from './tables';
 import { deleteFiles } from '../files/stored-files';
-import { getInvoiceRows } from '../invoices/invoice-repository';
 
 import type { UserTransaction } from '../database/user-transaction';
 
@@ -25,7 +24,7 @@ export async function createReimbursement(
 ): Promise<Reimbursement> {
   const id = randomUUID();
   await tx.db.insert(reimbursements).values({ ...details, id, userId: tx.userId });
-  await addMembers(tx, id, await getInvoiceRows(tx, invoiceIds));
+  await addMembers(tx, id, invoiceIds);
   return getReimbursement(tx, id);
 }
 
@@ -35,15 +34,15 @@ async function updateContent(
   row: ReimbursementRow,
   update: ReimbursementUpdate,
 ): Promise<void> {
-  const { addedRows, removedRows } = await computeMembershipChange(tx, row.id, update);
+  const { addedIds, removedRows } = await computeMembershipChange(tx, row.id, update);
   const hasDetailChanges = DETAIL_NAMES.some(
     (name) => update[name] !== undefined && update[name] !== row[name],
   );
-  if (!hasDetailChanges && addedRows.length === 0 && removedRows.length === 0) return;
+  if (!hasDetailChanges && addedIds.length === 0 && removedRows.length === 0) return;
 
   const { title, purpose, department } = update;
   await resetToDraft(tx, row, { title, purpose, department });
-  await addMembers(tx, row.id, addedRows);
+  await addMembers(tx, row.id, addedIds);
   await removeMembers(tx, removedRows);
 }
 
