@@ -19,7 +19,7 @@ export const fieldErrorTranslations = defineTranslations('fieldErrors', {
     date_in_future: 'Issue date can’t be in the future',
     total_not_positive: 'Total must be greater than 0',
     sum_mismatch: 'Amount before tax plus tax must equal the total',
-  } satisfies Record<FieldErrorCode, string>,
+  } satisfies Record<FieldErrorCode | 'invalid_email', string>,
   zh: {
     required: '请填写此项',
     too_long: '内容过长',
