@@ -5,13 +5,22 @@ import { build, type Plugin } from 'esbuild';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'dist');
 
+const NESTED_DEPENDENCY_PATTERN = /^(?:\.\.\/)+packages\/[^/]+\/node_modules\//;
+
 /** Bundles the workspaces, which are TypeScript source, and leaves npm packages in node_modules. */
 const externalizeDependencies: Plugin = {
   name: 'externalize-dependencies',
   setup(builder) {
-    builder.onResolve({ filter: /^[^./]/ }, ({ path: specifier }) =>
-      specifier.startsWith('@shipiao/') ? undefined : { external: true },
-    );
+    builder.onResolve({ filter: /^[^./]/ }, async ({ path: name, importer, kind, resolveDir }) => {
+      // The `resolve` call below comes back through this hook, without an importer.
+      if (importer === '' || name.startsWith('@shipiao/')) return undefined;
+
+      // By name, a dependency that npm could not hoist would resolve to another version from dist/.
+      const resolved = await builder.resolve(name, { kind, resolveDir });
+      const relativePath = path.relative(OUTPUT_DIRECTORY, resolved.path);
+      const isNested = NESTED_DEPENDENCY_PATTERN.test(relativePath);
+      return { path: isNested ? relativePath : name, external: true };
+    });
   },
 };
 
@@ -29,7 +38,7 @@ await build({
   entryPoints: {
     main: './src/main.ts',
     'import-sellers': './src/verification/import-sellers-command.ts',
-    'workers/document-worker': './src/workers/document-tasks.ts',
-    'workers/recognition-worker': './src/workers/recognition-tasks.ts',
+    'document-worker': './src/workers/document-tasks.ts',
+    'recognition-worker': './src/workers/recognition-tasks.ts',
   },
 });

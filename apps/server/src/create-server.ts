@@ -55,7 +55,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
     async stop() {
       await Promise.all([app.close(), smtpListener.stop(), jobRunner.stop()]);
-      await Promise.all([context.recognitionPool.stop(), context.documentPool.stop()]);
+      context.recognitionPool.stop();
+      context.documentPool.stop();
       await pool.end();
     },
   };

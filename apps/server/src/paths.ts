@@ -6,5 +6,5 @@ function resolvePath(relativePath: string): string {
 }
 
 export const MIGRATIONS_DIRECTORY = resolvePath('../migrations');
-export const RECOGNITION_WORKER_PATH = resolvePath('workers/recognition-worker.js');
-export const DOCUMENT_WORKER_PATH = resolvePath('workers/document-worker.js');
+export const RECOGNITION_WORKER_PATH = resolvePath('recognition-worker.js');
+export const DOCUMENT_WORKER_PATH = resolvePath('document-worker.js');

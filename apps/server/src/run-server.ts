@@ -34,6 +34,7 @@ export async function runServer(options: ServerOptions): ReturnType<Server['star
   await Promise.all([recognitionPool.start(), documentPool.start()]).catch(
     (error) => draining ?? rethrowAsStartupError('Cannot start the workers')(error),
   );
-  server.context.log.info(addresses, 'Ready');
+  const workerPids = [...recognitionPool.getProcessIds(), ...documentPool.getProcessIds()];
+  server.context.log.info({ ...addresses, workerPids }, 'Ready');
   return addresses;
 }

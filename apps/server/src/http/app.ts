@@ -42,6 +42,7 @@ export async function createApp(settings: Settings, corsOrigin?: RegExp): Promis
     trustProxy: settings.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -51,6 +52,7 @@ export async function createApp(settings: Settings, corsOrigin?: RegExp): Promis
     throw new ApiError('not_found', `No ${request.method} route matches the path`);
   });
   allowEmptyJsonBody(app);
+  closeConnectionsWhenDrained(app);
 
   await app.register(fastifyHelmet, { crossOriginResourcePolicy: corsOrigin === undefined });
   if (corsOrigin) {
@@ -70,6 +72,13 @@ export async function createApp(settings: Settings, corsOrigin?: RegExp): Promis
   });
   await registerOpenApi(app);
   return app;
+}
+
+/** `close` ends only the connections that are idle at that moment, then waits for the others. */
+function closeConnectionsWhenDrained(app: App): void {
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
 }
 
 /** Many clients send a JSON Content-Type on every call. Fastify rejects those without a body. */

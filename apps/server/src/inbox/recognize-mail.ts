@@ -53,7 +53,11 @@ async function recognizePart(
     if ((await detectFormat(part.content)) === 'image') {
       return createSkippedResult(part.fileName, 'no_invoice', fileKey);
     }
-    return { copies: await recognizeFile(context, userId, { fileKey }), skippedParts: [] };
+    const { copies, skippedEntryCodes } = await recognizeFile(context, userId, { fileKey });
+    const skippedParts = skippedEntryCodes.flatMap(
+      (errorCode) => createSkippedResult(part.fileName, errorCode).skippedParts,
+    );
+    return { copies, skippedParts };
   } catch (error) {
     const errorCode = getPartErrorCode(context, error);
     if (OVERRIDABLE_ERROR_CODES.includes(errorCode)) {

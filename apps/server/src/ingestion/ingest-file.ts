@@ -14,22 +14,21 @@ export async function ingestFile(
   context: ServerContext,
   userId: string,
   request: EndpointRequest<typeof invoiceEndpoints.recognize>['body'],
-): Promise<InvoiceRow[]> {
+): Promise<{ rows: InvoiceRow[]; skippedFileCount?: number }> {
   const { fileKey, source } = request;
   const scope = { db: context.db, userId };
   const { expiresAt } = await getFileRow(scope, fileKey);
   const earlierRows = expiresAt === null ? await findInvoicesOfFile(scope, fileKey) : [];
-  if (earlierRows.length > 0) return earlierRows;
+  if (earlierRows.length > 0) return { rows: earlierRows };
 
-  const copies = await recognizeFile(context, userId, request);
+  const { copies, skippedEntryCodes } = await recognizeFile(context, userId, request);
   const { createdRows, existingIds } = await runUserTransaction(context.db, userId, async (tx) => {
     const folderId = await resolveFolderId(tx, request.folderId ?? null);
     return storeInvoices(tx, copies, { source, folderId });
   });
-  if (createdRows.length > 0) return createdRows;
 
-  // Nothing is new: a concurrent retry stored this upload first, or another upload has its content.
-  const concurrentRows = await findInvoicesOfFile(scope, fileKey);
-  if (concurrentRows.length === 0) throw createDuplicateFileError(existingIds[0]);
-  return concurrentRows;
+  // If nothing is new, either a concurrent retry stored this upload or another one has its content.
+  const rows = createdRows.length > 0 ? createdRows : await findInvoicesOfFile(scope, fileKey);
+  if (rows.length === 0) throw createDuplicateFileError(existingIds[0]);
+  return { rows, skippedFileCount: skippedEntryCodes.length || undefined };
 }

@@ -5,6 +5,7 @@ import { computeSha256 } from '../sha256';
 
 import type { ServerContext } from '../context';
 import type { UserScope } from '../database/user-transaction';
+import type { ErrorCode } from '@shipiao/domain';
 import type { RecognizedInvoice } from '@shipiao/recognition';
 
 type StoredFile = Pick<FileLink, 'fileKey' | 'sha256'>;
@@ -14,6 +15,12 @@ export interface InvoiceCopy extends RecognizedInvoice {
   documentLink: FileLink;
   /** The ZIP that the document was unpacked from. */
   archiveLink: FileLink | null;
+}
+
+interface FileRecognition {
+  copies: InvoiceCopy[];
+  /** The error code of each ZIP entry that could not be read. */
+  skippedEntryCodes: ErrorCode[];
 }
 
 /** Rejects a repeated upload, unless some of the invoices in it have been deleted since. */
@@ -84,19 +91,23 @@ export async function recognizeFile(
   context: ServerContext,
   userId: string,
   { fileKey, allowUnrecognized = false }: { fileKey: string; allowUnrecognized?: boolean },
-): Promise<InvoiceCopy[]> {
+): Promise<FileRecognition> {
   const { db, fileStore, recognitionPool } = context;
   const file = { fileKey, sha256: computeSha256(await fileStore.read(userId, fileKey)) };
   await assertNotImported({ db, userId }, file);
 
-  const filePath = fileStore.getPath(userId, fileKey);
-  const invoices = await recognitionPool.run('recognizeInvoices', filePath, allowUnrecognized);
+  const { invoices, skippedEntryCodes } = await recognitionPool.run(
+    'recognizeInvoices',
+    fileStore.getPath(userId, fileKey),
+    allowUnrecognized,
+  );
   const isArchive = invoices.some(({ location }) => location.entryIndexes.length > 0);
-  if (isArchive) return unpackArchive(context, userId, file, invoices);
-
-  return invoices.map((invoice) => ({
-    ...invoice,
-    documentLink: createLink(file, invoice, invoices),
-    archiveLink: null,
-  }));
+  const copies = isArchive
+    ? await unpackArchive(context, userId, file, invoices)
+    : invoices.map((invoice) => ({
+        ...invoice,
+        documentLink: createLink(file, invoice, invoices),
+        archiveLink: null,
+      }));
+  return { copies, skippedEntryCodes };
 }

@@ -20,8 +20,8 @@ export function registerInvoiceRoutes(app: App, context: ServerContext): void {
   app.route({
     ...invoiceEndpoints.recognize,
     handler: async ({ user, body }) => {
-      const rows = await ingestFile(context, user.id, body);
-      return { invoices: rows.map(toInvoice) };
+      const { rows, skippedFileCount } = await ingestFile(context, user.id, body);
+      return { invoices: rows.map(toInvoice), skippedFileCount };
     },
   });
 

@@ -13,12 +13,13 @@ const RECOGNITION_QUEUE_LENGTH_PER_WORKER = 20;
 const DOCUMENT_QUEUE_LENGTH_PER_WORKER = 100;
 
 export function createRecognitionPool(settings: Settings): WorkerPool<RecognitionTasks> {
-  // onnxruntime reads the process environment, of which a worker thread only has a copy.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
   return new WorkerPool({
     workerPath: RECOGNITION_WORKER_PATH,
     workerCount: settings.recognitionWorkers,
-    workerData: { threadCount: settings.recognitionThreads, modelDirectory: settings.ocrModelDir },
+    workerOptions: {
+      threadCount: settings.recognitionThreads,
+      modelDirectory: settings.ocrModelDir,
+    },
     maxQueueLength: settings.recognitionWorkers * RECOGNITION_QUEUE_LENGTH_PER_WORKER,
     timeoutMs: TASK_TIMEOUT_MS,
   });

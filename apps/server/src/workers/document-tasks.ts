@@ -1,4 +1,4 @@
-import { createTaskHandler } from './task-protocol';
+import { serveTasks } from './task-protocol';
 import { parseMailFile } from '../inbox/parse-mail';
 import * as invoiceTasks from '../invoices/worker-tasks';
 import * as pdfTasks from '../pdf/worker-tasks';
@@ -8,4 +8,4 @@ const tasks = { parseMailFile, ...invoiceTasks, ...pdfTasks, ...verificationTask
 
 export type DocumentTasks = typeof tasks;
 
-export default createTaskHandler(tasks);
+serveTasks(tasks);

@@ -1,22 +1,28 @@
 import { readFile } from 'node:fs/promises';
-import { workerData } from 'node:worker_threads';
 
 import { createRecognizer, type RecognizedInvoice } from '@shipiao/recognition';
 
-import { createTaskHandler } from './task-protocol';
+import { getWorkerOptions, serveTasks } from './task-protocol';
 
-const recognizer = await createRecognizer(workerData);
+import type { ErrorCode } from '@shipiao/domain';
+
+const recognizer = await createRecognizer(getWorkerOptions());
 
 /** Takes a path, so that a queued task holds no file content in memory. */
 async function recognizeInvoices(
   filePath: string,
   allowUnrecognized: boolean,
-): Promise<RecognizedInvoice[]> {
-  return recognizer.recognize(await readFile(filePath), { allowUnrecognized });
+): Promise<{ invoices: RecognizedInvoice[]; skippedEntryCodes: ErrorCode[] }> {
+  const skippedEntryCodes: ErrorCode[] = [];
+  const invoices = await recognizer.recognize(await readFile(filePath), {
+    allowUnrecognized,
+    onSkippedEntry: (error) => skippedEntryCodes.push(error.code),
+  });
+  return { invoices, skippedEntryCodes };
 }
 
 const tasks = { recognizeInvoices };
 
 export type RecognitionTasks = typeof tasks;
 
-export default createTaskHandler(tasks);
+serveTasks(tasks);

@@ -2,25 +2,41 @@ import { isErrorCode, type ErrorCode } from '@shipiao/domain';
 
 export type TaskMap = Record<string, (...args: never[]) => unknown>;
 
-/** Null asks only whether the worker has loaded. */
-export type TaskRequest = { name: string; args: unknown[] } | null;
+export interface TaskRequest {
+  name: string;
+  args: unknown[];
+}
 
-/** Structured cloning drops an error's `code`, so an expected failure is returned as a value. */
-export type TaskResponse = { result: unknown } | { errorCode: ErrorCode; message: string };
+/** Structured cloning drops an error's `code`, so an expected failure has a form of its own. */
+export type TaskResponse =
+  { result: unknown } | { errorCode: ErrorCode; message: string } | { unexpectedError: Error };
 
-/** Creates the default export of a worker that runs `tasks` by name. */
-export function createTaskHandler(tasks: TaskMap): (request: TaskRequest) => Promise<TaskResponse> {
-  return async (request) => {
-    if (request === null) return { result: null };
-    const runTask = tasks[request.name];
-    if (!runTask) throw new Error(`Unknown worker task ${request.name}`);
-    try {
-      return { result: await runTask(...(request.args as never[])) };
-    } catch (error) {
-      if (error instanceof Error && 'code' in error && isErrorCode(error.code)) {
-        return { errorCode: error.code, message: error.message };
-      }
-      throw error;
-    }
-  };
+async function runTask(tasks: TaskMap, { name, args }: TaskRequest): Promise<TaskResponse> {
+  try {
+    const task = tasks[name];
+    if (!task) throw new Error(`Unknown worker task ${name}`);
+    return { result: await task(...(args as never[])) };
+  } catch (error) {
+    if (!(error instanceof Error)) return { unexpectedError: new Error(String(error)) };
+    return 'code' in error && isErrorCode(error.code)
+      ? { errorCode: error.code, message: error.message }
+      : { unexpectedError: error };
+  }
+}
+
+/** Returns the `workerOptions` of the pool that forked this process. */
+export function getWorkerOptions<Options>(): Options {
+  return JSON.parse(process.argv[2] ?? '{}');
+}
+
+/** Reports to the pool that this worker process has loaded, then runs the tasks that it sends. */
+export function serveTasks(tasks: TaskMap): void {
+  // Terminals and systemd signal the whole process group, but a draining server needs its workers.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+  process.on('disconnect', () => process.exit());
+  process.on('message', async (request: TaskRequest) => {
+    const response = await runTask(tasks, request);
+    if (process.connected) process.send?.(response);
+  });
+  if (process.connected) process.send?.('ready');
 }

@@ -1,39 +1,39 @@
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 
+import { WorkerProcess } from './worker-process';
 import { SECOND_MS } from '../durations';
 import { ApiError } from '../http/api-error';
 
 import type { TaskMap, TaskRequest, TaskResponse } from './task-protocol';
 
-// Exhausting this heap ends only the worker, whereas exhausting the machine ends the server.
-const WORKER_HEAP_LIMIT_MB = 1024;
-
 interface WorkerPoolOptions {
   workerPath: string;
   workerCount: number;
-  workerData?: unknown;
+  /** Passed to each worker as JSON. */
+  workerOptions?: object;
   /** Tasks beyond this many waiting ones are rejected with `server_busy`. */
   maxQueueLength: number;
   /** Limits a task's running time. Time spent in the queue does not count. */
   timeoutMs: number;
 }
 
-/** Runs the functions in `Tasks` on worker threads, which start on first use. */
+/** Runs the functions in `Tasks` in worker processes, which are started and replaced on demand. */
 export class WorkerPool<Tasks extends TaskMap> {
-  // Piscina's own maxQueue does not count tasks that have an abort signal.
   readonly #limit: ReturnType<typeof pLimit>;
-  #piscina?: Piscina<TaskRequest, TaskResponse>;
+  readonly #workers = new Set<WorkerProcess>();
+  /** A stack, so that under light load every task reuses the worker whose caches are warm. */
+  readonly #idleWorkers: WorkerProcess[] = [];
   #startup?: Promise<unknown>;
+  #isStopped = false;
 
   constructor(private readonly options: WorkerPoolOptions) {
     this.#limit = pLimit(options.workerCount);
   }
 
-  /** Resolves once every worker has loaded. */
+  /** Starts all workers ahead of their first task, and resolves when they have loaded. */
   async start(): Promise<void> {
     this.#startup ??= Promise.all(
-      Array.from({ length: this.options.workerCount }, () => this.#getPiscina().run(null)),
+      Array.from({ length: this.options.workerCount }, () => this.#useWorker(async () => null)),
     );
     await this.#startup;
   }
@@ -46,44 +46,58 @@ export class WorkerPool<Tasks extends TaskMap> {
     if (this.#limit.activeCount + this.#limit.pendingCount >= workerCount + maxQueueLength) {
       throw new ApiError('server_busy', `The queue of ${maxQueueLength} tasks is full`);
     }
-    const response = await this.#limit(() => this.#runWithTimeout({ name, args }));
+    // Tasks have no side effects, so one whose worker was killed from outside can run again.
+    const response = (await this.#runTask({ name, args })) ?? (await this.#runTask({ name, args }));
+    if (response === null) throw new Error(`Task ${name} crashed two workers`);
     if ('errorCode' in response) throw new ApiError(response.errorCode, response.message);
+    if ('unexpectedError' in response) throw response.unexpectedError;
     return response.result as Awaited<ReturnType<Tasks[Name]>>;
   }
 
-  async stop(): Promise<void> {
-    await this.#piscina?.close();
+  getProcessIds(): number[] {
+    return [...this.#workers].flatMap((worker) => (worker.hasExited ? [] : (worker.pid ?? [])));
   }
 
-  #getPiscina(): Piscina<TaskRequest, TaskResponse> {
-    if (!this.#piscina) {
-      this.#piscina = new Piscina({
-        filename: this.options.workerPath,
-        minThreads: this.options.workerCount,
-        maxThreads: this.options.workerCount,
-        workerData: this.options.workerData,
-        resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
-        // A worker that blocks in Atomics.wait cannot run the finalizers that free native memory.
-        atomics: 'disabled',
-      });
-      // Piscina replaces a worker that fails while idle, but an unhandled event ends the process.
-      this.#piscina.on('error', () => undefined);
-    }
-    return this.#piscina;
+  stop(): void {
+    this.#isStopped = true;
+    for (const worker of this.#workers) worker.kill();
   }
 
-  async #runWithTimeout(request: TaskRequest): Promise<TaskResponse> {
-    await this.start();
+  #acquireWorker(): WorkerProcess {
+    if (this.#isStopped) throw new ApiError('server_busy', 'The server is shutting down');
+    const idleWorker = this.#idleWorkers.pop();
+    if (idleWorker && !idleWorker.hasExited) return idleWorker;
+
+    if (idleWorker) this.#workers.delete(idleWorker);
+    const worker = new WorkerProcess(this.options.workerPath, this.options.workerOptions);
+    this.#workers.add(worker);
+    return worker;
+  }
+
+  #useWorker<Result>(operation: (worker: WorkerProcess) => Promise<Result>): Promise<Result> {
+    return this.#limit(async () => {
+      const worker = this.#acquireWorker();
+      try {
+        const hasLoaded = await worker.startup;
+        if (!hasLoaded) throw new Error(`Worker ${this.options.workerPath} exited while loading`);
+        return await operation(worker);
+      } finally {
+        this.#idleWorkers.push(worker);
+      }
+    });
+  }
+
+  #runTask(request: TaskRequest): Promise<TaskResponse | null> {
     const { timeoutMs } = this.options;
-    const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), timeoutMs);
-    try {
-      return await this.#getPiscina().run(request, { signal: abortController.signal });
-    } catch (error) {
-      if (!abortController.signal.aborted) throw error;
+    return this.#useWorker(async (worker) => {
+      let hasTimedOut = false;
+      const timer = setTimeout(() => {
+        hasTimedOut = true;
+        worker.kill();
+      }, timeoutMs);
+      const response = await worker.runTask(request).finally(() => clearTimeout(timer));
+      if (!hasTimedOut) return response;
       throw new ApiError('processing_timeout', `Processing exceeded ${timeoutMs / SECOND_MS} s`);
-    } finally {
-      clearTimeout(timer);
-    }
+    });
   }
 }

@@ -24,7 +24,13 @@ export const invoiceEndpoints = {
         /** Creates an empty draft for a file that would be rejected with `no_invoice`. */
         allowUnrecognized: z.boolean().optional(),
       }),
-      response: { 200: z.object({ invoices: z.array(invoiceSchema) }) },
+      response: {
+        200: z.object({
+          invoices: z.array(invoiceSchema),
+          /** Damaged or protected files in a ZIP whose other files were read. Absent on a retry. */
+          skippedFileCount: z.int().optional(),
+        }),
+      },
     },
   },
   listChanges: {

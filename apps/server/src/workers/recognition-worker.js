@@ -1,5 +1,0 @@
-// Worker threads do not inherit the TypeScript loader. The build replaces this file with a bundle.
-import { register } from 'tsx/esm/api';
-
-register();
-export default (await import('./recognition-tasks.ts')).default;

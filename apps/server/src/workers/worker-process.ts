@@ -1,0 +1,53 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+
+import type { TaskRequest, TaskResponse } from './task-protocol';
+
+/**
+ * A child process that runs one task at a time. A worker thread would not do: terminating one
+ * during inference makes onnxruntime abort the whole process, as does any crash in native code.
+ */
+export class WorkerProcess {
+  /** Resolves when the worker has loaded, with false if it exited instead. */
+  readonly startup: Promise<boolean>;
+  readonly #child: ChildProcess;
+  readonly #exitController = new AbortController();
+
+  constructor(workerPath: string, workerOptions: object = {}) {
+    this.#child = fork(workerPath, [JSON.stringify(workerOptions)], {
+      env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
+      execArgv: [],
+      serialization: 'advanced',
+    });
+    for (const eventName of ['exit', 'error']) {
+      this.#child.on(eventName, () => this.#exitController.abort());
+    }
+    this.startup = this.#receiveMessage().then((message) => message !== null);
+  }
+
+  get pid(): number | undefined {
+    return this.#child.pid;
+  }
+
+  get hasExited(): boolean {
+    return this.#exitController.signal.aborted;
+  }
+
+  /** Resolves with null if the worker exits before it responds. */
+  runTask(request: TaskRequest): Promise<TaskResponse | null> {
+    this.#child.send(request);
+    return this.#receiveMessage();
+  }
+
+  kill(): void {
+    this.#exitController.abort();
+    this.#child.kill('SIGKILL');
+  }
+
+  #receiveMessage(): Promise<TaskResponse | null> {
+    return once(this.#child, 'message', { signal: this.#exitController.signal }).then(
+      ([message]) => message,
+      () => null,
+    );
+  }
+}
