@@ -1,9 +1,9 @@
 import { folderEndpoints, type Folder } from '@shipiao/domain';
-import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getQueryLoadState } from '@/components/query-load-state';
 import { useTranslations } from '@/i18n';
 import { useApi } from '@/providers/session-context';
-import { ApiError } from '@/services/api/api-error';
 
 import { FOLDERS_KEY } from '../folder-repository';
 import { folderTranslations } from '../translations';
@@ -11,7 +11,6 @@ import { folderTranslations } from '../translations';
 import type { LoadState } from '@/components/data-boundary';
 
 const NO_FOLDERS: readonly Folder[] = [];
-const OFFLINE_ERROR = new ApiError('network_error');
 
 interface FoldersResult extends LoadState {
   /** In no particular order. */
@@ -27,22 +26,17 @@ export function useFolders(): FoldersResult {
   const hasNoPendingWrites = (): boolean =>
     queryClient.isMutating({ mutationKey: FOLDERS_KEY }) === 0;
 
-  const { data, error, isPaused, refetch } = useQuery({
+  const query = useQuery({
     queryKey: FOLDERS_KEY,
     queryFn: async () => (await api.request(folderEndpoints.list)).folders,
     refetchOnMount: hasNoPendingWrites,
     refetchOnWindowFocus: hasNoPendingWrites,
   });
 
-  const isLoaded = data !== undefined;
-  const loadError = isPaused && !isLoaded ? OFFLINE_ERROR : error;
   return {
-    folders: data ?? NO_FOLDERS,
-    isLoaded,
-    isLoading: !isLoaded && loadError === null,
-    error: loadError,
-    // Offline, a refetch would stay pending until the device reconnects.
-    refresh: async () => onlineManager.isOnline() && refetch(),
+    ...getQueryLoadState(query),
+    folders: query.data ?? NO_FOLDERS,
+    isLoaded: query.data !== undefined,
   };
 }
 

@@ -1,0 +1,14 @@
+import { useState } from 'react';
+
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, which is null before its first layout, and its `onLayout` handler. */
+export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+  return [size, (event) => setSize(event.nativeEvent.layout)];
+}
