@@ -19,6 +19,14 @@ export default defineConfig({
       },
       { extends: true, test: { name: 'recognition', include: ['test/recognition/**/*.test.ts'] } },
       { extends: true, test: { name: 'api', include: ['test/api/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['test/browser/**/*.test.ts'],
+          globalSetup: ['test/support/browser-global-setup.ts'],
+        },
+      },
       { extends: true, test: { name: 'release', include: ['test/release/**/*.test.ts'] } },
     ],
   },

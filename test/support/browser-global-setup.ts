@@ -1,0 +1,1 @@
+export { buildWebApp as setup } from './browser-build';
