@@ -1,0 +1,1 @@
+export { RecentMailScreen as default } from '@/features/inbox/screens/recent-mail-screen';

@@ -1,0 +1,54 @@
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
+import { Text } from '@/components/text';
+import { showToast } from '@/components/toast';
+import { commonTranslations, useTranslations } from '@/i18n';
+import { useCurrentUser } from '@/providers/session-context';
+import { SPACING } from '@/theme';
+
+import { inboxTranslations } from '../translations';
+
+import type { ReactElement } from 'react';
+
+export function MailboxCard(): ReactElement {
+  const t = useTranslations(inboxTranslations);
+  const tCommon = useTranslations(commonTranslations);
+  const { inboxAddress } = useCurrentUser();
+
+  async function copyAddress(): Promise<void> {
+    if (await setStringAsync(inboxAddress)) showToast({ message: t('copied'), tone: 'success' });
+  }
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconTile icon="mail-outline" size={36} />
+        <Text role="heading" style={styles.title}>
+          {t('mailbox')}
+        </Text>
+        <Button
+          label={tCommon('copy')}
+          icon="copy-outline"
+          variant="tinted"
+          size="small"
+          onPress={copyAddress}
+        />
+      </View>
+      <Text variant="bodyMedium" selectable>
+        {inboxAddress}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {t('instructions')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+});

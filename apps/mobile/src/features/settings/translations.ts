@@ -1,0 +1,42 @@
+import { defineTranslations } from '@/i18n';
+
+export const settingsTranslations = defineTranslations('settings', {
+  en: {
+    export: 'Export',
+    exportDescription: 'Originals, certificates and deduction tables',
+    appearance: 'Appearance',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languages: { system: 'System', zh: '简体中文', en: 'English' },
+    account: 'Account',
+    signOut: 'Sign out',
+    confirmSignOut: 'Sign out?',
+    signOutEffect: 'Your invoices stay in your account. The copy on this phone is removed.',
+    unsentWarning_one: '{{count}} photo or file has not been uploaded and will be lost.',
+    unsentWarning_other: '{{count}} photos or files have not been uploaded and will be lost.',
+    deleteAccount: 'Delete account',
+    confirmDeletion: 'Delete your account?',
+    deletionEffect:
+      'Your mailbox stops now, and all your invoices and files are erased within 30 days. This cannot be undone.',
+    exportFirst: 'Export originals first',
+  },
+  zh: {
+    export: '导出',
+    exportDescription: '发票原件、查验凭证和抵扣表',
+    appearance: '外观',
+    theme: '主题',
+    themes: { system: '跟随系统', light: '浅色', dark: '深色' },
+    language: '语言',
+    languages: { system: '跟随系统', zh: '简体中文', en: 'English' },
+    account: '账号',
+    signOut: '退出登录',
+    confirmSignOut: '退出登录？',
+    signOutEffect: '发票仍保存在账号中，本机缓存将被清除。',
+    unsentWarning_other: '还有 {{count}} 个照片或文件未上传，退出后将丢失。',
+    deleteAccount: '注销账号',
+    confirmDeletion: '注销账号？',
+    deletionEffect: '收票邮箱立即停用，所有发票和文件将在 30 天内删除，且无法恢复。',
+    exportFirst: '先导出原件',
+  },
+});
