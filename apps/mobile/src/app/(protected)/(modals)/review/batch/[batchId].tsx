@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { BatchReviewScreen } from '@/features/review/screens/batch-review-screen';
+
+import type { ReactElement } from 'react';
+
+export default function BatchReviewRoute(): ReactElement {
+  const { batchId, uploadId } = useLocalSearchParams<{ batchId: string; uploadId?: string }>();
+  return <BatchReviewScreen key={batchId} batchId={batchId} initialUploadId={uploadId ?? null} />;
+}

@@ -1,0 +1,42 @@
+import { formatMoney, type Invoice } from '@shipiao/domain';
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { RowLabel } from '@/components/row-label';
+import { TypeTile } from '@/features/invoices/components/type-tile';
+import { invoiceTranslations } from '@/features/invoices/translations';
+import { useCachedImage } from '@/features/sync/hooks/use-server-files';
+import { THUMBNAIL_STYLE } from '@/features/uploads/components/upload-thumbnail';
+import { useTranslations } from '@/i18n';
+
+import { getPreviewPagePath } from '../../model/invoice-files';
+import { reviewTranslations } from '../../translations';
+
+import type { ReactElement } from 'react';
+
+export function InvoiceStepSummary({ invoice }: { invoice: Invoice }): ReactElement {
+  const t = useTranslations(reviewTranslations);
+  const tInvoice = useTranslations(invoiceTranslations);
+  const { uri } = useCachedImage(getPreviewPagePath(invoice.id, 0));
+  return (
+    <>
+      {uri ? (
+        <Image source={{ uri }} cachePolicy="memory" style={THUMBNAIL_STYLE} />
+      ) : (
+        <TypeTile type={invoice.type} />
+      )}
+      <RowLabel
+        label={invoice.totalAmount === null ? '—' : formatMoney(invoice.totalAmount)}
+        description={invoice.sellerName ?? tInvoice(`types.${invoice.type}`)}
+      />
+      <View>
+        {invoice.status === 'saved' ? (
+          <Badge tone="success" icon="checkmark" label={t('batch.savedMark')} />
+        ) : (
+          <Badge tone="neutral" icon="create-outline" label={tInvoice('marks.draft')} />
+        )}
+      </View>
+    </>
+  );
+}

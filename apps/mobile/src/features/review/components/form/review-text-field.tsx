@@ -1,0 +1,60 @@
+import { isRedInvoice } from '@shipiao/domain';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { SPACING } from '@/theme';
+
+import { ConfirmFieldButton } from './confirm-field-button';
+import { getTextInputProps } from './text-input-props';
+import { useFieldTexts } from '../../hooks/use-field-texts';
+import { useReviewContext } from '../../hooks/use-review-context';
+import {
+  formatLengthCounter,
+  groupIdentifier,
+  groupTypedIdentifier,
+} from '../../model/identifier-format';
+
+import type { TextFieldName } from '../../model/field-groups';
+import type { ReactElement } from 'react';
+
+export function ReviewTextField({ name }: { name: TextFieldName }): ReactElement {
+  const { form, fields, invoice, setActiveField, registerInput } = useReviewContext();
+  const texts = useFieldTexts(name);
+  const { value, onChange: setValue } = useController({ control: form.control, name }).field;
+  const isGrouped = name === 'invoiceCode' || name === 'invoiceNumber';
+
+  const unit = name === 'taxRate' && (
+    <Text color="textSecondary" style={!texts.warning && styles.unit}>
+      %
+    </Text>
+  );
+
+  return (
+    <TextField
+      {...texts}
+      {...getTextInputProps(name, fields.type, isRedInvoice(invoice))}
+      ref={(input) => registerInput(name, input)}
+      value={value}
+      counter={formatLengthCounter(name, fields.type, value)}
+      trailing={
+        texts.warning ? (
+          <>
+            {unit}
+            <ConfirmFieldButton name={name} />
+          </>
+        ) : (
+          unit
+        )
+      }
+      autoComplete="off"
+      autoCorrect={false}
+      onChangeText={(text) => setValue(isGrouped ? groupTypedIdentifier(text, value) : text)}
+      onFocus={() => setActiveField(name)}
+      onBlur={() => isGrouped && setValue(groupIdentifier(value))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ unit: { paddingRight: SPACING.md } });

@@ -1,0 +1,106 @@
+import {
+  isRedInvoice,
+  validateInvoiceFields,
+  type Invoice,
+  type InvoiceFieldName,
+  type InvoiceFields,
+} from '@shipiao/domain';
+import { useState } from 'react';
+import {
+  useForm,
+  useFormState,
+  useWatch,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import { getFieldGroups, getFieldOrder, type FieldGroup } from '../model/field-groups';
+import { getFieldWarnings, type FieldWarnings } from '../model/field-warnings';
+import {
+  createFormValues,
+  getChangedFields,
+  parseFormValues,
+  type ReviewFormValues,
+} from '../model/review-form';
+
+export interface ReviewForm {
+  form: UseFormReturn<ReviewFormValues, Invoice>;
+  /** The parsed current values. */
+  fields: InvoiceFields;
+  changedFields: Partial<InvoiceFields>;
+  hasEdits: boolean;
+  /** A red invoice cannot be saved, so its edits are stored on the draft. */
+  staysDraft: boolean;
+  groups: FieldGroup[];
+  fieldOrder: InvoiceFieldName[];
+  /** FieldErrorCodes, from the first attempt to save onward. */
+  errorCodes: ErrorCodes;
+  warnings: FieldWarnings;
+  confirmedFields: InvoiceFieldName[];
+  confirmField: (name: InvoiceFieldName) => void;
+  resetForm: (invoice: Invoice) => void;
+}
+
+type ErrorCodes = Partial<Record<InvoiceFieldName, string>>;
+
+function isStillRedInvoice(invoice: Invoice, fields: InvoiceFields): boolean {
+  return isRedInvoice(invoice) && isRedInvoice(fields);
+}
+
+function validateValues(values: ReviewFormValues, invoice: Invoice | undefined): ErrorCodes {
+  const { fields, syntaxErrors } = parseFormValues(values);
+  if (invoice && isStillRedInvoice(invoice, fields)) return syntaxErrors;
+  return { ...validateInvoiceFields(fields), ...syntaxErrors };
+}
+
+const resolveValues: Resolver<ReviewFormValues, Invoice> = (values, invoice) => {
+  const errors = Object.entries(validateValues(values, invoice)).map(([name, type]) => [
+    name,
+    { type },
+  ]);
+  return errors.length > 0
+    ? { values: {}, errors: Object.fromEntries(errors) }
+    : { values, errors: {} };
+};
+
+export function useReviewForm(invoice: Invoice): ReviewForm {
+  const form = useForm({
+    // A change from another device updates the fields that the user has not edited.
+    values: createFormValues(invoice),
+    resetOptions: { keepDirtyValues: true, keepIsSubmitted: true },
+    resolver: resolveValues,
+    context: invoice,
+    shouldFocusError: false,
+  });
+  const { control } = form;
+  // `keepDirtyValues` works only while `dirtyFields` has a subscriber.
+  const { isSubmitted, dirtyFields } = useFormState({ control });
+  const values = useWatch({ control, compute: (formValues) => ({ ...formValues }) });
+  const [confirmedValues, setConfirmedValues] = useState<Partial<InvoiceFields>>({});
+
+  const { fields } = parseFormValues(values);
+  const groups = getFieldGroups(fields.type, invoice);
+  const fieldOrder = getFieldOrder(groups);
+
+  return {
+    form,
+    fields,
+    changedFields: getChangedFields(invoice, fields),
+    hasEdits: Object.values(dirtyFields).some(Boolean),
+    staysDraft: isStillRedInvoice(invoice, fields),
+    groups,
+    fieldOrder,
+    // The library revalidates only the edited field, but these rules span several fields.
+    errorCodes: isSubmitted ? validateValues(values, invoice) : {},
+    warnings: getFieldWarnings({ invoice, fields, confirmedValues, fieldOrder }),
+    confirmedFields: fieldOrder.filter((name) => name in confirmedValues),
+    confirmField: (name) => setConfirmedValues({ ...confirmedValues, [name]: fields[name] }),
+    resetForm(savedInvoice) {
+      form.reset(createFormValues(savedInvoice), {
+        keepDirtyValues: false,
+        keepIsSubmitted: false,
+      });
+      setConfirmedValues({});
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/stack-header';
+import { useInvoice, useInvoices } from '@/features/sync/hooks/use-invoices';
+import { useTranslations } from '@/i18n';
+
+import { InvoiceReview } from '../components/invoice-review';
+import { ReviewSkeleton } from '../components/review-skeleton';
+import { reviewTranslations } from '../translations';
+
+import type { ReactElement } from 'react';
+
+export function ReviewScreen({ invoiceId }: { invoiceId: string }): ReactElement {
+  const t = useTranslations(reviewTranslations);
+  const invoice = useInvoice(invoiceId);
+  const { isLoading, error, refresh } = useInvoices();
+
+  if (invoice || isLoading) {
+    return (
+      <Screen>
+        {invoice ? <InvoiceReview key={invoice.id} invoice={invoice} /> : <ReviewSkeleton />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <StackHeader isModal title={t('savedTitle')} />
+      {error ? (
+        <ErrorState error={error} onRetry={refresh} />
+      ) : (
+        <EmptyState icon="trash-outline" title={t('missingTitle')} />
+      )}
+    </Screen>
+  );
+}
