@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   scheme: 'shipiao',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
+  icon: require.resolve('./assets/icon.png'),
   locales: {
     en: {
       ios: {
@@ -92,8 +92,8 @@ const config: ExpoConfig = {
     package: BUNDLE_ID,
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/adaptive-icon.png',
+      foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+      monochromeImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: '#1563C7',
     },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -106,7 +106,7 @@ const config: ExpoConfig = {
       },
     ],
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('./assets/favicon.png') },
   plugins: [
     'expo-router',
     '@react-native-community/datetimepicker',
@@ -157,7 +157,7 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: './assets/splash-icon.png',
+        image: require.resolve('./assets/splash-icon.png'),
         imageWidth: 120,
         backgroundColor: '#F4F6F8',
         dark: { backgroundColor: '#070B14' },

@@ -41,6 +41,6 @@ export function createPersistOptions(storage: CacheStorage): PersistOptions {
     }),
     buster: Constants.expoConfig?.version,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery },
+    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
   };
 }

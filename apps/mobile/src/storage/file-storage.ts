@@ -22,12 +22,15 @@ function createFileStorage(root: Directory): FileStorage {
     getByteCount: async (path) => new File(root, path).size,
     copyFrom: async (sourceUri, path) =>
       new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
-    async download(url, headers, path) {
+    async download(url, path, { headers, onProgress }) {
       // Android streams into the target file, so an interrupted download would look complete.
       const temporaryPath = `${randomUUID()}.partial`;
       try {
         const file = await File.downloadFileAsync(url, prepareDestination(temporaryPath), {
           headers,
+          onProgress: ({ bytesWritten, totalBytes }) => {
+            if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
+          },
         });
         const destination = prepareDestination(path);
         await file.move(destination, { overwrite: true });

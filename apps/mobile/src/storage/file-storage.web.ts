@@ -31,8 +31,12 @@ function createFileStorage(databaseName: string): FileStorage {
       await set(path, new Blob([await response.arrayBuffer()], { type }), store);
       revokeObjectUrl(path);
     },
-    async download(url, headers, path) {
-      const { data: blob } = await axios.get<Blob>(url, { headers, responseType: 'blob' });
+    async download(url, path, { headers, onProgress }) {
+      const { data: blob } = await axios.get<Blob>(url, {
+        headers,
+        responseType: 'blob',
+        onDownloadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+      });
       // With the storage quota exhausted, the download is still usable from memory.
       await Promise.allSettled([set(path, blob, store)]);
       return getObjectUrl(path, blob);

@@ -15,6 +15,14 @@ export interface CacheStorage {
   clear(): Promise<void>;
 }
 
+/** Receives the transferred fraction, from 0 to 1. */
+export type ProgressListener = (progress: number) => void;
+
+interface DownloadOptions {
+  headers: Record<string, string>;
+  onProgress?: ProgressListener;
+}
+
 /**
  * Files addressed by relative path. URIs must not be persisted: iOS relocates the app container on
  * updates, and a browser's object URLs expire with the page.
@@ -25,7 +33,7 @@ export interface FileStorage {
   getByteCount(path: string): Promise<number>;
   copyFrom(sourceUri: string, path: string): Promise<void>;
   /** Returns the file's URI. A failed download leaves no file at `path`. */
-  download(url: string, headers: Record<string, string>, path: string): Promise<string>;
+  download(url: string, path: string, options: DownloadOptions): Promise<string>;
   remove(path: string): Promise<void>;
   clear(): Promise<void>;
 }

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 // A link straight into a modal still has the tabs beneath it.
 export const unstable_settings = { anchor: '(tabs)' };
 
-// Modals are full-screen cards: a native iOS modal would cover the toasts.
+// Modals are cards that slide up. iOS would put any screen pushed from a native modal behind it.
 const MODAL_OPTIONS = {
   animation: 'slide_from_bottom',
   animationDuration: DURATION_MS.normal,
@@ -31,6 +31,7 @@ export default function ProtectedLayout(): ReactElement | null {
         })}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="(modals)/capture" options={{ headerShown: false }} />
       </Stack>
     </SessionProvider>
   );

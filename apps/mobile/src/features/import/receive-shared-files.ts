@@ -42,15 +42,11 @@ function deleteInboxCopy(uri: string): void {
  */
 export function receiveSharedFiles(url: string): string | null {
   if (SHARE_SHEET_URL_PATTERN.test(url)) {
-    const { batchId, unstoredFiles } = startUploadBatch(readShareSheetFiles(), null);
     // Clearing deletes the shared files, so it waits until they are copied.
-    void unstoredFiles.then(clearSharedPayloads);
-    return batchId;
+    return startUploadBatch(readShareSheetFiles(), { onStored: clearSharedPayloads });
   }
   if (FILE_URL_PATTERN.test(url)) {
-    const { batchId, unstoredFiles } = startUploadBatch(readOpenedFile(url), null);
-    void unstoredFiles.then(() => deleteInboxCopy(url));
-    return batchId;
+    return startUploadBatch(readOpenedFile(url), { onStored: () => deleteInboxCopy(url) });
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { invoiceEndpoints, MAX_UPLOAD_BYTES, type Invoice } from '@shipiao/domain';
+import { invoiceEndpoints, MAX_UPLOAD_BYTES, type EndpointResponse } from '@shipiao/domain';
 
 import { ApiError, hasErrorCode } from '@/services/api/api-error';
 import { uploadStorage } from '@/storage/file-storage';
@@ -7,6 +7,8 @@ import { updateUploadItem } from './upload-queue-store';
 
 import type { UploadItem, UploadState } from './upload-item';
 import type { ApiClient } from '@/services/api/api-client';
+
+export type RecognitionResult = EndpointResponse<typeof invoiceEndpoints.recognize>;
 
 interface Attempt {
   api: ApiClient;
@@ -37,20 +39,22 @@ async function recognizeFile(
   item: UploadItem,
   fileKey: string,
   attempt: Attempt,
-): Promise<Invoice[]> {
+): Promise<RecognitionResult> {
   attempt.onStateChange({ status: 'recognizing' });
   const { source, folderId, allowUnrecognized } = item;
-  const { invoices } = await attempt.api.request(invoiceEndpoints.recognize, {
+  return attempt.api.request(invoiceEndpoints.recognize, {
     body: { fileKey, source, folderId, allowUnrecognized },
   });
-  return invoices;
 }
 
 /**
  * Uploads and recognizes `item`. Repeating it never creates a second invoice: the file key is
  * persisted before recognition starts, and the server returns the same drafts for the same key.
  */
-export async function sendUploadItem(item: UploadItem, attempt: Attempt): Promise<Invoice[]> {
+export async function sendUploadItem(
+  item: UploadItem,
+  attempt: Attempt,
+): Promise<RecognitionResult> {
   if (item.fileKey !== null) {
     try {
       return await recognizeFile(item, item.fileKey, attempt);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { showToast } from '@/components/toast';
-import { getTranslator } from '@/i18n';
+import { commonTranslations, getTranslator } from '@/i18n';
 import { uploadStorage } from '@/storage/file-storage';
 import { useSessionStore } from '@/stores/session-store';
 
@@ -13,10 +13,10 @@ import type { IncomingFile, UploadItem } from './upload-item';
 
 type BatchFields = Pick<UploadItem, 'batchId' | 'folderId' | 'userId'>;
 
-interface UploadBatch {
-  batchId: string;
-  /** Resolves, once copying has ended, with the files that could not be stored. Never rejects. */
-  unstoredFiles: Promise<IncomingFile[]>;
+interface BatchOptions {
+  folderId?: string | null;
+  /** Called once every file is in the queue, so the sources may be deleted. */
+  onStored?: () => void;
 }
 
 async function enqueueFile(file: IncomingFile, batchFields: BatchFields): Promise<void> {
@@ -39,35 +39,41 @@ async function enqueueFile(file: IncomingFile, batchFields: BatchFields): Promis
   });
 }
 
-function showStorageError(fileCount: number): void {
-  const message = getTranslator(uploadTranslations)('notStored', { count: fileCount });
-  showToast({ tone: 'danger', message });
-}
-
-// One file at a time, because each photo is decoded at full size.
-async function enqueueFiles(files: IncomingFile[], fields: BatchFields): Promise<IncomingFile[]> {
-  const unstoredFiles: IncomingFile[] = [];
+async function enqueueFiles(
+  files: IncomingFile[],
+  batchFields: BatchFields,
+  onStored: BatchOptions['onStored'],
+): Promise<void> {
+  const failedFiles: IncomingFile[] = [];
+  // One file at a time, because each photo is decoded at full size.
   for (const file of files) {
-    await enqueueFile(file, fields).catch(() => unstoredFiles.push(file));
+    await enqueueFile(file, batchFields).catch(() => failedFiles.push(file));
   }
-  if (unstoredFiles.length > 0) showStorageError(unstoredFiles.length);
-  return unstoredFiles;
+  if (failedFiles.length === 0) return onStored?.();
+
+  showToast({
+    tone: 'danger',
+    message: getTranslator(uploadTranslations)('notStored', { count: failedFiles.length }),
+    action: {
+      label: getTranslator(commonTranslations)('retry'),
+      onPress: () => enqueueFiles(failedFiles, batchFields, onStored),
+    },
+  });
 }
 
-/** Copies `files` to disk and queues them. Returns at once, so that Review can open meanwhile. */
+/** Copies `files` to disk and queues them. Returns the batch id at once, so Review can open. */
 export function startUploadBatch(
   files: IncomingFile[] | Promise<IncomingFile[]>,
-  folderId: string | null,
-): UploadBatch {
+  { folderId = null, onStored }: BatchOptions,
+): string {
   const batchId = randomUUID();
   const userId = useSessionStore.getState().session?.user.id ?? null;
   setBatchPending(batchId, true);
-  const unstoredFiles = Promise.resolve(files)
-    .then((resolvedFiles) => enqueueFiles(resolvedFiles, { batchId, folderId, userId }))
-    .catch(() => {
-      showStorageError(1);
-      return [];
-    })
+  void Promise.resolve(files)
+    .then((resolvedFiles) => enqueueFiles(resolvedFiles, { batchId, folderId, userId }, onStored))
+    .catch(() =>
+      showToast({ tone: 'danger', message: getTranslator(uploadTranslations)('fileUnreadable') }),
+    )
     .finally(() => setBatchPending(batchId, false));
-  return { batchId, unstoredFiles };
+  return batchId;
 }

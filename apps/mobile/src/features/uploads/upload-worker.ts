@@ -4,12 +4,11 @@ import { ApiError, isTransientError } from '@/services/api/api-error';
 import { uploadStorage } from '@/storage/file-storage';
 
 import { getRetryDelayMs } from './retry-delay';
-import { sendUploadItem } from './send-upload-item';
+import { sendUploadItem, type RecognitionResult } from './send-upload-item';
 import { updateUploadItem, useUploadQueueStore } from './upload-queue-store';
 
 import type { UploadItem, UploadState } from './upload-item';
 import type { ApiClient } from '@/services/api/api-client';
-import type { Invoice } from '@shipiao/domain';
 
 // One file uploads while the server recognizes another.
 const MAX_CONCURRENT_ATTEMPT_COUNT = 2;
@@ -17,7 +16,7 @@ const MAX_CONCURRENT_ATTEMPT_COUNT = 2;
 interface UploadWorkerOptions {
   api: ApiClient;
   userId: string;
-  onRecognized: (invoices: Invoice[]) => void;
+  onRecognized: (item: UploadItem, result: RecognitionResult) => void;
 }
 
 /** Sends one user's queued items while the device is online. */
@@ -102,8 +101,9 @@ export class UploadWorker {
       onStateChange(this.handleFailure(item.id, result.reason));
       return;
     }
-    onRecognized(result.value);
-    onStateChange({ status: 'completed', invoiceIds: result.value.map((invoice) => invoice.id) });
+    const invoiceIds = result.value.invoices.map((invoice) => invoice.id);
+    onRecognized(item, result.value);
+    onStateChange({ status: 'completed', invoiceIds });
     await uploadStorage.remove(item.id);
   }
 

@@ -1,4 +1,4 @@
-import type { FileStorage } from '@/storage/types';
+import type { FileStorage, ProgressListener } from '@/storage/types';
 import type { Endpoint, EndpointRequest, EndpointResponse } from '@shipiao/domain';
 
 export interface LocalFile {
@@ -8,8 +8,13 @@ export interface LocalFile {
 
 interface UploadOptions {
   signal: AbortSignal;
-  /** Receives the uploaded fraction, from 0 to 1. */
-  onProgress: (progress: number) => void;
+  onProgress: ProgressListener;
+}
+
+export interface DownloadTarget {
+  storage: FileStorage;
+  path: string;
+  onProgress?: ProgressListener;
 }
 
 /** The request argument is optional for endpoints without params, query string or body. */
@@ -25,8 +30,8 @@ export interface ApiClient {
   ): Promise<EndpointResponse<E>>;
   /** Returns the file key. */
   uploadFile(file: LocalFile, options: UploadOptions): Promise<string>;
-  /** Writes the response of GET `apiPath` to `path` in `storage` and returns its URI. */
-  downloadFile(apiPath: string, storage: FileStorage, path: string): Promise<string>;
+  /** Writes the response of GET `apiPath` to `target` and returns its URI. */
+  downloadFile(apiPath: string, target: DownloadTarget): Promise<string>;
 }
 
 interface ApiAuthentication {

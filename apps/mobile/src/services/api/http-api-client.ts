@@ -95,9 +95,12 @@ export function createHttpApiClientFactory(serverUrl: string): ApiClientFactory 
         return parseResponse(fileKeyResponseSchema, data).key;
       },
 
-      async downloadFile(apiPath, storage, path) {
+      async downloadFile(apiPath, { storage, path, onProgress }) {
         try {
-          return await storage.download(http.getUri({ url: apiPath }), headers, path);
+          return await storage.download(http.getUri({ url: apiPath }), path, {
+            headers,
+            onProgress,
+          });
         } catch {
           throw new ApiError('download_failed');
         }

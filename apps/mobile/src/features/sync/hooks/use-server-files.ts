@@ -6,8 +6,8 @@ import { openLocalFile, printLocalFile, shareLocalFile } from '@/services/file-a
 
 import { sanitizeFileName } from '../file-name';
 
-import type { SessionScope } from '@/providers/session-scope';
-import type { LocalFile } from '@/services/api/api-client';
+import type { ApiClient, DownloadTarget, LocalFile } from '@/services/api/api-client';
+import type { ProgressListener } from '@/storage/types';
 
 export interface CachedImage {
   uri: string | undefined;
@@ -18,28 +18,32 @@ export interface CachedImage {
   retry: () => void;
 }
 
-type FileAction<Result> = (fileKey: string, fileName: string) => Promise<Result>;
+type FileAction = (fileKey: string, fileName: string) => Promise<void>;
 
 interface ServerFiles {
   /** Returns the local URI. */
-  downloadFile: FileAction<string>;
-  shareFile: FileAction<void>;
-  printFile: FileAction<void>;
-  openFile: FileAction<void>;
+  downloadFile: (
+    fileKey: string,
+    fileName: string,
+    onProgress?: ProgressListener,
+  ) => Promise<string>;
+  shareFile: FileAction;
+  printFile: FileAction;
+  openFile: FileAction;
 }
 
 /** The bytes behind an API path never change, so a cached file needs no revalidation. */
-async function loadFile(scope: SessionScope, apiPath: string, path: string): Promise<string> {
-  const cachedUri = await scope.downloadStorage.getUri(path);
-  return cachedUri ?? scope.api.downloadFile(apiPath, scope.downloadStorage, path);
+async function loadFile(api: ApiClient, apiPath: string, target: DownloadTarget): Promise<string> {
+  return (await target.storage.getUri(target.path)) ?? api.downloadFile(apiPath, target);
 }
 
 export function useCachedImage(apiPath: string): CachedImage {
-  const scope = useSessionScope();
+  const { api, downloadStorage: storage } = useSessionScope();
   const isOnline = useIsOnline();
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['cached-image', apiPath],
-    queryFn: () => loadFile(scope, apiPath, `images/${apiPath.replace(/\W/g, '_')}.jpg`),
+    queryFn: () =>
+      loadFile(api, apiPath, { storage, path: `images/${apiPath.replace(/\W/g, '_')}.jpg` }),
     meta: { isTransient: true },
     networkMode: 'always',
     refetchOnReconnect: true,
@@ -57,16 +61,21 @@ export function useCachedImage(apiPath: string): CachedImage {
 }
 
 export function useServerFiles(): ServerFiles {
-  const scope = useSessionScope();
+  const { api, downloadStorage: storage } = useSessionScope();
 
-  async function loadNamedFile(fileKey: string, fileName: string): Promise<LocalFile> {
+  async function loadNamedFile(
+    fileKey: string,
+    fileName: string,
+    onProgress?: ProgressListener,
+  ): Promise<LocalFile> {
     // Share targets display the last path segment.
     const name = sanitizeFileName(fileName);
-    return { uri: await loadFile(scope, `/files/${fileKey}`, `files/${fileKey}/${name}`), name };
+    const target = { storage, path: `files/${fileKey}/${name}`, onProgress };
+    return { uri: await loadFile(api, `/files/${fileKey}`, target), name };
   }
 
   return {
-    downloadFile: async (fileKey, fileName) => (await loadNamedFile(fileKey, fileName)).uri,
+    downloadFile: async (...parameters) => (await loadNamedFile(...parameters)).uri,
     shareFile: (fileKey, fileName) => loadNamedFile(fileKey, fileName).then(shareLocalFile),
     printFile: (fileKey, fileName) => loadNamedFile(fileKey, fileName).then(printLocalFile),
     openFile: (fileKey, fileName) => loadNamedFile(fileKey, fileName).then(openLocalFile),

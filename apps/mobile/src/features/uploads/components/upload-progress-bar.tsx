@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { createStyles, RADIUS } from '@/theme';
+import { createStyles, RADIUS, SPACING } from '@/theme';
 
 import type { ReactElement } from 'react';
 
-/** `progress` is a fraction from 0 to 1. */
+/** Runs along the bottom edge of its card. `progress` is a fraction from 0 to 1. */
 export function UploadProgressBar({ progress }: { progress: number }): ReactElement {
   const styles = useStyles();
   return (
@@ -15,6 +15,14 @@ export function UploadProgressBar({ progress }: { progress: number }): ReactElem
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  track: { height: 3, borderRadius: RADIUS.pill, backgroundColor: tones.neutral.background },
+  track: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: SPACING.xs,
+    height: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: tones.neutral.background,
+  },
   fill: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

@@ -50,11 +50,7 @@ export function UploadRow({ item }: { item: UploadItem }): ReactElement {
           </View>
         </View>
       </View>
-      {state.status === 'uploading' && (
-        <View style={styles.progress}>
-          <UploadProgressBar progress={state.progress} />
-        </View>
-      )}
+      {state.status === 'uploading' && <UploadProgressBar progress={state.progress} />}
       {hasFailed && <UploadFailureActions item={item} />}
     </Card>
   );
@@ -73,5 +69,4 @@ const useStyles = createStyles(({ colors }) => ({
   text: { flex: 1, gap: SPACING.xs },
   status: { flexDirection: 'row', gap: SPACING.xs },
   reason: { flex: 1 },
-  progress: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.xs },
 }));

@@ -8,7 +8,7 @@ import { useUploadPhotoUri } from '../hooks/use-upload-photo-uri';
 import type { UploadItem } from '../upload-item';
 import type { ReactElement } from 'react';
 
-const THUMBNAIL_STYLE = { width: 44, height: 44, borderRadius: RADIUS.md };
+export const THUMBNAIL_STYLE = { width: 44, height: 44, borderRadius: RADIUS.md };
 
 export function UploadThumbnail({ item }: { item: UploadItem }): ReactElement {
   const { tones } = useTheme();

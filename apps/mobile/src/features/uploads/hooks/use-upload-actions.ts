@@ -3,6 +3,7 @@ import { HttpStatusCode } from 'axios';
 import { router } from 'expo-router';
 
 import { requestConfirmation } from '@/components/confirm-dialog';
+import { useInvoiceStore } from '@/features/sync/hooks/use-invoices';
 import { commonTranslations, useTranslations } from '@/i18n';
 
 import { uploadTranslations } from '../translations';
@@ -33,16 +34,24 @@ function isRetryable(errorCode: UploadErrorCode): boolean {
 export function useUploadActions({ id, source, state }: UploadItem): UploadActions {
   const t = useTranslations(uploadTranslations);
   const tCommon = useTranslations(commonTranslations);
+  const invoiceStore = useInvoiceStore();
 
   function requeueItem(changes: Partial<UploadItem> = {}): void {
     updateUploadItem(id, { ...changes, state: { status: 'queued' } });
+  }
+
+  async function viewImportedInvoice(invoiceId: string): Promise<void> {
+    // The invoice may have arrived by mail or from another device since the last poll.
+    await invoiceStore.refresh();
+    router.push(`/review/${invoiceId}`);
+    await removeUploadItem(id);
   }
 
   function getRecoveryAction(): UploadAction | null {
     if (state.status !== 'failed') return null;
     const { errorCode, invoiceId } = state;
     if (invoiceId) {
-      return { label: tCommon('view'), onPress: () => router.push(`/review/${invoiceId}`) };
+      return { label: tCommon('view'), onPress: () => viewImportedInvoice(invoiceId) };
     }
     if (errorCode === 'no_invoice') {
       return { label: t('addAnyway'), onPress: () => requeueItem({ allowUnrecognized: true }) };
