@@ -1,0 +1,53 @@
+import { jest } from '@jest/globals';
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppServicesContext, type AppServices } from '@/services/app-services';
+import { startSession } from '@/stores/session-store';
+
+import { createInMemoryBackend, type InMemoryBackend } from '../../fakes/in-memory-backend';
+
+const STARTUP_DURATION_MS = 50;
+
+interface RenderAppOptions {
+  backend?: InMemoryBackend;
+  /** A route, or a URL that the system opens the app with. */
+  url?: string;
+  isSignedIn?: boolean;
+  services?: Partial<AppServices>;
+}
+
+/** Advances the fake clock and applies the resulting renders. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the real routes against `backend` and waits for the first sync. */
+export async function renderApp({
+  backend = createInMemoryBackend(),
+  url = '/invoices',
+  isSignedIn = true,
+  services: serviceOverrides,
+}: RenderAppOptions = {}): Promise<ReturnType<typeof renderRouter>> {
+  const services: AppServices = {
+    requestAppleCredential: async () => ({ identityToken: 'identity-token', nonce: 'nonce' }),
+    createApiClient: backend.createApiClient,
+    crashReporter: {
+      setUser: jest.fn(),
+      reportError(error) {
+        throw error;
+      },
+    },
+    ...serviceOverrides,
+  };
+  if (isSignedIn) await startSession({ token: 'session-token', user: backend.user });
+
+  const result = renderRouter('./apps/mobile/src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppServicesContext value={services}>{children}</AppServicesContext>,
+  });
+  // The first step restores the cache, and the second runs the queries that waited for it.
+  await advanceTime(STARTUP_DURATION_MS);
+  await advanceTime(STARTUP_DURATION_MS);
+  return result;
+}
