@@ -65,7 +65,7 @@ export const ROW_NUMBER_COLUMN: Column<unknown> = {
 
 interface WorksheetOptions<Item> {
   name: string;
-  columns: Column<NoInfer<Item>>[];
+  columns: Column<Item>[];
   items: Item[];
   hasTotalRow?: boolean;
 }

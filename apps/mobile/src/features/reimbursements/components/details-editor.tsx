@@ -5,8 +5,8 @@ import { ErrorBanner } from '@/components/error-banner';
 import { commonTranslations, useTranslations } from '@/i18n';
 
 import { DetailsFields } from './details-fields';
-import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
 import { useDetailsForm } from '../hooks/use-details-form';
+import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
 
 import type { Reimbursement, ReimbursementDetails } from '@shipiao/domain';
 import type { ReactNode } from 'react';

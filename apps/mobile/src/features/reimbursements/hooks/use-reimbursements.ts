@@ -1,8 +1,8 @@
 import { reimbursementEndpoints, type Reimbursement } from '@shipiao/domain';
-import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
+import { getQueryLoadState } from '@/components/query-load-state';
 import { useApi } from '@/providers/session-context';
-import { ApiError } from '@/services/api/api-error';
 
 import type { LoadState } from '@/components/data-boundary';
 
@@ -19,11 +19,5 @@ export function useReimbursements(): ReimbursementsResult {
     queryKey: REIMBURSEMENTS_QUERY_KEY,
     queryFn: async () => (await api.request(reimbursementEndpoints.list)).reimbursements,
   });
-  const error = query.isPaused && !query.data ? new ApiError('network_error') : query.error;
-  return {
-    reimbursements: query.data ?? [],
-    isLoading: !query.data && !error,
-    error,
-    refresh: async () => onlineManager.isOnline() && query.refetch(),
-  };
+  return { reimbursements: query.data ?? [], ...getQueryLoadState(query) };
 }
