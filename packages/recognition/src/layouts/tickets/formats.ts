@@ -16,11 +16,19 @@ export const COMPANY_NAME_FORMAT: ValueFormat<string> = {
     /(?<=^|[^\p{Script=Han}(]|单位|名称)(?!.{0,4}(?:单位|名称))[\p{Script=Han}()]{4,30}(?:公司|旅行社|中心|营业部|售票处)/u,
 };
 
-/** An amount that may lack decimals: "¥200", "15元", "95.0" or "1,200.00". */
-export const PRICE_FORMAT: ValueFormat<number> = {
-  pattern:
-    /¥\s?(\d[\d,]*(?:\.\d\d?)?)元?|(?<![\d.,])(\d[\d,]*(?:\.\d\d?)?)\s?元|(?<![\d.,-])(\d[\d,]*\.\d\d?)(?![\d.%])/,
+const NUMBER = String.raw`(\d[\d,]*(?:\. ?\d\d?)?)`;
+const MARKED_PRICE = String.raw`¥\s?${NUMBER}元?|(?<![\d.,])${NUMBER}\s?元`;
+
+/** An amount with a currency sign or unit, which may lack decimals: "¥200" or "15.5元". */
+export const MARKED_PRICE_FORMAT: ValueFormat<number> = {
+  pattern: new RegExp(MARKED_PRICE),
   parse: ({ groups }) => parseYuan(groups.join('')),
+};
+
+/** A marked price, or a number with decimals: "95.0" or "1,200.00". */
+export const PRICE_FORMAT: ValueFormat<number> = {
+  ...MARKED_PRICE_FORMAT,
+  pattern: new RegExp(String.raw`${MARKED_PRICE}|(?<![\d.,-])(\d[\d,]*\. ?\d\d?)(?![\d.%])`),
 };
 
 function getHanCharacters({ characters }: TextMatch): TextMatch['characters'] {

@@ -28,7 +28,7 @@ const NUMBER_LABEL = /[发票]号码|发.号码|发票号|(?<!\p{Script=Han})号
 /** The labels of other values that may have 8 or 12 digits. */
 const DECOY_LABEL = /电话|Tel|[证税工编账]号|注册号|识别[号码]|查询码|校验码|密码|单位/;
 
-const WEIGHTS = { certain: 1, likely: 0.95, possible: 0.6, unlikely: 0.2 };
+const WEIGHTS = { certain: 1, likely: 0.99, possible: 0.9, unlikely: 0.2 };
 /** A value assembled from separately detected pieces may repeat or lack a digit at the joint. */
 const JOINED_CONFIDENCE_FACTOR = 0.8;
 
@@ -116,7 +116,7 @@ const locateCode = memoizeByPage((page): Candidate<string>[] => {
     const hasNumber = numbers.some((number) => isStacked(box, number.box));
     if (isLabeled(page, box, CODE_LABEL)) return hasStructure ? WEIGHTS.certain : WEIGHTS.likely;
     if (isBesideLabel(page, box, DECOY_LABEL)) return WEIGHTS.unlikely;
-    if (hasNumber) return hasStructure || value === null ? WEIGHTS.certain : WEIGHTS.possible;
+    if (hasNumber) return hasStructure ? WEIGHTS.certain : WEIGHTS.possible;
     return hasStructure ? WEIGHTS.likely : WEIGHTS.unlikely;
   });
   return best

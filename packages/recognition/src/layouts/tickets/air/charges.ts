@@ -1,5 +1,7 @@
 // The charges of an itinerary are one printed row: fare, up to three taxes, total. The values run
 // across the preprinted cells, so they are identified by their order and their two-letter tax codes.
+import { parseYuan } from '@shipiao/domain';
+
 import {
   findCandidates,
   findLabels,
@@ -18,20 +20,19 @@ import { isInFormRegion } from './form-grid';
 const DIGIT = String.raw`[\dOoQUZIl]`;
 const REPAIRED_CONFIDENCE_FACTOR = 0.8;
 
-function getChargeDigits(groups: (string | undefined)[]): string {
-  const [yuan = '', fraction = '00'] = groups.filter((group) => group !== undefined);
-  return yuan + fraction;
-}
-
-/** "610.00", or "CNY610" as some airlines print it. */
+/** "610.00", or "CNY610" as some airlines print it. Charges are whole yuan. */
 export const CHARGE_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(
-    String.raw`(?<![\d.:-])(\d${DIGIT}{0,4}) ?[.,] ?(${DIGIT}{2})|C[NH][YX]\s?(${DIGIT}{2,5})(?!${DIGIT}| ?[.,])`,
+    String.raw`(?<![\d.:-])(\d${DIGIT}{0,4}) ?[.,] ?[0OoQqDU][\da-zOQDU]|C[A-Z][YX]\s?(${DIGIT}{2,5})(?!${DIGIT}| ?[.,])`,
   ),
-  parse: ({ groups }) => Number(repairDigits(getChargeDigits(groups).replaceAll('U', '0'))),
-  getConfidence: ({ groups, characters }) =>
-    getCharacterConfidence(characters.filter(({ text }) => new RegExp(DIGIT).test(text))) *
-    (/\D/.test(getChargeDigits(groups)) ? REPAIRED_CONFIDENCE_FACTOR : 1),
+  parse: ({ groups }) => parseYuan(repairDigits(groups.join('').replaceAll('U', '0'))),
+  getConfidence: ({ groups: [beforePoint, afterCurrency = ''], characters }) => {
+    const digits = beforePoint
+      ? characters.slice(0, beforePoint.length)
+      : characters.slice(-afterCurrency.length);
+    const isRepaired = /\D/.test(beforePoint ?? afterCurrency);
+    return getCharacterConfidence(digits) * (isRepaired ? REPAIRED_CONFIDENCE_FACTOR : 1);
+  },
 };
 
 /** Returns the taxes and surcharges from left to right. */

@@ -34,7 +34,7 @@ const AIRPORT_FORMAT = createHanNameFormat(
 );
 
 const HAN_NAME_FORMAT = createHanNameFormat(
-  /(?<!\p{Script=Han})(?!.{0,3}(?:旅客|姓名|身份))([\p{Script=Han}·]{1,12})/u,
+  /(?<!\p{Script=Han})(?!.{0,3}(?:旅客|姓名|身份|运人))([\p{Script=Han}·]{1,12})/u,
 );
 const LATIN_NAME_FORMAT: ValueFormat<string> = {
   pattern: /[A-Z]{2,}\/[A-Z]{2,}(?: [A-Z]+)*/,
@@ -43,9 +43,10 @@ const LATIN_NAME_FORMAT: ValueFormat<string> = {
 
 const locateAirports = locateInForm('airports', AIRPORT_FORMAT);
 
-/** The green channel hides the form's green security pattern. */
+/** The blue channel hides the form's blue-green security pattern. */
 const RETRIES: readonly RegionOptions[] = [
-  { channel: 'green', normalizeContrast: true, widthScale: 1.2 },
+  { channel: 'blue', normalizeContrast: true, widthScale: 1.2 },
+  { channel: 'blue', strokeFilter: 'dotMatrix' },
   { channel: 'gray', normalizeContrast: true, strokeFilter: 'blur' },
   { widthScale: 1.5 },
 ];
@@ -97,5 +98,10 @@ export const PAPER_AIR_LAYOUT: Layout = {
   ],
   requiredFields: ['invoiceNumber', 'issueDate', 'totalAmount', 'fareAmount', 'passengerName'],
   constants: { isPassengerTransport: true },
-  retryOptions: { invoiceNumber: RETRIES, issueDate: RETRIES, totalAmount: RETRIES },
+  retryOptions: {
+    invoiceNumber: RETRIES,
+    issueDate: RETRIES,
+    totalAmount: RETRIES,
+    fareAmount: RETRIES,
+  },
 };

@@ -1,17 +1,14 @@
-import { createIsoDate } from '@shipiao/domain';
-
-import { locateUnlabeled } from './general';
+import { locateByLabel, locatePrintedDate, locateUnlabeled } from './locators';
 import {
   applyWeight,
-  locateAfterLabel,
   locateAnywhere,
   locateBelowLabel,
   locateFirst,
   locateFlag,
   type Layout,
-  type Locator,
   type ValueFormat,
 } from '../../../extraction/toolkit';
+import { discountUnfiltered, MIXED_PRINT_RETRIES } from '../dot-matrix/retries';
 import { createHanNameFormat, MASKED_ID_PATTERN, PRICE_FORMAT } from '../formats';
 import {
   LOCAL_IDENTIFIER_CHECKS,
@@ -20,23 +17,13 @@ import {
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
 
-/** The year may have two digits, and the time may follow without a gap: "26-03-0108:40". */
-const DEPARTURE_FORMAT: ValueFormat<string> = {
-  pattern:
-    /(?<!\d)(?:20)?([12]\d)(?:[-./年] ?([01]?\d)[-./月] ?([0-3]?\d)日?|-?([01]\d)-?([0-3]\d) ?[012]\d[:-]\d\d)/,
-  parse: ({ groups }) => {
-    const [year, month, day] = groups.filter((group) => group !== undefined);
-    return createIsoDate(2000 + Number(year), Number(month), Number(day));
-  },
-};
-
 const NAME = String.raw`\p{Script=Han}{2,8}`;
 /** Rejects the headings of neighboring cells. */
 const NAME_START = String.raw`(?<!\p{Script=Han})(?!\p{Script=Han}*[票号期价次]|[起终]点|[到始][达发]|.车)`;
 const ROUTE_DASH = String.raw`\s?[-—一→至~]+\s?`;
 
 const NAME_FORMAT = createHanNameFormat(new RegExp(`${NAME_START}(${NAME})`, 'u'));
-const ROUTE_HEADING = /地.?目的地|起[讫止]站点?/;
+const ROUTE_HEADING = /地.?目的.|起[讫止]站点?/;
 
 /** "甲地—乙地". The dash is often lost, which leaves two names of two characters recognizable. */
 function createRouteFormat(nameIndex: number): ValueFormat<string> {
@@ -51,13 +38,10 @@ function createRouteFormat(nameIndex: number): ValueFormat<string> {
   };
 }
 
-/** Some forms are tables with headings and others are lists with labels. */
-function locateByLabel<Value>(label: RegExp, format: ValueFormat<Value>): Locator<Value> {
-  return locateFirst(
-    locateAfterLabel(label, format, { maxGap: 2.5, maxRowOffset: 0.5 }),
-    locateBelowLabel(label, format, { maxGap: 1.2 }),
-  );
-}
+const locatePrice = locateFirst(
+  locateByLabel(/票价(?!含)(?:\(元\))?|价\(元\)|金额/, PRICE_FORMAT),
+  applyWeight(0.8, locateUnlabeled(PRICE_FORMAT)),
+);
 
 export const COACH_AND_FERRY_LAYOUT: Layout = {
   name: 'coach-and-ferry',
@@ -75,17 +59,8 @@ export const COACH_AND_FERRY_LAYOUT: Layout = {
   ],
   fields: {
     ...LOCAL_IDENTIFIER_FIELDS,
-    issueDate: [
-      locateFirst(locateByLabel(/[乘发开][车船航](?:日期|时间)/, DEPARTURE_FORMAT), (page) =>
-        locateUnlabeled(page, DEPARTURE_FORMAT),
-      ),
-    ],
-    totalAmount: [
-      locateFirst(
-        locateByLabel(/票价(?!含)(?:\(元\))?|价\(元\)|金额/, PRICE_FORMAT),
-        applyWeight(0.8, (page) => locateUnlabeled(page, PRICE_FORMAT)),
-      ),
-    ],
+    issueDate: [locatePrintedDate(/[车船航](?:日期|时间)/, /日期/)],
+    totalAmount: [(page) => locatePrice(page).map(discountUnfiltered)],
     origin: [
       locateFirst(
         locateBelowLabel(ROUTE_HEADING, createRouteFormat(0)),
@@ -112,5 +87,9 @@ export const COACH_AND_FERRY_LAYOUT: Layout = {
   requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount'],
   constants: { isPassengerTransport: true },
   fallbackFields: { travelDate: 'issueDate', fareAmount: 'totalAmount' },
-  retryOptions: LOCAL_IDENTIFIER_RETRIES,
+  retryOptions: {
+    ...LOCAL_IDENTIFIER_RETRIES,
+    issueDate: MIXED_PRINT_RETRIES,
+    totalAmount: MIXED_PRINT_RETRIES,
+  },
 };

@@ -16,12 +16,21 @@ import {
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
 
-/** Widely spaced financial numerals, such as "伍 拾 元". */
+/** The characters are set far apart, and the tax ID in a stamp may show between them. */
+const GAP_PATTERN = /[\s\dA-Z]/g;
+const GAP = `${GAP_PATTERN.source}{0,8}`;
+const STAMPED_CONFIDENCE_FACTOR = 0.5;
+
+/** Financial numerals such as "伍 拾 元". 给, 抬 and 伯 are misrecognitions of 拾 and 佰. */
 const DENOMINATION_FORMAT: ValueFormat<number> = {
-  pattern:
-    /[壹贰叁参肆伍陆柒捌玖拾](?:\s?[壹贰叁肆伍陆柒捌玖拾佰仟])*\s?(?:[元圆](?:\s?伍\s?角)?|(?<=伍\s?)角)(?!\s?角)/,
-  parse: ({ text }) => parseAmountInWords(text.replace(/\s/g, '')),
-  getConfidence: ({ characters }) => getCharacterConfidence(characters.slice(0, -1)),
+  pattern: new RegExp(
+    String.raw`[壹贰叁参肆伍陆柒捌玖拾](?:${GAP}[贰伍拾给抬佰伯仟])*${GAP}(?:[元圆](?:\s?伍\s?角)?|(?<=伍\s?)角)(?!\s?角)|[壹贰伍]${GAP}[拾佰](?=\s?[\dA-Z])`,
+  ),
+  parse: ({ text }) => parseAmountInWords(text.replace(GAP_PATTERN, '').replace(/[拾佰]$/, '$&元')),
+  getConfidence: ({ text, characters }) =>
+    getCharacterConfidence(
+      characters.filter((character) => /[壹贰叁肆伍陆柒捌玖]/.test(character.text)),
+    ) * (/\w|[拾佰]$/.test(text) ? STAMPED_CONFIDENCE_FACTOR : 1),
 };
 
 function locateDenomination(page: TextPage): Candidate<number>[] {
@@ -40,7 +49,7 @@ export const FIXED_AMOUNT_LAYOUT: Layout = {
   type: 'other',
   markers: [
     ...LOCAL_INVOICE_MARKERS,
-    { test: /定额/, weight: 4 },
+    { test: /定额/, weight: 6 },
     { test: /^[壹贰叁伍]?[拾佰]?(?<=.)[元圆]整?$/, weight: 2 },
     { test: /加盖/, weight: 1 },
     { test: /机打/, weight: -3 },

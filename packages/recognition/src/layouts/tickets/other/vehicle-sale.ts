@@ -9,15 +9,10 @@ import {
   TAX_ID_FORMAT,
   type Layout,
   type Locator,
-  type ValueFormat,
 } from '../../../extraction/toolkit';
+import { PERCENTAGE_FORMAT } from '../../electronic/shared-locators';
 import { LOCAL_IDENTIFIER_FIELDS } from '../local-identifiers';
 import { NOT_ELECTRONIC_MARKER } from '../markers';
-
-const TAX_RATE_FORMAT: ValueFormat<number> = {
-  pattern: /(\d\d?)%/,
-  parse: ({ groups: [percent] }) => Number(percent) / 100,
-};
 
 /** Several labels take two or three rows, with the value level with any of them. */
 const TALL_LABEL = { maxRowOffset: 1, maxGap: 4 };
@@ -54,7 +49,7 @@ export const VEHICLE_SALE_LAYOUT: Layout = {
     ],
     amountExclTax: [locateAfterLabel(/不含税价/, AMOUNT_FORMAT)],
     taxAmount: [locateAfterLabel(/税额/, AMOUNT_FORMAT, TALL_LABEL)],
-    taxRate: [locateAfterLabel(/税率/, TAX_RATE_FORMAT, TALL_LABEL)],
+    taxRate: [locateAfterLabel(/税率/, PERCENTAGE_FORMAT, TALL_LABEL)],
     buyerName: [
       locateAfterLabel(/购买方名称及?|购货单位(?:\(人\))?|买方单位\/个人/, NAME_FORMAT, TALL_LABEL),
     ],

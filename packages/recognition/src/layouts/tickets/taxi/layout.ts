@@ -2,6 +2,7 @@ import { TAXI_CROSS_CHECKS } from './cross-checks';
 import { locateDate, locateFare, locateSurcharge, locateTotal } from './locators';
 import { DISTANCE_LABEL, findWaitingTimeBox, WAITING_LABEL } from './meter-grid';
 import { locateAfterLabel, type Layout } from '../../../extraction/toolkit';
+import { DOT_MATRIX_RETRIES } from '../dot-matrix/retries';
 import { COMPANY_NAME_FORMAT } from '../formats';
 import {
   LOCAL_IDENTIFIER_CHECKS,
@@ -9,16 +10,6 @@ import {
   LOCAL_IDENTIFIER_RETRIES,
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
-
-import type { RegionOptions } from '../../../page-content';
-
-/** The red channel hides the stamp. Narrowing gives the wide meter digits their usual shape. */
-const METER_RETRIES: readonly RegionOptions[] = [
-  { channel: 'red', strokeFilter: 'dotMatrix', widthScale: 0.75 },
-  { channel: 'red', strokeFilter: 'dotMatrix', widthScale: 0.95 },
-  { channel: 'gray', strokeFilter: 'dotMatrix', widthScale: 0.65 },
-  { channel: 'red', strokeFilter: 'blur', normalizeContrast: true, widthScale: 0.85 },
-];
 
 export const TAXI_LAYOUT: Layout = {
   name: 'taxi',
@@ -56,11 +47,11 @@ export const TAXI_LAYOUT: Layout = {
   fallbackFields: { travelDate: 'issueDate', fareAmount: 'totalAmount' },
   retryOptions: {
     ...LOCAL_IDENTIFIER_RETRIES,
-    issueDate: METER_RETRIES,
-    totalAmount: METER_RETRIES,
-    fareAmount: METER_RETRIES,
-    fuelSurcharge: METER_RETRIES.slice(0, 2),
-    bookingFee: METER_RETRIES.slice(0, 1),
-    otherSurcharge: METER_RETRIES.slice(0, 1),
+    issueDate: DOT_MATRIX_RETRIES,
+    totalAmount: DOT_MATRIX_RETRIES,
+    fareAmount: DOT_MATRIX_RETRIES,
+    fuelSurcharge: DOT_MATRIX_RETRIES.slice(0, 2),
+    bookingFee: DOT_MATRIX_RETRIES.slice(0, 1),
+    otherSurcharge: DOT_MATRIX_RETRIES.slice(0, 1),
   },
 };

@@ -1,7 +1,8 @@
 import { FARE_FORMAT, METER_AMOUNT_FORMAT } from './meter-amount';
-import { METER_DATE_FORMAT } from './meter-date';
+import { TICKET_DATE_FORMAT } from '../dot-matrix/date';
 import { DATE_LABEL, findWaitingTimeBox, predictCell, type MeterCell } from './meter-grid';
 import {
+  createSearchLine,
   createSearchRegion,
   findCandidates,
   hasLabel,
@@ -11,6 +12,7 @@ import {
   type TextPage,
   type ValueFormat,
 } from '../../../extraction/toolkit';
+import { discountUnfiltered } from '../dot-matrix/retries';
 import { findCodeBox } from '../local-identifiers';
 import { findNearestRow, getRowOffset, isWithinRows, overlapsHorizontally } from '../positions';
 
@@ -21,24 +23,24 @@ const TOTAL_LABEL = /实[收付]|应[收付]|收金额|(?<!金额)合计|总(?:�
 /** Every form with a booking fee row has a total row, whose label is usually under the stamp. */
 const BOOKING_FEE_LABEL = /预约|叫车|Callser/;
 
-const DATE_ASPECT_RATIO = 7;
+const TARIFF_LABELS = [/起[租步]/, /单价/];
+
+/** From the fare's cell. A meter may skip a row, but a lower amount may be the total or a balance. */
+const EXPECTED_FARE_ROWS: [number, number] = [-1.5, 1];
+const DATE_ASPECT_RATIO = 8.5;
 const AMOUNT_ASPECT_RATIO = 4.4;
 /** In cell heights. */
-const MAX_CELL_OFFSET = 0.55;
+const MAX_CELL_OFFSET = 0.6;
+const CALIBRATED_SEARCH_MARGIN = 0.7;
+const UNCALIBRATED_SEARCH_MARGIN = 2;
 
-const WEIGHTS = { certain: 1, likely: 0.99, possible: 0.7, unlikely: 0.4 };
-
-/**
- * The first recognition takes a slashed zero for an 8 or 9 with a high score. Discounting it forces
- * a second recognition with the dot-matrix filter, and lets that one win a disagreement.
- */
-const UNFILTERED_CONFIDENCE_FACTOR = 0.88;
+const WEIGHTS = { certain: 1, likely: 0.99, obscured: 0.88, possible: 0.7, unlikely: 0.4 };
 
 function findMeterValues<Value>(page: TextPage, format: ValueFormat<Value>): Candidate<Value>[] {
   const codeBox = findCodeBox(page);
   return findCandidates(page, format)
     .filter(({ box }) => !codeBox || getRowOffset(box, codeBox) > 1)
-    .map((value) => ({ ...value, confidence: value.confidence * UNFILTERED_CONFIDENCE_FACTOR }));
+    .map(discountUnfiltered);
 }
 
 const findFares = memoizeByPage((page) =>
@@ -57,26 +59,61 @@ function findInCell<Value>(
   return findNearestRow(inCell, cell);
 }
 
+/** A value that the first pass missed is faint or under a stamp, so it is never certain. */
 function createCellSearch<Value>(
   page: TextPage,
   { box, isCalibrated }: MeterCell,
   format: ValueFormat<Value>,
-): Candidate<Value> {
-  const weight = isCalibrated ? WEIGHTS.likely : WEIGHTS.possible;
-  return { ...createSearchRegion(page, box, format), weight };
+): Candidate<Value>[] {
+  const margin =
+    (isCalibrated ? CALIBRATED_SEARCH_MARGIN : UNCALIBRATED_SEARCH_MARGIN) * box.height;
+  const region = {
+    ...box,
+    y: box.y - margin,
+    width: box.width + margin,
+    height: box.height + 2 * margin,
+  };
+  const weight = isCalibrated ? WEIGHTS.obscured : WEIGHTS.possible;
+  const searches = [createSearchLine(page, box, format), createSearchRegion(page, region, format)];
+  return searches.map((search) => ({ ...search, weight }));
+}
+
+/** The last resort if not even a label was recognized: everything under the code. */
+function createColumnSearch<Value>(page: TextPage, format: ValueFormat<Value>): Candidate<Value>[] {
+  const codeBox = findCodeBox(page);
+  if (!codeBox) return [];
+  const { x, y, width, height } = codeBox;
+  const region = { x, y: y + 4 * height, width: width + 2 * height, height: 24 * height };
+  return [{ ...createSearchRegion(page, region, format), weight: WEIGHTS.possible }];
+}
+
+/** Without its label, the fare is expected in one of the two rows under the waiting time. */
+function createFareSearch(page: TextPage): Candidate<number>[] {
+  const box = findWaitingTimeBox(page);
+  if (!box) return [];
+  const cell = {
+    ...box,
+    x: box.x - box.height / 2,
+    y: box.y + box.height,
+    width: box.width + box.height,
+  };
+  return createCellSearch(page, { box: cell, isCalibrated: false }, FARE_FORMAT);
 }
 
 /** A receipt has one date, so its shape identifies it wherever it is printed. */
 export function locateDate(page: TextPage): Candidate<string>[] {
-  const candidates = findMeterValues(page, METER_DATE_FORMAT);
+  const candidates = findMeterValues(page, TICKET_DATE_FORMAT);
   const dates = candidates.filter(({ value }) => value !== null);
   const cell = predictCell(page, DATE_LABEL, DATE_ASPECT_RATIO);
-  if (!cell) return dates.length > 0 ? dates : candidates;
+  if (!cell)
+    return dates.length > 0
+      ? dates
+      : [...candidates, ...createColumnSearch(page, TICKET_DATE_FORMAT)];
 
-  const inCell = findInCell(dates, cell.box);
+  const inCell = findInCell(dates, cell.box) ?? findInCell(candidates, cell.box);
   if (inCell) return [inCell];
   return [
-    createCellSearch(page, { ...cell, isCalibrated: true }, METER_DATE_FORMAT),
+    ...createCellSearch(page, cell, TICKET_DATE_FORMAT),
     ...dates.map((date) => ({ ...date, weight: WEIGHTS.possible })),
   ];
 }
@@ -92,34 +129,47 @@ function findFareByOrder(page: TextPage): Candidate<number> | undefined {
   );
 }
 
-function guessFare(page: TextPage): Candidate<number>[] {
-  return findFares(page)
-    .filter(({ text }) => /[¥元]/.test(text))
-    .sort((first, second) => (second.value ?? 0) - (first.value ?? 0))
-    .slice(0, 1)
-    .map((largest) => ({ ...largest, weight: WEIGHTS.unlikely }));
+export function hasTotalRow(page: TextPage): boolean {
+  return hasLabel(page, TOTAL_LABEL) || hasLabel(page, BOOKING_FEE_LABEL);
+}
+
+/** Ignores position: meters print a currency sign before the fare, but not before a unit price. */
+function findFareByShape(page: TextPage): Candidate<number> | undefined {
+  const [signedFare, ...others] = findFares(page).filter(({ text }) => text.startsWith('¥'));
+  if (signedFare) {
+    const isOnlyCharge = others.length === 0 && !hasTotalRow(page);
+    return { ...signedFare, weight: isOnlyCharge ? WEIGHTS.likely : WEIGHTS.possible };
+  }
+  const tariffCells = TARIFF_LABELS.flatMap(
+    (label) => predictCell(page, label, AMOUNT_ASPECT_RATIO) ?? [],
+  );
+  const fare = findFares(page).find(
+    (amount) =>
+      !tariffCells.some(({ box }) => findInCell([amount], box)) && amount.text.endsWith('元'),
+  );
+  return fare && { ...fare, weight: WEIGHTS.possible };
 }
 
 /** The fare is certain if its label and the order of the values point to the same text. */
 const locateMeteredFare = memoizeByPage((page): Candidate<number>[] => {
-  const byOrder = findFareByOrder(page);
   const cell = predictCell(page, FARE_LABEL, AMOUNT_ASPECT_RATIO);
-  if (!cell) return byOrder ? [{ ...byOrder, weight: WEIGHTS.likely }] : guessFare(page);
+  const byLabel = cell && findInCell(findFares(page), cell.box);
+  const byOrder = findFareByOrder(page);
+  if (byLabel && byOrder && byLabel !== byOrder) {
+    return [
+      { ...byLabel, weight: WEIGHTS.possible },
+      { ...byOrder, weight: WEIGHTS.unlikely },
+    ];
+  }
+  if (byOrder && (!cell || isWithinRows(byOrder.box, cell.box, EXPECTED_FARE_ROWS)))
+    return [byOrder];
+  if (byLabel)
+    return [{ ...byLabel, weight: cell.isCalibrated ? WEIGHTS.likely : WEIGHTS.possible }];
 
-  const search = createCellSearch(page, cell, FARE_FORMAT);
-  const byLabel = findInCell(findFares(page), cell.box);
-  if (!byLabel) return [search, ...(byOrder ? [{ ...byOrder, weight: WEIGHTS.possible }] : [])];
-  if (!byOrder) return [{ ...byLabel, weight: search.weight }];
-  if (byLabel === byOrder) return [byLabel];
-  return [
-    { ...byLabel, weight: WEIGHTS.possible },
-    { ...byOrder, weight: WEIGHTS.unlikely },
-  ];
+  const guess = findFareByShape(page) ?? (byOrder && { ...byOrder, weight: WEIGHTS.unlikely });
+  const searches = cell ? createCellSearch(page, cell, FARE_FORMAT) : createFareSearch(page);
+  return guess ? [guess, ...searches] : searches;
 });
-
-export function hasTotalRow(page: TextPage): boolean {
-  return hasLabel(page, TOTAL_LABEL) || hasLabel(page, BOOKING_FEE_LABEL);
-}
 
 /** Without a total row the metered fare is the total, and is located only as that. */
 export function locateFare(page: TextPage): Candidate<number>[] {
@@ -138,7 +188,7 @@ export function locateTotal(page: TextPage): Candidate<number>[] {
     ({ box }) => fareBox && isWithinRows(box, fareBox, [0.5, 5]),
   );
   if (byOrder) return [{ ...byOrder, weight: WEIGHTS.possible }];
-  return cell ? [createCellSearch(page, cell, FARE_FORMAT)] : [];
+  return cell ? createCellSearch(page, cell, FARE_FORMAT) : [];
 }
 
 export function locateSurcharge(label: RegExp): Locator<number> {

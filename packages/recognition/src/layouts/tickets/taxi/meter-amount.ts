@@ -1,4 +1,4 @@
-import { DIGIT, repairMeterDigits, REPAIRED_CONFIDENCE_FACTOR } from './meter-digits';
+import { DIGIT, repairDotMatrixDigits, REPAIRED_CONFIDENCE_FACTOR } from '../dot-matrix/digits';
 import {
   getCharacterConfidence,
   type TextMatch,
@@ -8,15 +8,17 @@ import {
 // Some meters print # for ¥. 羊 and 半 are misrecognitions of it.
 const CURRENCY_SIGN = String.raw`[¥#羊半]\s?`;
 const POINT = String.raw` ?[.·,。] ?`;
+/** The point is a square of four dots, which OCR takes for all sorts of characters. */
+const MISREAD_POINT = String.raw`[^\d\t](?=${DIGIT}{2})`;
 const YUAN = String.raw`(?:\d${DIGIT}{0,3}|[日O])`;
 const START = String.raw`(?<![\d.·]|\d:)`;
 const END = String.raw`(?!\d|[.:·]\d|\s?[kK公]|元\/)`;
 
 // Each alternative captures the digits before and after the decimal point.
 const AMOUNT_PATTERNS = [
-  String.raw`${CURRENCY_SIGN}(${YUAN})(?:${POINT}|[:#-])(${DIGIT}{1,2})${END}元?`,
+  String.raw`${CURRENCY_SIGN}(${YUAN})(?:${POINT}|${MISREAD_POINT})(${DIGIT}{1,2})${END}元?`,
   String.raw`${START}(${YUAN})${POINT}(${DIGIT}{2})${END}元?`,
-  String.raw`${START}(${YUAN})(?:${POINT}|[: -])(${DIGIT}{1,2})元(?!\/)`,
+  String.raw`${START}(${YUAN})(?:${POINT}|${MISREAD_POINT})(${DIGIT}{1,2})元(?!\/)`,
   String.raw`(?:${CURRENCY_SIGN}|${START})(\d{1,5})()元(?!\/)`,
   String.raw`¥\s?(\d{1,5})()${END}`,
 ];
@@ -44,7 +46,7 @@ function interpretDigits(yuan: string, fraction: string): MeterAmount {
 
 function interpretMatch({ groups }: TextMatch): MeterAmount {
   const [yuan = '', fraction = ''] = groups.filter((group) => group !== undefined);
-  return interpretDigits(repairMeterDigits(yuan), repairMeterDigits(fraction));
+  return interpretDigits(repairDotMatrixDigits(yuan), repairDotMatrixDigits(fraction));
 }
 
 /** A charge as taximeters print it: "¥16.50", "16.5元", "#16·50" or "16元". */
@@ -52,7 +54,7 @@ export const METER_AMOUNT_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(AMOUNT_PATTERNS.join('|')),
   parse: (match) => interpretMatch(match).fen,
   getConfidence: (match) => {
-    const digits = match.characters.filter(({ text }) => /\d/.test(repairMeterDigits(text)));
+    const digits = match.characters.filter(({ text }) => /\d/.test(repairDotMatrixDigits(text)));
     return getCharacterConfidence(digits) * interpretMatch(match).confidenceFactor;
   },
 };

@@ -1,7 +1,7 @@
 // A taximeter prints a right-aligned column of values on a roll with preprinted labels. The paper
 // feed is imprecise, so the whole column may be more than a row above or below its labels. Values
 // with an unmistakable shape reveal that offset, which then gives the cell of every other label.
-import { METER_DATE_FORMAT } from './meter-date';
+import { TICKET_DATE_FORMAT } from '../dot-matrix/date';
 import {
   findCandidates,
   findLabels,
@@ -15,8 +15,8 @@ import { findNearestRow, isWithinRows } from '../positions';
 
 import type { Rect } from '@shipiao/documents';
 
-export const DATE_LABEL = /日期|^期/;
-export const WAITING_LABEL = /等[候侯待]|[候侯计]时|低速|^候/;
+export const DATE_LABEL = /[日口目]期|^期|开.日/;
+export const WAITING_LABEL = /等[候侯待]|[候侯计]时|低速|^.?候/;
 export const DISTANCE_LABEL = /[里计路]程/;
 
 /** Hours, minutes and seconds. The hours are nearly always 00, in slashed zeros. */
@@ -71,7 +71,7 @@ export function findWaitingTimeBox(page: TextPage): Rect | undefined {
 }
 
 const findAnchors = memoizeByPage((page): Anchor[] => {
-  const dates = findCandidates(page, METER_DATE_FORMAT).filter(({ value }) => value !== null);
+  const dates = findCandidates(page, TICKET_DATE_FORMAT).filter(({ value }) => value !== null);
   const distances = findText(page, DISTANCE_PATTERN).filter(({ text }) => /\d|^k/.test(text));
   return [
     findAnchor(page, DATE_LABEL, dates),

@@ -13,6 +13,7 @@ import {
   type Locator,
   type ValueFormat,
 } from '../../../extraction/toolkit';
+import { INTERNATIONAL_STATION } from '../../electronic/railway-ticket';
 import { createHanNameFormat, MASKED_ID_PATTERN } from '../formats';
 import { RED_PRINT_RETRIES } from '../local-identifiers';
 import { NOT_ELECTRONIC_MARKER } from '../markers';
@@ -38,7 +39,7 @@ const OTHER_TEXT = String.raw`(?!${HAN}*(?:[票候检售座卧室厅限乘仅报
 /** The characters of a two-character station are set far apart. */
 const STATION_FORMAT = createHanNameFormat(
   new RegExp(
-    String.raw`(?<=^|\P{Script=Han}|次)${OTHER_TEXT}(?!次)(${HAN}{2,7}?|${HAN}[\s.,']{0,3}${HAN}|${HAN}(?=\s?站))(?:\s?站|(?!${HAN}))`,
+    String.raw`(?<=^|\P{Script=Han}|次)${OTHER_TEXT}(?!次)(${HAN}{2,7}?|${HAN}[\s\p{P}]{0,3}${HAN}|${HAN}(?=\s?站))(?:\s?站|(?!${HAN}))`,
     'u',
   ),
 );
@@ -111,8 +112,7 @@ export const PAPER_TRAIN_LAYOUT: Layout = {
       ),
     ],
     isRefundFee: [locateFlag(/退票费|改签费/)],
-    // Trips to Hong Kong are zero-rated like international ones.
-    isInternational: [locateFlag(/西九龙|国际联运/)],
+    isInternational: [locateFlag(INTERNATIONAL_STATION)],
   },
   crossChecks: [
     checkSerialAgainstFooter,

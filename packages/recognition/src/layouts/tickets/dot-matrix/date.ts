@@ -1,23 +1,23 @@
 import { createIsoDate } from '@shipiao/domain';
 
-import { DIGIT, repairMeterDigits, REPAIRED_CONFIDENCE_FACTOR } from './meter-digits';
+import { DIGIT, repairDotMatrixDigits, REPAIRED_CONFIDENCE_FACTOR } from './digits';
 import {
   getCharacterConfidence,
   type TextMatch,
   type ValueFormat,
 } from '../../../extraction/toolkit';
 
-const MARK = String.raw`[^\d\t日:]{1,3}`;
+const MARK = String.raw`[^\d\t日印:]{1,3}`;
 // A dot-matrix 年 is often recognized as 3, 4, 8 or 9, and 月 as 8 or 9.
 const SEPARATOR = String.raw`${MARK}| ?[3489日] ?|`;
-const SHORT_SEPARATOR = String.raw` ?[-·.*/年月]{1,3} ?`;
+const SHORT_SEPARATOR = String.raw`(?: ?[-·.*/年月]){1,4} ?`;
 
 // Each alternative captures the century, year, separator, month, separator and day.
 const DATE_PATTERNS = [
-  String.raw`(2[0689日OD])(${DIGIT}{2})(${MARK})(${DIGIT}{2})(${MARK})(${DIGIT}{2})`,
-  String.raw`(2[089])(\d\d)(${MARK})(\d\d?)(${MARK})(\d\d?)`,
+  String.raw`(2[0689日OD])(${DIGIT}{2})(${MARK})(${DIGIT}{2})(${MARK})(${DIGIT}{2})(?!\d\d(?!:))`,
+  String.raw`(2[089])(\d\d)(${SHORT_SEPARATOR})(\d\d?)(${SHORT_SEPARATOR})(\d\d?)(?!\d\d)`,
   String.raw`(?<!\d\d)(2[089日])(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(?!\d\d)`,
-  String.raw`(?<![\d·.:-])()([12]\d)(${SHORT_SEPARATOR})(${DIGIT}{2})(${SHORT_SEPARATOR})(${DIGIT}{2})(?![·.:]?\d)`,
+  String.raw`(?<!\d|\d[·.:-])()([12]\d)(${SHORT_SEPARATOR})(${DIGIT}{2})(${SHORT_SEPARATOR})(${DIGIT}{2})(?![·.:]?\d(?!\d:))`,
 ];
 
 const UNPADDED_CONFIDENCE_FACTOR = 0.8;
@@ -34,7 +34,7 @@ function getGroups({ groups }: TextMatch): string[] {
 }
 
 function getRecognizedParts(match: TextMatch): DateParts {
-  const [, year = '', , month = '', , day = ''] = getGroups(match).map(repairMeterDigits);
+  const [, year = '', , month = '', , day = ''] = getGroups(match).map(repairDotMatrixDigits);
   return { year, month, day };
 }
 
@@ -71,8 +71,8 @@ function getDateConfidence(match: TextMatch): number {
   return confidence;
 }
 
-/** A date as taximeters print it: "2026年03月01日", "2026-03-01", "2026·3·1" or "26··03··01". */
-export const METER_DATE_FORMAT: ValueFormat<string> = {
+/** A date as ticket printers print it: "2026年03月01日", "2026-03-01", "2026·3·1" or "26··03··01". */
+export const TICKET_DATE_FORMAT: ValueFormat<string> = {
   pattern: new RegExp(`(?:${DATE_PATTERNS.join('|')})[日8]?`),
   parse: (match) => {
     const { year, month, day } = restoreZeros(getRecognizedParts(match));
