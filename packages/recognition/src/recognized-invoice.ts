@@ -51,12 +51,11 @@ export function createPageRegion(pageIndex: number): PageRegion {
   return { pageIndex, rotationDegrees: 0, crop: null };
 }
 
-export function createEmptyInvoice(location: InvoiceLocation): RecognizedInvoice {
+export function createEmptyInvoice(): Omit<RecognizedInvoice, 'location'> {
   return {
     fields: { ...EMPTY_INVOICE_FIELDS },
     confidence: { ...UNRECOGNIZED_CONFIDENCE },
     boxes: {},
     reversedInvoice: null,
-    location,
   };
 }

@@ -37,5 +37,6 @@ export function readCustomTags(
       value: getChildren(tag, 'ObjectRef')
         .map((ref) => textsByKey.get(`${ref.getAttribute('PageRef')} ${getText(ref)}`) ?? '')
         .join(''),
-    }));
+    }))
+    .filter(({ value }) => value !== '');
 }

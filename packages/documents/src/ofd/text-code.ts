@@ -7,7 +7,7 @@ import type { XmlElement } from '../xml';
 const HALF_WIDTH_EM = 0.5;
 const MONOSPACED_WIDTH_EM = 0.6;
 /** A longer step includes a gap and is not the character's width. */
-const MAX_ADVANCE_EM = 1.05;
+const MAX_ADVANCE_EM = 1.25;
 
 interface FontMetrics {
   emWidth: number;

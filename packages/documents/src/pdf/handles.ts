@@ -18,7 +18,15 @@ export interface PageHandle {
   page: number;
 }
 
+/** PDFium opens some truncated files, without the missing objects or the signed revision. */
+function isTruncated(bytes: Uint8Array): boolean {
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  return file.lastIndexOf('%%EOF') < file.lastIndexOf(' 0 obj');
+}
+
 export function loadDocument(api: Pdfium, bytes: Uint8Array): DocumentHandle {
+  if (isTruncated(bytes)) throw new DocumentError('corrupt_file', 'The PDF is truncated.');
+
   // PDFium reads from this copy lazily, so it must outlive the document.
   const source = allocateMemory(api, bytes.length);
   writeBytes(api, source, bytes);

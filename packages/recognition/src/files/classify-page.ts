@@ -14,7 +14,7 @@ const INVOICE_TITLE =
   /电子发票\(.{2,16}\)|(?:增值税(?:电子)?)?(?:普通|专用|统一|机打|定额|电子)发票(?![代号])|电子客票行程单|[票收]据\(电子\)/;
 const OTHER_DOCUMENT_TITLE =
   /(?:(?<!客票)行程|汇总|报销|结账|结算|确认|通知|[账帐水清订运])单|[汇明][总细]表|(?:行程|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录)|查验(?:结果|证明|凭证)|合同|folio|statement|(?:information|proforma)invoice/i;
-const INVOICE_WORD = /发票|票据|收据|[客车船]票|invoice|receipt/i;
+const INVOICE_WORD = /(?:发票|票据)(?![代号])|收据|[客车船]票|invoice|receipt/i;
 export const NUMBER_LABEL = /(?:发票|票据)号码/;
 /** Tells a form from a letter or bill that only quotes an invoice's number. */
 const FORM_LABEL = /[大小]写|开票人/;

@@ -1,15 +1,17 @@
 import { assertPageCount, type PagedDocument } from '@shipiao/documents';
 import { getLowConfidenceFields } from '@shipiao/domain';
 
+import { NUMBER_LABEL } from './classify-page';
 import { mergeFields } from './merge-invoices';
 import { splitIntoSections, type PageSection } from './page-sections';
 import { completeFromImage, recognizeSections } from './scanned-invoices';
 import { extractTextInvoices } from './text-invoices';
+import { hasLabel } from '../extraction/toolkit';
+import { createEmptyInvoice, type InvoiceContent } from '../recognized-invoice';
 import { convertRecord, readEmbeddedRecords } from '../records';
 
 import type { DocumentInvoice, DocumentResult } from './document-result';
 import type { OcrEngine } from '../ocr';
-import type { InvoiceContent } from '../recognized-invoice';
 
 /** Pairs records with invoices by number. A sole record belongs to a sole invoice in any case. */
 function applyRecords(invoices: DocumentInvoice[], records: InvoiceContent[]): DocumentInvoice[] {
@@ -27,6 +29,18 @@ function createRecordInvoices(
 ): DocumentInvoice[] {
   const pages = sections.map((section) => section.region);
   return records.map((record) => ({ ...record, boxes: {}, pages }));
+}
+
+/** An invoice in an unknown layout must not vanish because others in the file were recognized. */
+function createEmptyInvoices(
+  unresolvedSections: PageSection[],
+  invoices: DocumentInvoice[],
+): DocumentInvoice[] {
+  const usedPageIndexes = invoices.flatMap(({ pages }) => pages.map((page) => page.pageIndex));
+  return unresolvedSections
+    .filter(({ category, textPage }) => category === 'invoice' && hasLabel(textPage, NUMBER_LABEL))
+    .filter(({ region }) => region.crop !== null || !usedPageIndexes.includes(region.pageIndex))
+    .map(({ region }) => ({ ...createEmptyInvoice(), pages: [region] }));
 }
 
 function getFirstPageIndex(invoice: DocumentInvoice): number {
@@ -53,20 +67,30 @@ export async function readPagedDocument(
   const records = readEmbeddedRecords(document).map(convertRecord);
   const { invoices: textInvoices, unresolvedSections } = await extractTextInvoices(sections);
 
-  const isCoveredByRecord =
-    pageCount === 1 &&
-    records.some((record) => getLowConfidenceFields(record.confidence).length === 0);
-  const scannedInvoices = isCoveredByRecord
-    ? []
-    : await recognizeSections(engine, document, unresolvedSections);
-
-  const invoices = applyRecords([...textInvoices, ...scannedInvoices], records);
-  for (const [index, invoice] of invoices.slice(0, textInvoices.length).entries()) {
-    invoices[index] = await completeFromImage(engine, document, invoice);
+  const hasCompleteRecord = records.some(
+    (record) => getLowConfidenceFields(record.confidence).length === 0,
+  );
+  const pageInvoices: DocumentInvoice[] = [];
+  for (const invoice of textInvoices) {
+    pageInvoices.push(
+      hasCompleteRecord ? invoice : await completeFromImage(engine, document, invoice),
+    );
   }
-  invoices.sort((first, second) => getFirstPageIndex(first) - getFirstPageIndex(second));
+  if (!hasCompleteRecord || pageCount > 1) {
+    pageInvoices.push(...(await recognizeSections(engine, document, unresolvedSections)));
+  }
+
+  const invoices =
+    pageInvoices.length === 0
+      ? createRecordInvoices(records, sections)
+      : [
+          ...applyRecords(pageInvoices, records),
+          ...createEmptyInvoices(unresolvedSections, pageInvoices),
+        ];
   return {
-    invoices: invoices.length > 0 ? invoices : createRecordInvoices(records, sections),
+    invoices: invoices.sort(
+      (first, second) => getFirstPageIndex(first) - getFirstPageIndex(second),
+    ),
     pageCount,
     mayBeInvoice: mayBeInvoice(unresolvedSections, sections.length),
   };

@@ -49,7 +49,7 @@ function listInvoices(
 ): RecognizedInvoice[] {
   if (invoices.length === 0 && mayBeInvoice) {
     const pages = Array.from({ length: pageCount }, (_, pageIndex) => createPageRegion(pageIndex));
-    return [createEmptyInvoice({ entryIndexes, format, pages })];
+    return [{ ...createEmptyInvoice(), location: { entryIndexes, format, pages } }];
   }
   return invoices.map(({ pages, ...invoice }) => ({
     ...invoice,

@@ -11,8 +11,6 @@ import type { PagedDocument, RasterImage } from '@shipiao/documents';
 
 /** About 220 dpi on A4. */
 const OCR_PAGE_SIDE = 2560;
-/** Pages with readable text rarely hide an invoice, so a long report is not recognized in full. */
-const MAX_TEXT_PAGE_MISS_COUNT = 2;
 
 export async function recognizeImage(
   engine: OcrEngine,
@@ -44,16 +42,17 @@ export async function recognizeSections(
   sections: PageSection[],
 ): Promise<DocumentInvoice[]> {
   const pageInvoices: DocumentInvoice[] = [];
-  let textPageMissCount = 0;
+  // Pages with readable text rarely hide an invoice, so they are tried only until the first miss.
+  let shouldTryTextPages = true;
   for (const { category, region } of sections) {
     const hasText = category !== 'unreadable';
-    if (hasText && textPageMissCount >= MAX_TEXT_PAGE_MISS_COUNT) continue;
+    if (hasText && !shouldTryTextPages) continue;
     // Drawing a shared page would recognize its other invoices a second time.
     if (region.crop !== null) continue;
 
     const image = await document.renderPage(region.pageIndex, { maxSide: OCR_PAGE_SIDE });
     const invoices = await recognizeImage(engine, image, region.pageIndex);
-    if (hasText && invoices.length === 0) textPageMissCount += 1;
+    if (hasText && invoices.length === 0) shouldTryTextPages = false;
     pageInvoices.push(...invoices);
   }
   return pageInvoices.reduce(addInvoice, []);

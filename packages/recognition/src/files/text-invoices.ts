@@ -2,9 +2,12 @@ import { convertToFractions } from '@shipiao/documents';
 import { getLowConfidenceFields, type FieldBoxes } from '@shipiao/domain';
 
 import { extractInvoice, type ExtractedInvoice } from '../extraction';
+import { hasLabel } from '../extraction/toolkit';
 
 import type { DocumentInvoice } from './document-result';
 import type { PageSection } from './page-sections';
+
+const TOTAL_LABEL = /价税合计/;
 
 interface SectionGroup {
   /** The result for the first section alone. */
@@ -32,19 +35,39 @@ async function extractSection({
   return category === 'invoice' || isComplete ? result : null;
 }
 
+function findGroup(
+  groups: SectionGroup[],
+  section: PageSection,
+  result: ExtractedInvoice | null,
+): SectionGroup | undefined {
+  if (!result?.fields.invoiceNumber)
+    return groups.findLast((group) => containsNumber(section, group));
+  const { invoiceCode, invoiceNumber } = result.fields;
+  return groups.findLast(
+    ({ firstResult: { fields } }) =>
+      fields.invoiceNumber === invoiceNumber && fields.invoiceCode === invoiceCode,
+  );
+}
+
+/** Some issuers let the item table overflow onto a page that does not repeat the header. */
+function isOverflowPage(section: PageSection, { sections }: SectionGroup): boolean {
+  const hasTotal = ({ textPage }: PageSection): boolean => hasLabel(textPage, TOTAL_LABEL);
+  return section.category === 'unknown' && hasTotal(section) && !sections.some(hasTotal);
+}
+
 async function groupSections(sections: PageSection[]): Promise<SectionGroup[]> {
   const groups: SectionGroup[] = [];
   for (const section of sections) {
     const result = await extractSection(section);
-    const invoiceNumber = result?.fields.invoiceNumber ?? null;
-    const group = groups.findLast((candidate) =>
-      invoiceNumber === null
-        ? containsNumber(section, candidate)
-        : candidate.firstResult.fields.invoiceNumber === invoiceNumber &&
-          candidate.firstResult.fields.invoiceCode === result?.fields.invoiceCode,
-    );
-    if (group) (result ? group.sections : group.annexes).push(section);
-    else if (result) groups.push({ firstResult: result, sections: [section], annexes: [] });
+    const group = findGroup(groups, section, result);
+    const previousGroup = groups.at(-1);
+    if (group) {
+      (section.category === 'invoice' ? group.sections : group.annexes).push(section);
+    } else if (result) {
+      groups.push({ firstResult: result, sections: [section], annexes: [] });
+    } else if (previousGroup && isOverflowPage(section, previousGroup)) {
+      previousGroup.sections.push(section);
+    }
   }
   return groups;
 }

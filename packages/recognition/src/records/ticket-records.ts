@@ -1,5 +1,6 @@
 import { createInvoiceReference, type InvoiceRecord } from './invoice-record';
 import { parseAirportName } from '../layouts/electronic/airport-name';
+import { INTERNATIONAL_STATION } from '../layouts/electronic/railway-ticket';
 
 import type { RecordValues } from './record-values';
 import type { InvoiceFields } from '@shipiao/domain';
@@ -32,6 +33,9 @@ export function readRailwayRecord(values: RecordValues): InvoiceRecord | null {
       origin: getStation('DepartureStation'),
       destination: getStation('DestinationStation'),
       isPassengerTransport: true,
+      isInternational: ['DepartureStation', 'DestinationStation'].some((name) =>
+        values.hasMatch(name, INTERNATIONAL_STATION),
+      ),
       isRefundFee: values.hasMatch('TypeOfBusiness', /退/),
     },
     reversedInvoice: createInvoiceReference(null, values.getIdentifier('NumberOfOriginalInvoice')),

@@ -1,7 +1,14 @@
-import { isDigitalInvoiceNumber, type InvoiceType } from '@shipiao/domain';
+import {
+  isDigitalInvoiceNumber,
+  normalizeIdentifier,
+  type InvoiceFields,
+  type InvoiceType,
+} from '@shipiao/domain';
 
 import { parseQrPayload } from '../extraction';
 import { createInvoiceReference, type InvoiceRecord } from './invoice-record';
+import { parseInvoiceCode } from '../layouts/vat/invoice-code';
+import { ITEM_FLAG_PATTERNS } from '../layouts/vat/item-patterns';
 
 import type { RecordValues } from './record-values';
 
@@ -18,6 +25,19 @@ function parseTypeName(invoiceNumber: string, typeName: string | null): InvoiceT
   if (typeName === null) return undefined;
   if (/机动车|二手车/.test(typeName)) return 'other';
   return getVatType(invoiceNumber, typeName.includes('专用'));
+}
+
+function parseCodeType(invoiceCode: string | null): InvoiceType | undefined {
+  const variant = parseInvoiceCode(invoiceCode ?? '')?.variant;
+  return variant === 'vat_special' || variant === 'vat_ordinary' ? variant : undefined;
+}
+
+function readTransportFlags(descriptions: string[]): Partial<InvoiceFields> {
+  const flags = Object.entries(ITEM_FLAG_PATTERNS).map(([name, pattern]) => [
+    name,
+    descriptions.some((description) => pattern.test(normalizeIdentifier(description))),
+  ]);
+  return Object.fromEntries(flags);
 }
 
 /** The `EInvoice` XML of fully digital invoices. */
@@ -50,8 +70,7 @@ export function readDigitalRecord(values: RecordValues): InvoiceRecord | null {
       travelDate: values.getDate('TravelDate'),
       origin: values.getText('PassengerTransportation/Departure'),
       destination: values.getText('PassengerTransportation/Destination'),
-      isPassengerTransport:
-        values.hasMatch('LabelName', /旅客运输/) || values.getText('Traveler') !== null,
+      ...readTransportFlags([...values.getTexts('LabelName'), ...values.getTexts('ItemName')]),
     },
     itemNames: values.getTexts('ItemName'),
     remark: values.getText('Remark'),
@@ -70,8 +89,7 @@ export function readTaggedRecord(values: RecordValues): InvoiceRecord | null {
   const qrType = parseQrPayload(values.getText('GraphCode') ?? '')?.fields.type;
   return {
     fields: {
-      type:
-        qrType ?? (invoiceCode ? getVatType(invoiceNumber, invoiceCode.endsWith('13')) : undefined),
+      type: qrType ?? parseCodeType(invoiceCode),
       invoiceCode,
       invoiceNumber,
       issueDate: values.getDate('开票日期', 'IssueDate'),
@@ -84,6 +102,7 @@ export function readTaggedRecord(values: RecordValues): InvoiceRecord | null {
       sellerTaxId: values.getIdentifier('销售方纳税人识别号', 'SellerTaxID'),
       buyerName: values.getText('购买方名称', 'BuyerName'),
       buyerTaxId: values.getIdentifier('购买方纳税人识别号', 'BuyerTaxID'),
+      ...readTransportFlags(values.getTexts('Item')),
     },
     reversedInvoice: createInvoiceReference(
       values.getIdentifier('OriginalInvoiceCode'),
@@ -115,6 +134,7 @@ export function readXbrlVatRecord(values: RecordValues): InvoiceRecord | null {
       sellerTaxId: getTaxId('Seller'),
       buyerName: values.getText('NameOfPurchaser'),
       buyerTaxId: getTaxId('Purchaser'),
+      ...readTransportFlags(values.getTexts('NameOfTaxableGoodsOrServices')),
     },
     itemNames: values.getTexts('NameOfTaxableGoodsOrServices'),
     remark: values.getText('Remarks'),

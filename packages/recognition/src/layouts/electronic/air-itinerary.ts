@@ -14,6 +14,7 @@ import {
   getRight,
   locateAfterLabel,
   locateBelowLabel,
+  locateFirst,
   locateFlag,
   locateInRegion,
   memoizeByPage,
@@ -29,6 +30,7 @@ import { isWithinRows } from '../tickets/positions';
 const CHARGE_HEADING = /票价|退票费|燃油附加费|增值税税率|增值税税额|民航发展基金|其他税费|合计/;
 
 // Distances are multiples of the heading height.
+const NAME_ROW_HEIGHT = 2;
 const CHARGE_ROW_HEIGHT = 2.5;
 const MAX_CHARGE_CELL_WIDTH = 14;
 
@@ -70,6 +72,14 @@ function locateTotal(page: TextPage): Candidate<number>[] {
     .sort((upper, lower) => upper.box.y - lower.box.y)
     .slice(0, 1);
 }
+
+/** The passenger's name is the only text left of the ID number. */
+const locateNameBeforeId = locateInRegion((page) => {
+  const box = findLabels(page, /有效身份证/)[0]?.box;
+  return box
+    ? { x: 0, y: getBottom(box), width: box.x, height: NAME_ROW_HEIGHT * box.height }
+    : null;
+}, NAME_FORMAT);
 
 /** Returns the stops after `label`, from top to bottom. Unused legs have a label but no stop. */
 function findStops(page: TextPage, label: RegExp): Candidate<string>[] {
@@ -116,7 +126,9 @@ export const AIR_ITINERARY_LAYOUT: Layout = {
     taxAmount: [locateCharge(/税额/)],
     totalAmount: [locateTotal],
     sellerName: [locateName(/填开单位/)],
-    passengerName: [locateBelowLabel(/旅客姓名/, NAME_FORMAT)],
+    passengerName: [
+      locateFirst(locateBelowLabel(/旅客姓|客姓名/, NAME_FORMAT), locateNameBeforeId),
+    ],
     travelDate: [locateTravelDate],
     origin: [(page) => findStops(page, /^自/).slice(0, 1)],
     destination: [(page) => findStops(page, /^至/).slice(-1)],
