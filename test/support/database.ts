@@ -115,3 +115,12 @@ export async function createTestDatabase(): Promise<string> {
 export function dropTestDatabase(databaseUrl: string): Promise<void> {
   return runDatabaseCommand(databaseUrl, (name) => `drop database ${name}`);
 }
+
+/** Terminates every other connection to the database of `databaseUrl`, and to no other database. */
+export function terminateConnections(databaseUrl: string): Promise<void> {
+  return runStatement(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`,
+  );
+}

@@ -11,6 +11,7 @@ import type {
 } from 'fastify';
 
 const RETRY_AFTER_SECONDS = 2;
+const MALFORMED_PATH_CODES = ['FST_ERR_BAD_URL', 'FST_ERR_MAX_PARAM_LENGTH'];
 const FIELD_ERROR_CODE_PATTERN = /^[a-z0-9_]+$/;
 
 function createValidationError(issues: FastifySchemaValidationError[]): ApiError {
@@ -30,7 +31,7 @@ function createValidationError(issues: FastifySchemaValidationError[]): ApiError
 }
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
-  if (error.validationContext === 'params' || error.code === 'FST_ERR_BAD_URL') {
+  if (error.validationContext === 'params' || MALFORMED_PATH_CODES.includes(error.code)) {
     return new ApiError('not_found', 'A path parameter is malformed');
   }
   if (error.validation) return createValidationError(error.validation);

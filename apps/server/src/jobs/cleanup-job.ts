@@ -29,14 +29,15 @@ function deleteExpiredFiles(database: Database, now: Date): Promise<void> {
 }
 
 /** Removes unused uploads, old exports, deleted folders and the records of expired tokens. */
+export async function deleteExpiredData(db: Database, now: Date): Promise<void> {
+  await deleteExpiredFiles(db, now);
+  await db.delete(usedIdentityTokens).where(lt(usedIdentityTokens.expiresAt, now));
+  const folderCutoff = new Date(now.getTime() - DELETED_FOLDER_RETENTION_MS);
+  await db.delete(folders).where(lt(folders.deletedAt, folderCutoff));
+}
+
 export const cleanupJob: Job = {
   name: 'cleanup',
   schedule: '17 * * * *',
-  async run({ db }) {
-    const now = new Date();
-    await deleteExpiredFiles(db, now);
-    await db.delete(usedIdentityTokens).where(lt(usedIdentityTokens.expiresAt, now));
-    const folderCutoff = new Date(now.getTime() - DELETED_FOLDER_RETENTION_MS);
-    await db.delete(folders).where(lt(folders.deletedAt, folderCutoff));
-  },
+  run: ({ db }) => deleteExpiredData(db, new Date()),
 };
