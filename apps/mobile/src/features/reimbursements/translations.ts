@@ -18,7 +18,7 @@ export const reimbursementTranslations = defineTranslations('reimbursements', {
     },
     form: {
       title: 'Title',
-      titlePlaceholder: 'March trip to Shanghai',
+      titlePlaceholder: 'e.g. March trip to Shanghai',
       purpose: 'Purpose',
       purposePlaceholder: 'What the money was spent on',
       department: 'Department (optional)',
@@ -77,7 +77,7 @@ export const reimbursementTranslations = defineTranslations('reimbursements', {
     progress: '{{state}}，第 {{stepNumber}} 步，共 {{stepCount}} 步',
     empty: {
       title: '还没有报销单',
-      message: '选好发票，即可生成能直接打印的报销单。',
+      message: '选好发票，一键生成报销单。',
       noMatch: '没有该状态的报销单',
       showAll: '查看全部',
       deleted: '该报销单已不存在',

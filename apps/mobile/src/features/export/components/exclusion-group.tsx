@@ -12,7 +12,7 @@ import { exportTranslations, type ExclusionReason } from '../translations';
 import type { Invoice } from '@shipiao/domain';
 
 // A sheet is not virtualized, and one reason can apply to thousands of invoices.
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_INCREMENT = 25;
 
 interface ExclusionGroupProps {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Sheet } from '@/components/sheet';
+import { groupBy } from '@/features/invoices/model/collections';
 import { useTranslations } from '@/i18n';
 
 import { ExclusionGroup } from './exclusion-group';
@@ -18,7 +19,10 @@ interface ExclusionSheetProps {
 /** Lists excluded invoices by reason. A row opens its invoice, where most reasons can be fixed. */
 export function ExclusionSheet({ isVisible, exclusions, onClose }: ExclusionSheetProps): ReactNode {
   const t = useTranslations(exportTranslations);
-  const reasons = [...new Set(exclusions.map(({ reason }) => reason))].sort();
+  // Smallest first: the largest group usually holds invoices of a type that does not apply.
+  const groups = [...groupBy(exclusions, ({ reason }) => reason)].sort(
+    ([, first], [, second]) => first.length - second.length,
+  );
 
   function openInvoice({ id }: Invoice): void {
     onClose();
@@ -27,11 +31,11 @@ export function ExclusionSheet({ isVisible, exclusions, onClose }: ExclusionShee
 
   return (
     <Sheet isVisible={isVisible} title={t('exclusions.title')} onClose={onClose}>
-      {reasons.map((reason) => (
+      {groups.map(([reason, group]) => (
         <ExclusionGroup
           key={reason}
           reason={reason}
-          invoices={exclusions.filter((item) => item.reason === reason).map((item) => item.invoice)}
+          invoices={group.map(({ invoice }) => invoice)}
           onPressInvoice={openInvoice}
         />
       ))}

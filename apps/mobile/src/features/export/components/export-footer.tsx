@@ -36,7 +36,9 @@ export function ExportFooter({
 
   function getDisabledReason(): string | undefined {
     if (!isOnline) return tCommon('needsConnection');
-    if (includedCount === 0) return t('nothingIncluded');
+    // The passenger table also shows the tax that its excluded rows would give.
+    const hasUsefulExclusions = request.content === 'passenger_deduction' && excludedCount > 0;
+    if (includedCount === 0 && !hasUsefulExclusions) return t('nothingIncluded');
     const isOverLimit = includedCount + excludedCount > MAX_BULK_INVOICE_COUNT;
     return isOverLimit ? getErrorCodeMessage('too_many_invoices') : undefined;
   }

@@ -1,40 +1,47 @@
-import { useMutation } from '@tanstack/react-query';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { ErrorBanner } from '@/components/error-banner';
+import { Footer } from '@/components/footer';
+import { ScrollContent } from '@/components/scroll-content';
+import { StackHeader } from '@/components/stack-header';
+import { showErrorToast } from '@/components/toast';
 import { commonTranslations, useTranslations } from '@/i18n';
+import { useIsOnline } from '@/services/connectivity';
 
 import { DetailsFields } from './details-fields';
 import { useDetailsForm } from '../hooks/use-details-form';
-import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
+import { useSaveAndClose } from '../hooks/use-save-and-close';
+import { reimbursementTranslations } from '../translations';
 
 import type { Reimbursement, ReimbursementDetails } from '@shipiao/domain';
 import type { ReactNode } from 'react';
 
-interface DetailsEditorProps {
-  reimbursement: Reimbursement;
-  onSaved: () => void;
-}
-
-export function DetailsEditor({ reimbursement, onSaved }: DetailsEditorProps): ReactNode {
+export function DetailsEditor({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
+  const t = useTranslations(reimbursementTranslations);
   const tCommon = useTranslations(commonTranslations);
+  const isOnline = useIsOnline();
   const form = useDetailsForm(reimbursement);
-  const { updateReimbursement } = useReimbursementMutations();
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: (details: ReimbursementDetails) => updateReimbursement(reimbursement.id, details),
-    onSuccess: onSaved,
-  });
+  const { isDirty } = useFormState({ control: form.control });
+  const saveAndClose = useSaveAndClose(reimbursement, isDirty);
 
   return (
     <>
-      {error && <ErrorBanner error={error} />}
-      <DetailsFields form={form} />
-      <Button
-        label={tCommon('save')}
-        size="large"
-        isBusy={isPending}
-        onPress={form.handleSubmit((details) => mutate(details))}
-      />
+      <StackHeader title={t('editDetails')} isModal />
+      <ScrollContent>
+        <DetailsFields form={form} />
+      </ScrollContent>
+      <Footer note={isOnline ? undefined : tCommon('needsConnection')}>
+        <Button
+          label={tCommon('save')}
+          size="large"
+          disabled={!isOnline}
+          onPress={form.handleSubmit((details) => saveAndClose(details).catch(showErrorToast))}
+          style={styles.button}
+        />
+      </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

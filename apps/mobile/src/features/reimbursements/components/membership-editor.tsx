@@ -3,13 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useInvoiceSelection } from '@/features/invoices/hooks/use-invoice-selection';
 import { getIds } from '@/features/invoices/model/collections';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { goBack } from '@/navigation/go-back';
-import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
-import { confirmContentChange } from '../confirm-content-change';
 import { InvoicePicker } from './invoice-picker';
 import { useReimbursementInvoices } from '../hooks/use-reimbursement-invoices';
-import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
+import { useSaveAndClose } from '../hooks/use-save-and-close';
 
 import type { Reimbursement } from '@shipiao/domain';
 
@@ -19,23 +16,19 @@ function subtractIds(ids: Iterable<string>, excludedIds: ReadonlySet<string>): s
 
 export function MembershipEditor({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
   const tCommon = useTranslations(commonTranslations);
-  const { updateReimbursement } = useReimbursementMutations();
   const members = useReimbursementInvoices(reimbursement.id);
   // Sending only the differences from this snapshot keeps changes made on another device.
   const [initialIds] = useState(() => new Set(getIds(members)));
   const selection = useInvoiceSelection({ isAlwaysActive: true, initialIds });
   const removedInvoiceIds = subtractIds(initialIds, selection.selectedIds);
   const hasChanges = removedInvoiceIds.length > 0 || selection.selectedIds.size > initialIds.size;
-  const { allowLeaving } = useDiscardGuard(hasChanges);
+  const saveAndClose = useSaveAndClose(reimbursement, hasChanges);
 
-  async function saveSelection(invoiceIds: string[]): Promise<void> {
-    if (hasChanges) {
-      if (!(await confirmContentChange(reimbursement))) return;
-      const addedInvoiceIds = subtractIds(invoiceIds, initialIds);
-      await updateReimbursement(reimbursement.id, { addedInvoiceIds, removedInvoiceIds });
-    }
-    allowLeaving();
-    goBack();
+  function saveSelection(invoiceIds: string[]): Promise<void> {
+    return saveAndClose({
+      addedInvoiceIds: subtractIds(invoiceIds, initialIds),
+      removedInvoiceIds,
+    });
   }
 
   return (

@@ -43,7 +43,9 @@ export function ReimbursementDetail({
           label={t('editInvoices')}
           variant="outlined"
           disabled={!isOnline}
-          onPress={() => router.navigate(`/reimbursement-invoices/${reimbursement.id}`)}
+          onPress={() =>
+            router.navigate(`/edit-reimbursement/${reimbursement.id}?section=invoices`)
+          }
         />
       )}
     </>

@@ -1,19 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
 
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { Menu } from '@/components/menu';
-import { Sheet } from '@/components/sheet';
 import { showErrorToast } from '@/components/toast';
 import { commonTranslations, useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
 import { useIsOnline } from '@/services/connectivity';
 
-import { confirmContentChange } from '../confirm-content-change';
-import { DetailsEditor } from './details-editor';
 import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
 import { reimbursementTranslations } from '../translations';
 
 import type { Reimbursement } from '@shipiao/domain';
+import type { ReactNode } from 'react';
 
 interface ReimbursementMenuProps {
   reimbursement: Reimbursement;
@@ -30,12 +28,7 @@ export function ReimbursementMenu({
   const tCommon = useTranslations(commonTranslations);
   const isOnline = useIsOnline();
   const { deleteReimbursement } = useReimbursementMutations();
-  const [isEditing, setIsEditing] = useState(false);
   const offlineProps = isOnline ? {} : { disabled: true, description: tCommon('needsConnection') };
-
-  async function startEditing(): Promise<void> {
-    setIsEditing(await confirmContentChange(reimbursement));
-  }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -50,30 +43,25 @@ export function ReimbursementMenu({
   }
 
   return (
-    <>
-      <Menu
-        isVisible={isVisible}
-        title={reimbursement.title}
-        onClose={onClose}
-        items={[
-          {
-            ...offlineProps,
-            label: t('editDetails'),
-            icon: 'create-outline',
-            onPress: startEditing,
-          },
-          {
-            ...offlineProps,
-            label: t('delete'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: confirmDeletion,
-          },
-        ]}
-      />
-      <Sheet isVisible={isEditing} title={t('editDetails')} onClose={() => setIsEditing(false)}>
-        <DetailsEditor reimbursement={reimbursement} onSaved={() => setIsEditing(false)} />
-      </Sheet>
-    </>
+    <Menu
+      isVisible={isVisible}
+      title={reimbursement.title}
+      onClose={onClose}
+      items={[
+        {
+          ...offlineProps,
+          label: t('editDetails'),
+          icon: 'create-outline',
+          onPress: () => router.navigate(`/edit-reimbursement/${reimbursement.id}?section=details`),
+        },
+        {
+          ...offlineProps,
+          label: t('delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
   );
 }

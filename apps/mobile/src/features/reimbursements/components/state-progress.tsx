@@ -31,7 +31,7 @@ export function StateProgress({ state }: { state: ReimbursementState }): ReactNo
   }
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
+    <View accessible role="img" aria-label={label} style={[styles.row, styles.steps]}>
       {REIMBURSEMENT_STATES.map((stepState, index) => (
         <View key={stepState} style={styles.step}>
           <View style={styles.row}>
@@ -60,6 +60,8 @@ export function StateProgress({ state }: { state: ReimbursementState }): ReactNo
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // Borrows the card's padding, so that the four labels fit on a narrow phone.
+  steps: { marginHorizontal: -SPACING.lg },
   step: { flex: 1, gap: SPACING.xs },
   line: { flex: 1, height: 2 },
   reached: { backgroundColor: colors.accent },

@@ -2,8 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { showErrorToast } from '@/components/toast';
+import { getTranslator } from '@/i18n';
 
 import { useReimbursementMutations } from './use-reimbursement-mutations';
+import { reimbursementTranslations } from '../translations';
 
 import type { Reimbursement } from '@shipiao/domain';
 
@@ -13,7 +15,8 @@ export interface PdfOpener {
   isGenerating: boolean;
 }
 
-function openPreview({ pdfFileKey, title }: Reimbursement): void {
+function openPreview({ pdfFileKey }: Reimbursement): void {
+  const title = getTranslator(reimbursementTranslations)('detailTitle');
   router.navigate({ pathname: '/document-preview', params: { fileKey: pdfFileKey, title } });
 }
 
