@@ -8,6 +8,9 @@ import type { OfdImage, OfdPage, OfdPath, OfdText } from './model';
 
 const FULL_WIDTH_PERCENT = 100;
 
+/** @types/pdfkit lacks this documented option. */
+type TextOptions = PDFKit.Mixins.TextOptions & { horizontalScaling: number };
+
 /** The value is undefined for an image that cannot be decoded. It is left out of the page. */
 type EmbeddedImages = Map<Uint8Array, EmbeddedImage | undefined>;
 
@@ -19,7 +22,8 @@ function drawText(pdf: PDFKit.PDFDocument, object: OfdText): void {
     // The substitute font's Latin letters are wider than the original's and would overlap.
     const width = pdf.widthOfString(text);
     const horizontalScaling = FULL_WIDTH_PERCENT * (width > 0 ? Math.min(1, advance / width) : 1);
-    pdf.text(text, x, y, { lineBreak: false, baseline: 'alphabetic', horizontalScaling });
+    const options: TextOptions = { lineBreak: false, baseline: 'alphabetic', horizontalScaling };
+    pdf.text(text, x, y, options);
   }
 }
 

@@ -11,7 +11,8 @@ import type { OfdImage, OfdObject, OfdPath, OfdText } from './model';
 
 // Composite objects can reference each other, cyclically or with exponential growth.
 const MAX_NESTING_DEPTH = 16;
-const MAX_ELEMENT_COUNT = 50_000;
+/** Each character counts as an element. */
+const MAX_ELEMENT_COUNT = 100_000;
 
 interface ObjectContext {
   resources: Resources;
@@ -97,7 +98,7 @@ export function readObjects(containers: XmlElement[], resources: Resources): Ofd
     if (depth > MAX_NESTING_DEPTH || elementCount > MAX_ELEMENT_COUNT) {
       throw new DocumentError(
         'corrupt_file',
-        `An OFD page has more than ${MAX_ELEMENT_COUNT} objects or ${MAX_NESTING_DEPTH} nesting levels.`,
+        `An OFD page has more than ${MAX_ELEMENT_COUNT} elements or ${MAX_NESTING_DEPTH} nesting levels.`,
       );
     }
     const ownMatrix = readObjectMatrix(element, getDefaultCtm(element));
@@ -108,6 +109,7 @@ export function readObjects(containers: XmlElement[], resources: Resources): Ofd
     const object = readObject(element, context);
     if (object) {
       objects.push(object);
+      if (object.type === 'text') elementCount += object.characters.length;
       return;
     }
     for (const child of getNestedElements(element, resources)) {

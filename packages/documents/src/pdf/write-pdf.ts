@@ -1,9 +1,9 @@
 import { buffer as readStream } from 'node:stream/consumers';
 
-import { openSync } from 'fontkit';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
-import { FONT_PATH } from '../font';
+import { loadFontBytes } from '../font';
 
 export const CHINESE_FONT_NAME = 'Chinese';
 
@@ -16,7 +16,7 @@ export async function writePdf(
   const pdf = new PDFDocument({ autoFirstPage: false });
   // Parsing the font's tables takes longer than drawing a page, so documents share one instance.
   // PDFKit accepts a fontkit font, but @types/pdfkit does not declare that.
-  parsedFont ??= openSync(FONT_PATH);
+  parsedFont ??= parseFont(loadFontBytes());
   pdf.registerFont(CHINESE_FONT_NAME, parsedFont as PDFKit.Mixins.PDFFontSource);
   pdf.font(CHINESE_FONT_NAME);
   await draw(pdf);

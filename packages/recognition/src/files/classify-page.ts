@@ -1,4 +1,4 @@
-import { findLabels, hasLabel, type TextPage } from '../extraction/toolkit';
+import { findLabels, hasLabel, type TextMatch, type TextPage } from '../extraction/toolkit';
 
 import type { Rect } from '@shipiao/documents';
 
@@ -25,27 +25,38 @@ const MAX_UNMAPPED_FRACTION = 0.2;
 /** A heading is this much larger than the body text, or lies in the first rows. */
 const MIN_HEADING_SIZE_RATIO = 1.15;
 const HEADING_ROW_COUNT = 2;
+/** In title heights. */
+const MAX_NUMBER_LABEL_OFFSET = 5;
 
-function findLargeText(page: TextPage, pattern: RegExp): Rect[] {
-  return findLabels(page, pattern)
-    .filter(({ characters }) =>
-      characters.every(({ box }) => box.height >= MIN_HEADING_SIZE_RATIO * page.lineHeight),
-    )
-    .map(({ box }) => box);
+function isLargerThan({ characters }: TextMatch, textHeight: number): boolean {
+  return characters.every(({ box }) => box.height >= MIN_HEADING_SIZE_RATIO * textHeight);
 }
 
 /** Returns the height of the largest heading that matches `pattern`, or 0 if there is none. */
 function getHeadingHeight(page: TextPage, pattern: RegExp): number {
   const firstRows = { ...page, compactRows: page.compactRows.slice(0, HEADING_ROW_COUNT) };
-  const boxes = [
-    ...findLargeText(page, pattern),
-    ...findLabels(firstRows, pattern).map(({ box }) => box),
+  const headings = [
+    ...findLabels(page, pattern).filter((match) => isLargerThan(match, page.lineHeight)),
+    ...findLabels(firstRows, pattern),
   ];
-  return Math.max(0, ...boxes.map(({ height }) => height));
+  return Math.max(0, ...headings.map(({ box }) => box.height));
 }
 
+/**
+ * A title is compared with the number label beside it and not with the page's text, because invoices
+ * that share a page may differ in scale. A watermark has no such label.
+ */
 export function findInvoiceTitles(page: TextPage): Rect[] {
-  return findLargeText(page, INVOICE_TITLE);
+  const numberLabels = findLabels(page, NUMBER_LABEL);
+  return findLabels(page, INVOICE_TITLE)
+    .filter((title) =>
+      numberLabels.some(
+        ({ box }) =>
+          isLargerThan(title, box.height) &&
+          Math.abs(box.y - title.box.y) <= MAX_NUMBER_LABEL_OFFSET * title.box.height,
+      ),
+    )
+    .map(({ box }) => box);
 }
 
 function isUnreadable(page: TextPage): boolean {

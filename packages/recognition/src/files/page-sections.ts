@@ -1,12 +1,11 @@
 import { convertToFractions, type PageText, type Rect } from '@shipiao/documents';
 
-import { classifyPage, findInvoiceTitles, NUMBER_LABEL, type PageCategory } from './classify-page';
+import { classifyPage, findInvoiceTitles, type PageCategory } from './classify-page';
 import { createUprightPage } from './text-lines';
 import {
   containsCenter,
   createRect,
   createTextPage,
-  findLabels,
   getBottom,
   getCenterX,
   getRight,
@@ -79,14 +78,12 @@ function splitIntoColumns(row: Rect, titles: Rect[], textBoxes: Rect[]): Rect[] 
   );
 }
 
-/** Returns one cell per invoice. A large title without a number of its own is a watermark. */
 function findInvoiceCells(page: Rect, content: PageContent, textPage: TextPage): Rect[] {
   const titles = findInvoiceTitles(textPage);
   const textBoxes = content.lines.map((line) => line.box);
-  const numberLabels = findLabels(textPage, NUMBER_LABEL);
-  return splitIntoRows(page, titles, textBoxes)
-    .flatMap((row) => splitIntoColumns(row, titles, textBoxes))
-    .filter((cell) => numberLabels.some(({ box }) => containsCenter(cell, box)));
+  return splitIntoRows(page, titles, textBoxes).flatMap((row) =>
+    splitIntoColumns(row, titles, textBoxes),
+  );
 }
 
 function cropContent(content: PageContent, cell: Rect): PageContent {

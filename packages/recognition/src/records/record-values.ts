@@ -26,7 +26,7 @@ export class RecordValues {
 
   constructor(namedValues: NamedValue[]) {
     for (const { name, value } of namedValues) {
-      const text = normalizeText(value);
+      const text = normalizeText(value.normalize('NFC'));
       if (text === '') continue;
       const values = this.valuesByName.get(name) ?? [];
       values.push(text);
