@@ -15,6 +15,12 @@ const MAX_INPUT_WIDTH = 2048;
 /** Upper bounds of a character's width, as fractions of the box height. */
 const FULL_WIDTH_RATIO = 0.9;
 const HALF_WIDTH_RATIO = 0.6;
+const MIN_LEGIBLE_CONFIDENCE = 0.85;
+
+/** A single character is recognized confidently in any direction, so it proves nothing. */
+export function isLegible({ characters, confidence }: TextLine): boolean {
+  return characters.length > 1 && confidence >= MIN_LEGIBLE_CONFIDENCE;
+}
 
 function getInputWidth(box: OrientedBox, widthScale: number): number {
   const width = (box.width / Math.max(box.height, 1)) * TRAINED_INPUT_HEIGHT * widthScale;

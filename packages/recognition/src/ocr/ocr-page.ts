@@ -1,20 +1,27 @@
-import { sampleBox } from './image-sampler';
-import { recognizeBox } from './line-recognizer';
-import { findPageAngle } from './orientation';
-import { fitBox, getCorners, getImageBox, toLocalRect, type OrientedBox } from './oriented-box';
+import { isLegible, recognizeBox } from './line-recognizer';
+import { findOtherAngles, findPageAngle } from './orientation';
+import {
+  fitBox,
+  getCorners,
+  getImageBox,
+  measurePointDistance,
+  toImageBox,
+  toLocalRect,
+  type OrientedBox,
+} from './oriented-box';
 import { decodeQrCodes } from './qr-decoder';
 import { createRegionReader } from './region-reader';
-import { alignDetections, detectText } from './text-detector';
+import { alignDetection, detectText, getDetectionScale, type Detection } from './text-detector';
 
 import type { OcrModels } from './models';
-import type { RegionReader, TextLine } from '../page-content';
+import type { RegionOptions, RegionReader, TextLine } from '../page-content';
 import type { RasterImage, Rect } from '@shipiao/documents';
 
 export interface PageOptions {
   /** The part of the image to open. Defaults to the whole image. */
   region?: OrientedBox;
-  /** The longer side of `region` in the detector's input, in pixels. */
-  detectionSize?: number;
+  /** Raises the resolution of detection, as far as the memory limit allows. */
+  minDetectionScale?: number;
 }
 
 /** An upright, deskewed view of an image. Lines are detected, but recognized only on request. */
@@ -23,62 +30,117 @@ export interface OcrPage extends RegionReader {
   frame: OrientedBox;
   /** The detected lines, from top to bottom. */
   boxes: Rect[];
-  /** Recognizes the given elements of `boxes`, leaving out those without text. */
+  /** The median height of `boxes`, or 0 if there are none. */
+  lineHeight: number;
+  /** Detector pixels per image pixel. */
+  detectionScale: number;
+  /** Returns an element of `boxes` in image coordinates, with its own slope. */
+  getLineBox(box: Rect): OrientedBox;
+  /** Recognizes elements of `boxes`, each at most once, and leaves out those without text. */
   recognizeBoxes(boxes: readonly Rect[]): Promise<TextLine[]>;
   decodeQrCodes(): Promise<string[]>;
+  /** Opens a page for each other reading direction among the lines that proved illegible. */
+  openRotatedPages(): Promise<OcrPage[]>;
 }
 
-const DEFAULT_DETECTION_SIZE = 960;
+interface Scan {
+  models: OcrModels;
+  image: RasterImage;
+  region: OrientedBox;
+  detectionScale: number;
+  detections: Detection[];
+}
+
+/** Trimming a box's padding leaves more of the 32 input rows to the glyphs. */
 const FIRST_PASS_HEIGHT_RATIO = 0.85;
-const FIRST_PASS_OPTIONS = {
+const FIRST_PASS_OPTIONS: RegionOptions = {
   inputHeight: 32,
   normalizeContrast: true,
   widthScale: FIRST_PASS_HEIGHT_RATIO,
-} as const;
-const QR_SEARCH_SIZE = 1400;
+};
+
+function createPage(scan: Scan, angle: number): OcrPage {
+  const { models, image, detectionScale } = scan;
+  const frame = fitBox(getCorners(scan.region), angle);
+  const entries = new Map<Rect, { detection: Detection; lineBox: OrientedBox; line?: TextLine }>();
+  for (const detection of scan.detections) {
+    const lineBox = alignDetection(detection, angle);
+    if (lineBox) entries.set(toLocalRect(frame, lineBox), { detection, lineBox });
+  }
+  const boxes = [...entries.keys()].sort((first, second) => first.y - second.y);
+  const heights = boxes.map(({ height }) => height).sort((first, second) => first - second);
+  const lineHeight = heights[Math.floor(heights.length / 2)] ?? 0;
+  const getLineBox = (box: Rect): OrientedBox =>
+    entries.get(box)?.lineBox ?? toImageBox(frame, box);
+  const geometry = { frame, lineBoxes: boxes.map(getLineBox), lineHeight };
+
+  async function recognizeFirstPass(box: Rect): Promise<TextLine> {
+    const trimmedBox = { ...getLineBox(box), height: box.height * FIRST_PASS_HEIGHT_RATIO };
+    const line = await recognizeBox(models, image, frame, trimmedBox, FIRST_PASS_OPTIONS);
+    // A plain copy releases the model output, which takes about 1 MB per line.
+    return { text: line.text, confidence: line.confidence, characters: line.characters, box };
+  }
+
+  return {
+    ...createRegionReader(models, image, geometry),
+    frame,
+    boxes,
+    lineHeight,
+    detectionScale,
+    getLineBox,
+    async recognizeBoxes(selectedBoxes) {
+      const lines: TextLine[] = [];
+      for (const box of selectedBoxes) {
+        const entry = entries.get(box);
+        if (!entry) throw new RangeError(`Box at (${box.x}, ${box.y}) is not in page.boxes`);
+        entry.line ??= await recognizeFirstPass(box);
+        if (entry.line.text.trim() !== '') lines.push(entry.line);
+      }
+      return lines;
+    },
+    decodeQrCodes: () => decodeQrCodes(image, geometry),
+    openRotatedPages() {
+      const explainedDetections = [...entries.values()]
+        .filter(({ line }) => !line || isLegible(line))
+        .map(({ detection }) => detection);
+      return openRotatedPages(scan, angle, explainedDetections);
+    },
+  };
+}
+
+async function openRotatedPages(
+  scan: Scan,
+  pageAngle: number,
+  explainedDetections: readonly Detection[],
+): Promise<OcrPage[]> {
+  const { models, image } = scan;
+  const isUnexplained = ({ box }: Detection): boolean =>
+    explainedDetections.every((explained) => measurePointDistance(explained.box, box.center) > 0);
+  const pages: OcrPage[] = [];
+  for (const angle of await findOtherAngles(
+    models,
+    image,
+    scan.detections.filter(isUnexplained),
+    pageAngle,
+  )) {
+    // The detector merges closely spaced lines that run vertically, so it runs again upright.
+    const region = fitBox(getCorners(scan.region), angle);
+    const detectionScale = getDetectionScale(region, scan.detectionScale);
+    const detections = await detectText(models.detector, image, region, detectionScale);
+    pages.push(
+      createPage({ ...scan, detectionScale, detections: detections.filter(isUnexplained) }, angle),
+    );
+  }
+  return pages;
+}
 
 export async function openPage(
   models: OcrModels,
   image: RasterImage,
-  { region = getImageBox(image), detectionSize = DEFAULT_DETECTION_SIZE }: PageOptions = {},
+  { region = getImageBox(image), minDetectionScale = 0 }: PageOptions = {},
 ): Promise<OcrPage> {
-  const longerSide = Math.max(region.width, region.height);
-  const detections = await detectText(models.detector, image, region, detectionSize / longerSide);
-  const angle = await findPageAngle(
-    models,
-    image,
-    detections.map(({ box }) => box),
-  );
-  const frame = fitBox(getCorners(region), angle);
-  const lineBoxes = alignDetections(detections, angle);
-  const heights = lineBoxes.map(({ height }) => height).sort((first, second) => first - second);
-  const lineHeight = heights[heights.length >> 1] ?? frame.height;
-  const boxesByRect = new Map(lineBoxes.map((box) => [toLocalRect(frame, box), box]));
-  return {
-    ...createRegionReader(models, image, { frame, lineBoxes, lineHeight }),
-    frame,
-    boxes: [...boxesByRect.keys()].sort((first, second) => first.y - second.y),
-    async recognizeBoxes(rects) {
-      const lines: TextLine[] = [];
-      for (const rect of rects) {
-        const box = boxesByRect.get(rect);
-        if (!box) continue;
-        const trimmedBox = { ...box, height: box.height * FIRST_PASS_HEIGHT_RATIO };
-        const line = await recognizeBox(models, image, frame, trimmedBox, FIRST_PASS_OPTIONS);
-        lines.push({
-          text: line.text,
-          confidence: line.confidence,
-          characters: line.characters,
-          box: rect,
-        });
-      }
-      return lines.filter(({ text }) => text.trim() !== '');
-    },
-    decodeQrCodes() {
-      const scale = Math.min(QR_SEARCH_SIZE / longerSide, 2);
-      const width = Math.ceil(region.width * scale);
-      const height = Math.ceil(region.height * scale);
-      return decodeQrCodes(sampleBox(image, region, { width, height }));
-    },
-  };
+  const detectionScale = getDetectionScale(region, minDetectionScale);
+  const detections = await detectText(models.detector, image, region, detectionScale);
+  const angle = (await findPageAngle(models, image, detections)) ?? region.angle;
+  return createPage({ models, image, region, detectionScale, detections }, angle);
 }

@@ -1,10 +1,11 @@
 import { applyFilters } from './image-filters';
 import { sampleBox } from './image-sampler';
-import { recognizeBox } from './line-recognizer';
+import { isLegible, recognizeBox } from './line-recognizer';
 import { getAxisDeviation, toRadians, type OrientedBox } from './oriented-box';
-import { isElongated } from './text-detector';
+import { isElongated, MAX_LINE_DEVIATION, type Detection } from './text-detector';
 
 import type { OcrModels } from './models';
+import type { TextLine } from '../page-content';
 import type { RasterImage } from '@shipiao/documents';
 
 const AXIS_TOLERANCE = toRadians(10);
@@ -15,7 +16,21 @@ const CLASSIFIED_LINE_COUNT = 7;
 /** The classifier decides alone if its mean probability is at least this far from 0.5. */
 const MIN_CLASSIFIER_MARGIN = 0.25;
 const RECOGNIZED_LINE_COUNT = 4;
-const RECOGNIZED_ASPECT_RATIO = 8;
+const RECOGNIZED_ASPECT_RATIO = 5;
+/** Fewer parallel lines are a marginal note or a stamp rather than another receipt. */
+const MIN_ROTATED_LINE_COUNT = 4;
+
+/** Returns the boxes whose axis is reliable, the largest first. */
+function selectLines(detections: readonly Detection[]): OrientedBox[] {
+  return detections
+    .map(({ box }) => box)
+    .filter(isElongated)
+    .sort((first, second) => second.width * second.height - first.width * first.height);
+}
+
+function flipBox(box: OrientedBox): OrientedBox {
+  return { ...box, angle: box.angle + Math.PI };
+}
 
 function getParallelBoxes(boxes: readonly OrientedBox[], axis: number): OrientedBox[] {
   return boxes.filter((box) => Math.abs(getAxisDeviation(box.angle, axis)) <= AXIS_TOLERANCE);
@@ -60,36 +75,39 @@ async function classifyUpsideDown(
   return probabilitySum / lines.length;
 }
 
+function recognizeSample(
+  models: OcrModels,
+  image: RasterImage,
+  line: OrientedBox,
+): Promise<TextLine> {
+  const box = limitAspectRatio(line, RECOGNIZED_ASPECT_RATIO);
+  return recognizeBox(models, image, box, box, { normalizeContrast: true, inputHeight: 32 });
+}
+
 async function measureLegibility(
   models: OcrModels,
   image: RasterImage,
   lines: readonly OrientedBox[],
-  rotation: number,
 ): Promise<number> {
   let legibility = 0;
   for (const line of lines.slice(0, RECOGNIZED_LINE_COUNT)) {
-    const box = limitAspectRatio(
-      { ...line, angle: line.angle + rotation },
-      RECOGNIZED_ASPECT_RATIO,
-    );
-    const { characters } = await recognizeBox(models, image, box, box, { normalizeContrast: true });
+    const { characters } = await recognizeSample(models, image, line);
     // Upside-down text yields fewer characters, each with a lower confidence.
     for (const { confidence } of characters) legibility += confidence ** 4;
   }
   return legibility;
 }
 
-/** Returns the reading direction of most of the text in `boxes`, in radians clockwise. */
+/** Returns the reading direction of most of the text in radians, or null if there is no line. */
 export async function findPageAngle(
   models: OcrModels,
   image: RasterImage,
-  boxes: readonly OrientedBox[],
-): Promise<number> {
-  const lines = boxes.filter(isElongated);
-  if (lines.length === 0) return 0;
+  detections: readonly Detection[],
+): Promise<number | null> {
+  const lines = selectLines(detections);
+  if (lines.length === 0) return null;
   const axis = findDominantAxis(lines);
   const largestLines = getParallelBoxes(lines, axis)
-    .sort((first, second) => second.width * second.height - first.width * first.height)
     .slice(0, CLASSIFIED_LINE_COUNT)
     .map((line) => ({ ...line, angle: axis + getAxisDeviation(line.angle, axis) }));
 
@@ -97,7 +115,55 @@ export async function findPageAngle(
   const isUpsideDown =
     Math.abs(probability - 0.5) >= MIN_CLASSIFIER_MARGIN
       ? probability > 0.5
-      : (await measureLegibility(models, image, largestLines, Math.PI)) >
-        (await measureLegibility(models, image, largestLines, 0));
+      : (await measureLegibility(models, image, largestLines.map(flipBox))) >
+        (await measureLegibility(models, image, largestLines));
   return isUpsideDown ? axis + Math.PI : axis;
+}
+
+function isWithinAngle(line: OrientedBox, angle: number, tolerance: number): boolean {
+  return Math.cos(line.angle - angle) >= Math.cos(tolerance);
+}
+
+function findLargestGroup(lines: readonly OrientedBox[]): OrientedBox[] {
+  return lines
+    .map(({ angle }) => lines.filter((line) => isWithinAngle(line, angle, AXIS_TOLERANCE)))
+    .reduce((largest, group) => (group.length > largest.length ? group : largest), []);
+}
+
+/** Digits are legible upside down too, so only Chinese text confirms a direction. */
+async function hasChineseText(
+  models: OcrModels,
+  image: RasterImage,
+  lines: readonly OrientedBox[],
+): Promise<boolean> {
+  for (const line of lines.slice(0, CLASSIFIED_LINE_COUNT)) {
+    const sample = await recognizeSample(models, image, line);
+    if (isLegible(sample) && /\p{Script=Han}{3}/u.test(sample.text)) return true;
+  }
+  return false;
+}
+
+/** Returns the reading directions other than `pageAngle` that several of `detections` share. */
+export async function findOtherAngles(
+  models: OcrModels,
+  image: RasterImage,
+  detections: readonly Detection[],
+  pageAngle: number,
+): Promise<number[]> {
+  const undirectedLines = selectLines(detections);
+  if (undirectedLines.length < MIN_ROTATED_LINE_COUNT) return [];
+  let lines: OrientedBox[] = [];
+  for (const line of undirectedLines) {
+    const isUpsideDown = (await classifyUpsideDown(models, image, [line])) > 0.5;
+    lines.push(isUpsideDown ? flipBox(line) : line);
+  }
+  const otherAngles: number[] = [];
+  let angle = pageAngle;
+  for (;;) {
+    lines = lines.filter((line) => !isWithinAngle(line, angle, MAX_LINE_DEVIATION));
+    const group = findLargestGroup(lines);
+    if (!group[0] || group.length < MIN_ROTATED_LINE_COUNT) return otherAngles;
+    angle = group[0].angle;
+    if (await hasChineseText(models, image, group)) otherAngles.push(angle);
+  }
 }

@@ -78,3 +78,18 @@ export function fitBox(points: readonly Point[], angle: number): OrientedBox {
 export function padBox(box: OrientedBox, padding: number): OrientedBox {
   return { ...box, width: box.width + 2 * padding, height: box.height + 2 * padding };
 }
+
+/** Returns the gaps along the axes of `box` to a nearly parallel box; negative where they overlap. */
+export function measureGaps(box: OrientedBox, other: Omit<OrientedBox, 'angle'>): Point {
+  const { x, y } = toLocalPoint(box, other.center);
+  return {
+    x: Math.abs(x - box.width / 2) - (box.width + other.width) / 2,
+    y: Math.abs(y - box.height / 2) - (box.height + other.height) / 2,
+  };
+}
+
+/** Returns the distance from `point` to the edge of `box`; negative inside the box. */
+export function measurePointDistance(box: OrientedBox, point: Point): number {
+  const { x, y } = measureGaps(box, { center: point, width: 0, height: 0 });
+  return Math.max(x, y);
+}

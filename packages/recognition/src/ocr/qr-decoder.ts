@@ -3,9 +3,18 @@ import { createRequire } from 'node:module';
 
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
+import { applyFilters } from './image-filters';
+import { sampleBox } from './image-sampler';
 import { getGrayValue, type PlanarImage } from './planar-image';
+import { locateQrCodes } from './qr-locator';
+
+import type { PageGeometry } from './region-reader';
+import type { RasterImage } from '@shipiao/documents';
 
 const RGBA_CHANNEL_COUNT = 4;
+/** Covers the quiet zone and the parts of the code that the locator missed. */
+const CROP_MARGIN_RATIO = 1.5;
+const CROP_SIZE = { width: 320, height: 320 };
 
 /** Loads zxing from its package. By default it would download its WebAssembly from a CDN. */
 export async function loadQrDecoder(): Promise<void> {
@@ -25,11 +34,18 @@ function toImageData(image: PlanarImage): ImageData {
   return { data, width, height, colorSpace: 'srgb' };
 }
 
-export async function decodeQrCodes(image: PlanarImage): Promise<string[]> {
-  const results = await readBarcodes(toImageData(image), {
-    formats: ['QRCode'],
-    tryInvert: false,
-    tryRotate: false,
-  });
-  return results.map(({ text }) => text);
+/** Returns the payloads of the first located area that contains a readable QR code. */
+export async function decodeQrCodes(image: RasterImage, geometry: PageGeometry): Promise<string[]> {
+  for (const box of locateQrCodes(image, geometry)) {
+    const side = Math.max(box.width, box.height) * CROP_MARGIN_RATIO;
+    const crop = sampleBox(image, { ...box, width: side, height: side }, CROP_SIZE);
+    applyFilters(crop, { channel: 'red', normalizeContrast: true });
+    const results = await readBarcodes(toImageData(crop), {
+      formats: ['QRCode'],
+      tryInvert: false,
+      tryRotate: false,
+    });
+    if (results.length > 0) return results.map(({ text }) => text);
+  }
+  return [];
 }

@@ -1,6 +1,6 @@
 import { recognizeBox } from './line-recognizer';
 import { toImageBox, toLocalRect, type OrientedBox } from './oriented-box';
-import { alignDetections, detectText } from './text-detector';
+import { alignDetection, detectText } from './text-detector';
 
 import type { OcrModels } from './models';
 import type { RecognizedLine, RegionReader } from '../page-content';
@@ -57,8 +57,9 @@ export function createRegionReader(
       const region = toImageBox(frame, rect);
       const detections = await detectText(models.detector, image, region, scale, options);
       const lines: RecognizedLine[] = [];
-      for (const box of alignDetections(detections, frame.angle)) {
-        lines.push(await recognizeBox(models, image, frame, box, options));
+      for (const detection of detections) {
+        const box = alignDetection(detection, frame.angle);
+        if (box) lines.push(await recognizeBox(models, image, frame, box, options));
       }
       return lines.filter(({ text }) => text.trim() !== '');
     },

@@ -12,7 +12,7 @@ import {
 
 import type { Model } from './models';
 import type { RegionOptions } from '../page-content';
-import type { Point, RasterImage } from '@shipiao/documents';
+import type { Point, RasterImage, Size } from '@shipiao/documents';
 
 /** The core of a text line as the detector marks it, in image coordinates. */
 export interface Detection {
@@ -23,6 +23,12 @@ export interface Detection {
   box: OrientedBox;
 }
 
+const DEFAULT_LONGER_SIDE = 960;
+/** Keeps the text of a long receipt or screenshot large enough. */
+const MIN_SHORTER_SIDE = 304;
+/** The detector needs about 180 bytes per input pixel. */
+const MAX_PIXEL_COUNT = 1_500_000;
+const MAX_LONGER_SIDE = 8192;
 const INPUT_SIZE_MULTIPLE = 32;
 const PIXEL_THRESHOLD = 0.3;
 const MIN_MEAN_SCORE = 0.5;
@@ -33,7 +39,7 @@ const UNCLIP_RATIO = 1.8;
 const DETECTION_LEVELS: ContrastLevels = { blackFraction: 0.003, whiteFraction: 0.05, maxGain: 3 };
 /** The principal axis of a shorter box says little about the direction of its text. */
 const MIN_ELONGATED_ASPECT_RATIO = 2.5;
-const MAX_LINE_DEVIATION = toRadians(25);
+export const MAX_LINE_DEVIATION = toRadians(25);
 
 function fitLineBox(outline: readonly Point[], pixelSize: number, angle: number): OrientedBox {
   const core = padBox(fitBox(outline, angle), pixelSize / 2);
@@ -43,6 +49,20 @@ function fitLineBox(outline: readonly Point[], pixelSize: number, angle: number)
 
 function toInputLength(length: number): number {
   return Math.max(1, Math.round(length / INPUT_SIZE_MULTIPLE)) * INPUT_SIZE_MULTIPLE;
+}
+
+export function getDetectionScale({ width, height }: Size, minScale: number): number {
+  const longerSide = Math.max(width, height);
+  const scale = Math.max(
+    DEFAULT_LONGER_SIDE / longerSide,
+    MIN_SHORTER_SIDE / Math.min(width, height),
+    minScale,
+  );
+  return Math.min(
+    scale,
+    Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+    MAX_LONGER_SIDE / longerSide,
+  );
 }
 
 /** Detects text in `region`, resized by `scale`. */
@@ -87,14 +107,12 @@ export function isElongated(box: OrientedBox): boolean {
   return box.width >= MIN_ELONGATED_ASPECT_RATIO * box.height;
 }
 
-/** Returns boxes that point in the reading direction, without lines that run across the page. */
-export function alignDetections(
-  detections: readonly Detection[],
+/** Returns a box that points in the reading direction, or null for a line across the page. */
+export function alignDetection(
+  { outline, pixelSize, box }: Detection,
   pageAngle: number,
-): OrientedBox[] {
-  return detections.flatMap(({ outline, pixelSize, box }) => {
-    if (!isElongated(box)) return fitLineBox(outline, pixelSize, pageAngle);
-    const deviation = getAxisDeviation(box.angle, pageAngle);
-    return Math.abs(deviation) > MAX_LINE_DEVIATION ? [] : { ...box, angle: pageAngle + deviation };
-  });
+): OrientedBox | null {
+  if (!isElongated(box)) return fitLineBox(outline, pixelSize, pageAngle);
+  const deviation = getAxisDeviation(box.angle, pageAngle);
+  return Math.abs(deviation) > MAX_LINE_DEVIATION ? null : { ...box, angle: pageAngle + deviation };
 }
