@@ -1,6 +1,6 @@
 import { createPageContent } from './extract-from-page';
 import { extractInvoice } from '../extraction';
-import { isLegible } from '../ocr/ocr-page';
+import { isLegible } from '../ocr/line-recognizer';
 import { fitBox, getCorners, measureGaps, type OrientedBox } from '../ocr/oriented-box';
 
 import type { OcrPage } from '../ocr';
