@@ -65,6 +65,8 @@ export function SheetPanel({
       accessibilityLabel={null}
       enablePanDownToClose
       enableOverDrag={false}
+      // Also removes the padding below the sheet, into which a browser would scroll on focus.
+      overDragResistanceFactor={0}
       activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}

@@ -15,7 +15,7 @@ export const folderTranslations = defineTranslations('folders', {
     order: { title: 'Sort folders', recent: 'Recent', name: 'Name', total: 'Total' },
     empty: {
       title: 'No folders yet',
-      message: 'Keep a trip or a month together and see what it comes to.',
+      message: 'Group a trip or a month and see its total.',
     },
     starters: { travel: 'Travel', meals: 'Meals', office: 'Office' },
     noMatch: { title: 'No matching folders', message: 'Try another name.' },
@@ -88,7 +88,7 @@ export const folderTranslations = defineTranslations('folders', {
     pinned: '已置顶',
     notCounted: '{{count}} 张未计入',
     order: { title: '排序方式', recent: '最近使用', name: '名称', total: '金额' },
-    empty: { title: '还没有发票夹', message: '把一次出差或一个月的发票放在一起，合计一目了然。' },
+    empty: { title: '还没有发票夹', message: '按出差或月份归类，合计一目了然。' },
     starters: { travel: '差旅', meals: '餐饮', office: '办公' },
     noMatch: { title: '没有找到发票夹', message: '换个名称试试。' },
     form: {

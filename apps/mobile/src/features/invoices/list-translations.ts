@@ -10,7 +10,7 @@ export const invoiceListTranslations = defineTranslations('invoiceList', {
     toReviewSummary: '{{count}} · Not in totals',
     empty: {
       title: 'No invoices yet',
-      message: 'Scan a paper invoice, or import a PDF, OFD or XML file.',
+      message: 'Scan a paper invoice or import an e-invoice.',
     },
     noMatch: {
       title: 'No matching invoices',
@@ -57,7 +57,7 @@ export const invoiceListTranslations = defineTranslations('invoiceList', {
     selection: {
       start: 'Select',
       selectAll: 'Select all',
-      deselectAll: 'Deselect all',
+      deselectAll: 'Deselect',
       selectSection: 'Select {{section}}',
       count: '{{count}} selected',
       move: 'Move',
@@ -82,7 +82,7 @@ export const invoiceListTranslations = defineTranslations('invoiceList', {
     searchPlaceholder: '发票号码或销售方',
     toReview: '待核对',
     toReviewSummary: '{{count}} · 不计入合计',
-    empty: { title: '还没有发票', message: '拍摄纸质发票，或导入 PDF、OFD、XML 文件。' },
+    empty: { title: '还没有发票', message: '拍摄纸质发票，或导入电子发票。' },
     noMatch: {
       title: '没有符合条件的发票',
       message: '换个号码或销售方，或减少筛选条件。',

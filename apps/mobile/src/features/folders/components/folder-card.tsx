@@ -24,7 +24,7 @@ interface FolderCardProps {
 export function FolderCard({ summary, onLongPress }: FolderCardProps): ReactNode {
   const t = useTranslations(folderTranslations);
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const contentsLabel = useContentsLabel(summary);
   const { folder, invoices, totals } = summary;
   const amount = formatMoney(totals.totalAmount);
@@ -39,7 +39,7 @@ export function FolderCard({ summary, onLongPress }: FolderCardProps): ReactNode
       <View style={styles.row}>
         <IconTile icon="folder" size={48} />
         <View style={styles.lines}>
-          <View style={!isLargeText && styles.titleLine}>
+          <View style={!isLargeText && !isNarrow && styles.titleLine}>
             <Text variant="bodyStrong" numberOfLines={2} style={styles.text}>
               {folder.name}
             </Text>
@@ -50,6 +50,11 @@ export function FolderCard({ summary, onLongPress }: FolderCardProps): ReactNode
               {contentsLabel}
             </Text>
             {folder.isPinned && <Icon name="pin" size={16} color={colors.accent} />}
+            {folder.isPinned && !isNarrow && (
+              <Text variant="captionMedium" color="accent">
+                {t('pinned')}
+              </Text>
+            )}
           </View>
         </View>
       </View>

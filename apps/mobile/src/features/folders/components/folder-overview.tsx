@@ -38,6 +38,7 @@ export function FolderOverview({ contents, filterState }: FolderOverviewProps): 
   const exclusionNote = useExclusionNote(totals);
 
   const shares = getTypeShares(invoices);
+  const unclaimedAmount = formatMoney(getUnclaimedAmount(invoices));
   const span = getDateSpan(invoices.map((invoice) => invoice.issueDate));
   const countLabel = tCommon('invoiceCount', { count: invoices.length });
   const description = span ? `${countLabel} · ${formatDateRange(span.from, span.to)}` : countLabel;
@@ -48,12 +49,16 @@ export function FolderOverview({ contents, filterState }: FolderOverviewProps): 
       amount={formatMoney(totals.totalAmount)}
       footnote={exclusionNote ? `${description}\n${exclusionNote}` : description}
     >
-      <View accessible style={styles.unclaimedRow}>
+      <View
+        accessible
+        aria-label={`${t('detail.unclaimed')}, ${unclaimedAmount}`}
+        style={styles.unclaimedRow}
+      >
         <Text variant="callout" color="textSecondary">
           {t('detail.unclaimed')}
         </Text>
         <Text variant="bodyStrong" isTabular>
-          {formatMoney(getUnclaimedAmount(invoices))}
+          {unclaimedAmount}
         </Text>
       </View>
       <AttentionChips filterState={filterState} />

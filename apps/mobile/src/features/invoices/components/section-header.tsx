@@ -5,7 +5,7 @@ import { CheckCircle } from '@/components/check-circle';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useDateFormatter, useTranslations } from '@/i18n';
-import { MIN_TOUCH_SIZE, SPACING, createStyles } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACING, createStyles, useLayout } from '@/theme';
 
 import { useExclusionNote } from '../hooks/use-exclusion-note';
 import { areAllSelected, type InvoiceSelection } from '../hooks/use-invoice-selection';
@@ -24,7 +24,9 @@ interface SectionHeaderProps {
 export function SectionHeader({ item, selection, isSelectable }: SectionHeaderProps): ReactNode {
   const styles = useStyles();
   const t = useTranslations(invoiceListTranslations);
-  const { formatMonth } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
+  const { isNarrow } = useLayout();
+  const formatMonth = isNarrow ? dateFormatter.formatShortMonth : dateFormatter.formatMonth;
   const isMonth = item.type === 'monthHeader';
   const exclusionNote = useExclusionNote(isMonth ? item.totals : undefined);
 
@@ -57,7 +59,7 @@ export function SectionHeader({ item, selection, isSelectable }: SectionHeaderPr
         ) : (
           <View style={styles.title}>{heading}</View>
         )}
-        <Text variant="callout" color="textSecondary" isTabular>
+        <Text variant="callout" color="textSecondary" isTabular style={styles.summary}>
           {summary}
         </Text>
       </View>
@@ -86,5 +88,6 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
+  summary: { paddingVertical: SPACING.sm },
   note: { marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
 }));
