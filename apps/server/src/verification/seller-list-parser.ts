@@ -15,8 +15,6 @@ export interface ListedSeller {
   taxId: string | null;
 }
 
-export class SellerListError extends Error {}
-
 interface SellerTable {
   rows: string[][];
   headingRowIndex: number;
@@ -43,25 +41,21 @@ function findSellerTable(csvText: string): SellerTable {
       if (nameColumnIndex < 0 || taxIdColumnIndex < 0) continue;
 
       const [error] = errors;
-      if (error) throw new SellerListError(`Row ${(error.row ?? 0) + 1}: ${error.message}`);
+      if (error) throw new Error(`Row ${(error.row ?? 0) + 1}: ${error.message}`);
       return { rows, headingRowIndex, nameColumnIndex, taxIdColumnIndex };
     }
   }
-  throw new SellerListError(
-    'Expected a CSV file with the column headings 纳税人名称 and 纳税人识别号',
-  );
+  throw new Error('Expected a CSV file with the column headings 纳税人名称 and 纳税人识别号');
 }
 
 function assertTaxIdValid(taxId: string, rowNumber: number): void {
   if (SCIENTIFIC_NOTATION.test(taxId)) {
-    throw new SellerListError(
+    throw new Error(
       `Row ${rowNumber}: the spreadsheet rounded the tax ID to ${taxId}. Format the column as text and enter it again.`,
     );
   }
   if (!isTaxIdFormatValid(taxId)) {
-    throw new SellerListError(
-      `Row ${rowNumber}: tax ID ${taxId} is not 15, 18 or 20 letters and digits`,
-    );
+    throw new Error(`Row ${rowNumber}: tax ID ${taxId} is not 15, 18 or 20 letters and digits`);
   }
 }
 
@@ -81,6 +75,6 @@ export function parseSellerList(bytes: Uint8Array): ListedSeller[] {
     if (taxId) assertTaxIdValid(taxId, rowIndex + 1);
     sellers.push({ name: name || null, taxId: taxId || null });
   }
-  if (sellers.length === 0) throw new SellerListError('The file has headings but no sellers');
+  if (sellers.length === 0) throw new Error('The file has headings but no sellers');
   return sellers;
 }

@@ -18,6 +18,7 @@ export function MailboxCard(): ReactElement {
   const t = useTranslations(inboxTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { inboxAddress } = useCurrentUser();
+  const [localPart, domain] = inboxAddress.split('@');
 
   async function copyAddress(): Promise<void> {
     if (await setStringAsync(inboxAddress)) showToast({ message: t('copied'), tone: 'success' });
@@ -38,9 +39,11 @@ export function MailboxCard(): ReactElement {
           onPress={copyAddress}
         />
       </View>
-      <Text variant="bodyMedium" selectable>
-        {inboxAddress}
-      </Text>
+      {/* Two texts make a long address wrap at the "@" instead of inside a word. */}
+      <View accessible aria-label={inboxAddress} style={styles.address}>
+        <Text variant="bodyMedium">{localPart}</Text>
+        <Text variant="bodyMedium">@{domain}</Text>
+      </View>
       <Text variant="caption" color="textSecondary">
         {t('instructions')}
       </Text>
@@ -51,4 +54,5 @@ export function MailboxCard(): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
+  address: { flexDirection: 'row', flexWrap: 'wrap' },
 });
