@@ -13,10 +13,11 @@ export {
 export { assertPageCount, MAX_ARCHIVE_DEPTH, MAX_ARCHIVE_ENTRY_COUNT } from './limits';
 export { openOfd } from './ofd/open-ofd';
 export type { Glyph, NamedValue, PagedDocument, PageText } from './paged-document';
-export { countPdfPages, openPdf, renderPdfPage } from './pdf/open-pdf';
+export { countPdfPages, renderPdfPage } from './pdf/open-pdf';
 export { loadPdfium } from './pdf/pdfium';
 export { writePdf } from './pdf/write-pdf';
-export { createPrintPdf, type PrintSheet, type PrintSource } from './print/create-print-pdf';
+export { createPrintPdf, type PrintSheet } from './print/create-print-pdf';
+export type { PrintSource } from './print/prepare-source';
 export {
   convertToRasterImage,
   createImagePipeline,
@@ -25,7 +26,6 @@ export {
   type RasterImage,
 } from './raster-image';
 export {
-  findChild,
   findDescendants,
   getChildren,
   getText,

@@ -33,7 +33,7 @@ function findPictureData(node: AsnType): Uint8Array | undefined {
 
 function parsePicture(der: Uint8Array | undefined): Uint8Array | undefined {
   try {
-    return der && findPictureData(fromBER(der).result);
+    return der && findPictureData(fromBER(der, { parseEmbedded: false }).result);
   } catch {
     // asn1js throws on a malformed time or string value. The page is then drawn without its seal.
     return undefined;

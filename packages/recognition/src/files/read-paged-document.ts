@@ -67,15 +67,16 @@ export async function readPagedDocument(
   const records = readEmbeddedRecords(document).map(convertRecord);
   const { invoices: textInvoices, unresolvedSections } = await extractTextInvoices(sections);
 
+  const pageInvoices: DocumentInvoice[] = [];
+  for (const invoice of textInvoices) {
+    const uncertainFields = getLowConfidenceFields(invoice.confidence).filter(
+      (name) => !records.some((record) => record.confidence[name]),
+    );
+    pageInvoices.push(await completeFromImage(engine, document, invoice, uncertainFields));
+  }
   const hasCompleteRecord = records.some(
     (record) => getLowConfidenceFields(record.confidence).length === 0,
   );
-  const pageInvoices: DocumentInvoice[] = [];
-  for (const invoice of textInvoices) {
-    pageInvoices.push(
-      hasCompleteRecord ? invoice : await completeFromImage(engine, document, invoice),
-    );
-  }
   if (!hasCompleteRecord || pageCount > 1) {
     pageInvoices.push(...(await recognizeSections(engine, document, unresolvedSections)));
   }

@@ -1,5 +1,3 @@
-import { getLowConfidenceFields } from '@shipiao/domain';
-
 import { recognizePhoto } from '../photo';
 import { isSameInvoice, mergeFields } from './merge-invoices';
 import { renderRegion } from '../preview/render-region';
@@ -8,6 +6,7 @@ import type { DocumentInvoice } from './document-result';
 import type { PageSection } from './page-sections';
 import type { OcrEngine } from '../ocr';
 import type { PagedDocument, RasterImage } from '@shipiao/documents';
+import type { InvoiceFieldName } from '@shipiao/domain';
 
 /** About 220 dpi on A4. */
 const OCR_PAGE_SIDE = 2560;
@@ -58,13 +57,13 @@ export async function recognizeSections(
   return pageInvoices.reduce(addInvoice, []);
 }
 
-/** Fills in the fields that the text layer left uncertain from the drawn page and its QR code. */
+/** Reads `fieldNames` again from the drawn page and its QR code. */
 export async function completeFromImage(
   engine: OcrEngine,
   document: PagedDocument,
   invoice: DocumentInvoice,
+  fieldNames: InvoiceFieldName[],
 ): Promise<DocumentInvoice> {
-  const fieldNames = getLowConfidenceFields(invoice.confidence);
   const [region] = invoice.pages;
   if (fieldNames.length === 0 || !region) return invoice;
 

@@ -1,4 +1,9 @@
-import { convertToRasterImage, createImagePipeline, type RasterImage } from '@shipiao/documents';
+import {
+  convertToRasterImage,
+  createImagePipeline,
+  type RasterImage,
+  type Size,
+} from '@shipiao/documents';
 
 import type { PageRegion } from '../recognized-invoice';
 
@@ -12,6 +17,16 @@ function convertToPixels(start: number, length: number, pixelCount: number): [nu
   return [offset, Math.min(Math.max(Math.round(length * pixelCount), 1), pixelCount - offset)];
 }
 
+/** Rounds down, so the result never exceeds the canvas that sharp creates. */
+function getRotatedSize({ width, height }: Size, degrees: number): Size {
+  const sine = Math.abs(Math.sin((degrees * Math.PI) / 180));
+  const cosine = Math.abs(Math.cos((degrees * Math.PI) / 180));
+  return {
+    width: Math.floor(width * cosine + height * sine),
+    height: Math.floor(width * sine + height * cosine),
+  };
+}
+
 /** Draws the upright, cropped view of a page, at most `maxSide` pixels on its longer side. */
 export async function renderRegion(
   source: { renderPage: PageRenderer },
@@ -23,13 +38,12 @@ export async function renderRegion(
   const page = await source.renderPage(pageIndex, { maxSide: pageSide });
   if (crop === null && rotationDegrees === 0) return page;
 
-  const rotatedPage = await convertToRasterImage(
-    createImagePipeline(page).rotate(rotationDegrees, { background: 'white' }),
-  );
-  const [left, width] = convertToPixels(x, cropWidth, rotatedPage.width);
-  const [top, height] = convertToPixels(y, cropHeight, rotatedPage.height);
+  const rotatedSize = getRotatedSize(page, rotationDegrees);
+  const [left, width] = convertToPixels(x, cropWidth, rotatedSize.width);
+  const [top, height] = convertToPixels(y, cropHeight, rotatedSize.height);
   return convertToRasterImage(
-    createImagePipeline(rotatedPage)
+    createImagePipeline(page)
+      .rotate(rotationDegrees, { background: 'white' })
       .extract({ left, top, width, height })
       .resize({ width: maxSide, height: maxSide, fit: 'inside', withoutEnlargement: true }),
   );
