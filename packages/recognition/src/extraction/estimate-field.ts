@@ -2,7 +2,8 @@ import { containsCenter } from './rects';
 
 import type { Candidate, Estimate, FieldValue, Finding } from './layout';
 
-const MAX_OCR_CONFIDENCE = 0.995;
+/** The confidence of a single recognition never exceeds this. */
+export const MAX_OCR_CONFIDENCE = 0.995;
 const MAX_OCCURRENCE_CONFIDENCE = 0.999;
 const EXACT_TEXT_CONFIDENCE = 1 - 1e-7;
 const MAX_DERIVATION_CONFIDENCE = 0.995;
@@ -11,6 +12,9 @@ const MAX_UNPRINTED_CONFIDENCE = 0.8;
 const REPEAT_DISCOUNT = 0.4;
 // Independent sources that are both wrong rarely give the same wrong value.
 const AGREEMENT_ODDS_FACTOR = 10;
+
+// Text that another recognition read differently is unclear, whatever that recognition's score.
+const DISSENT_ODDS = 0.5;
 
 /** Everything that is known about one field. */
 export interface FieldEvidence {
@@ -114,6 +118,16 @@ function getCompetingOdds(rival: Support, support: Support, evidence: FieldEvide
     : rival.odds;
 }
 
+function countDissentingRecognitions(value: FieldValue, { candidates }: FieldEvidence): number {
+  const agreeing = candidates.filter((candidate) => candidate.value === value);
+  return candidates.filter(
+    (candidate) =>
+      candidate.value !== value &&
+      candidate.text !== '' &&
+      agreeing.some((other) => isSameOccurrence(candidate, other)),
+  ).length;
+}
+
 /** Returns each value that the evidence supports with its probability, the most probable first. */
 export function estimateField(evidence: FieldEvidence): Estimate[] {
   const values = [
@@ -127,7 +141,7 @@ export function estimateField(evidence: FieldEvidence): Estimate[] {
     .map((support) => {
       const totalOdds = supports.reduce(
         (sum, rival) => sum + getCompetingOdds(rival, support, evidence),
-        1,
+        1 + DISSENT_ODDS * countDissentingRecognitions(support.value, evidence),
       );
       return { value: support.value, confidence: (support.weight * support.odds) / totalOdds };
     })

@@ -19,6 +19,8 @@ export interface Candidate<Value = FieldValue> {
   weight: number;
   pageIndex: number;
   box: Rect;
+  /** True if `box` may hold several lines, which must be detected before they are recognized. */
+  needsDetection?: boolean;
   format: ValueFormat<Value>;
 }
 

@@ -8,6 +8,7 @@ import type { Rect } from '@shipiao/documents';
 // A value one row away from its label is as unlikely as one this many line heights to its right.
 const ROW_OFFSET_COST = 8;
 const SEARCH_REGION_WIDTH = 14;
+const MAX_SINGLE_LINE_HEIGHT = 1.6;
 const UNCONFIRMED_WEIGHT = 0.84;
 
 export function createCandidate<Value>(
@@ -26,14 +27,24 @@ export function createCandidate<Value>(
   };
 }
 
-/** Creates a candidate without text: a region in which to detect text again if the field is missing. */
+/** Creates a candidate without text: a line to recognize if the field is missing. */
+export function createSearchLine<Value>(
+  page: TextPage,
+  box: Rect,
+  format: ValueFormat<Value>,
+): Candidate<Value> {
+  const { pageIndex } = page;
+  return { value: null, text: '', confidence: 0, weight: 1, pageIndex, box, format };
+}
+
+/** Creates a candidate without text: a region in which to detect lines if the field is missing. */
 export function createSearchRegion<Value>(
   page: TextPage,
   region: Rect,
   format: ValueFormat<Value>,
 ): Candidate<Value> {
-  const { pageIndex } = page;
-  return { value: null, text: '', confidence: 0, weight: 1, pageIndex, box: region, format };
+  const needsDetection = region.height > MAX_SINGLE_LINE_HEIGHT * page.lineHeight;
+  return { ...createSearchLine(page, region, format), needsDetection };
 }
 
 /** Returns every match of `format` on the page, near misses included, from top to bottom. */

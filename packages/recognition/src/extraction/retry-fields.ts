@@ -1,13 +1,13 @@
 import { CONFIDENCE_THRESHOLD, KEY_FIELD_NAMES } from '@shipiao/domain';
 
-import { groupByOccurrence } from './estimate-field';
+import { groupByOccurrence, MAX_OCR_CONFIDENCE } from './estimate-field';
 import { findCandidates, selectBest } from './locators';
 import { reconcileFields, type InvoiceEvidence } from './reconcile';
 import { createRect, getBottom, getCenterX, getCenterY, getRight } from './rects';
 import { createTextPage, type TextPage } from './text/text-page';
 
 import type { Candidate } from './layout';
-import type { RegionOptions, RegionReader } from '../page-content';
+import type { RegionOptions, RegionReader, TextLine } from '../page-content';
 import type { Rect } from '@shipiao/documents';
 
 const DEFAULT_RETRY_OPTIONS: readonly RegionOptions[] = [
@@ -20,39 +20,36 @@ const DEFAULT_RETRY_OPTIONS: readonly RegionOptions[] = [
 const KEY_FIELD_TARGET_CONFIDENCE = 0.97;
 const MAX_ATTEMPTS_FOR_OTHER_FIELDS = 2;
 const MAX_DETECTION_ATTEMPTS = 2;
-const MAX_OCCURRENCES_PER_FIELD = 3;
+const MAX_TARGET_COUNT = 3;
 /** In line heights. Leaves room for a character that the first recognition dropped. */
 const LINE_PADDING = 0.5;
-/** In line heights. */
-const MAX_SINGLE_LINE_HEIGHT = 1.6;
 
 function isKeyField(name: string): boolean {
   return KEY_FIELD_NAMES.some((keyName) => keyName === name);
 }
 
-function needsRetry(evidence: InvoiceEvidence, name: string): boolean {
-  const confidence = reconcileFields(evidence).get(name)?.[0]?.confidence ?? 0;
+function isUncertain(evidence: InvoiceEvidence, name: string, confidence: number): boolean {
+  // A dropped digit lowers no score and leaves a well-formed amount, so a lone total is read twice.
+  const recognitions = evidence.candidates.get(name)?.filter(({ value }) => value !== null) ?? [];
+  if (name === 'totalAmount' && recognitions.length < 2) return confidence <= MAX_OCR_CONFIDENCE;
   return confidence < (isKeyField(name) ? KEY_FIELD_TARGET_CONFIDENCE : CONFIDENCE_THRESHOLD);
 }
 
-/** A region that is one line high is recognized directly, which also reads text too faint to detect. */
-function needsDetection({ text, box }: Candidate, page: TextPage): boolean {
-  return text === '' && box.height > MAX_SINGLE_LINE_HEIGHT * page.lineHeight;
+function isMissing(evidence: InvoiceEvidence, name: string): boolean {
+  const candidates = evidence.candidates.get(name) ?? [];
+  return (
+    evidence.layout.requiredFields.some((requiredName) => requiredName === name) &&
+    candidates.every(({ value, weight }) => value === null || weight < CONFIDENCE_THRESHOLD)
+  );
 }
 
-/** Returns one candidate for each occurrence, and the search regions of a missing required field. */
-function selectTargets(evidence: InvoiceEvidence, name: string): Candidate[] {
-  const candidates = evidence.candidates.get(name) ?? [];
-  const shouldSearchRegions =
-    evidence.layout.requiredFields.some((requiredName) => requiredName === name) &&
-    candidates.every(({ value, weight }) => value === null || weight < CONFIDENCE_THRESHOLD);
-  return [
-    ...groupByOccurrence(candidates.filter(({ text }) => text !== '')),
-    ...groupByOccurrence(candidates.filter(({ text }) => text === '' && shouldSearchRegions)),
-  ]
+/** Returns one candidate for each occurrence, followed by the search regions. */
+function selectTargets(candidates: readonly Candidate[]): Candidate[] {
+  const occurrences = groupByOccurrence(candidates.filter(({ text }) => text !== ''))
     .flatMap((occurrence) => occurrence.slice(0, 1))
-    .sort((first, second) => second.weight - first.weight)
-    .slice(0, MAX_OCCURRENCES_PER_FIELD);
+    .sort((first, second) => second.weight - first.weight);
+  const searchRegions = candidates.filter(({ text }) => text === '');
+  return [...occurrences.slice(0, MAX_TARGET_COUNT), ...searchRegions.slice(0, MAX_TARGET_COUNT)];
 }
 
 function getRetryBox({ box, text }: Candidate, page: TextPage): Rect {
@@ -74,13 +71,20 @@ async function recognizeAgain(
   const box = getRetryBox(target, page);
   if (box.width < 1 || box.height < 1) return undefined;
 
-  const lines = needsDetection(target, page)
+  const lines = target.needsDetection
     ? await reader.recognizeRegion(box, options)
     : [await reader.recognizeLine(box, options)];
-  const regionPage = createTextPage({ ...page, lines }, page.pageIndex, false);
-  const candidate = selectBest(findCandidates(regionPage, target.format), (found) =>
-    Math.hypot(getCenterX(found) - getCenterX(box), getCenterY(found) - getCenterY(box)),
-  );
+  const findCandidate = (decodedLines: TextLine[]): Candidate | undefined => {
+    const regionPage = createTextPage({ ...page, lines: decodedLines }, page.pageIndex, false);
+    return selectBest(findCandidates(regionPage, target.format), (found) =>
+      Math.hypot(getCenterX(found) - getCenterX(box), getCenterY(found) - getCenterY(box)),
+    );
+  };
+  const { alphabet } = target.format;
+  let candidate = findCandidate(lines);
+  if (alphabet && candidate?.value === null) {
+    candidate = findCandidate(lines.map((line) => line.decodeWithAlphabet(alphabet))) ?? candidate;
+  }
   return candidate && { ...candidate, weight: target.weight };
 }
 
@@ -105,12 +109,18 @@ export async function retryUncertainFields(
     })
     .sort((first, second) => first.index - second.index);
 
+  let estimates = reconcileFields(evidence);
   for (const { name, options, index } of attempts) {
-    for (const target of selectTargets(evidence, name)) {
-      if (index >= MAX_DETECTION_ATTEMPTS && needsDetection(target, page)) continue;
-      if (!needsRetry(evidence, name)) break;
+    const candidates = evidence.candidates.get(name) ?? [];
+    for (const target of selectTargets(candidates)) {
+      if (!isUncertain(evidence, name, estimates.get(name)?.[0]?.confidence ?? 0)) break;
+      if (target.text === '' && !isMissing(evidence, name)) break;
+      if (target.needsDetection && index >= MAX_DETECTION_ATTEMPTS) continue;
+
       const candidate = await recognizeAgain(target, page, reader, options);
-      if (candidate) evidence.candidates.get(name)?.push(candidate);
+      if (!candidate) continue;
+      candidates.push(candidate);
+      estimates = reconcileFields(evidence);
     }
   }
 }

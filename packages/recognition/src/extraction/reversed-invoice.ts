@@ -1,7 +1,7 @@
 import type { RecognizedInvoice } from '../recognized-invoice';
 import type { TextPage } from './text/text-page';
 
-const DIGITAL_REFERENCE_PATTERN = /(?:被红冲|对应正数|蓝字)\D{0,8}号码:?(\d{20})/;
+const DIGITAL_REFERENCE_PATTERN = /(?:被红冲|对应正数|蓝字|原)\D{0,8}号码:?(\d{20})/;
 const CODE_AND_NUMBER_REFERENCE_PATTERN =
   /(?:被红冲|对应正数|蓝字|原)\D{0,6}代码:?(\d{12}|\d{10})\D{0,14}号码:?(\d{8})/;
 

@@ -4,6 +4,7 @@ import Nzh from 'nzh';
 import { getCharacterConfidence, type ValueFormat } from './value-format';
 
 const DIGITS = '零壹贰叁肆伍陆柒捌玖';
+const NUMERALS = `${DIGITS}拾佰仟万亿圆角分整`;
 
 /** Variant forms, and the characters that OCR returns for each numeral. */
 const LOOKALIKES_BY_NUMERAL = {
@@ -31,7 +32,10 @@ const NUMERAL_BY_LOOKALIKE = new Map(
   ),
 );
 
-const NUMERAL_CLASS = `[${DIGITS}拾佰仟万亿圆角分整${[...NUMERAL_BY_LOOKALIKE.keys()].join('')}]`;
+const NUMERAL_CLASS = `[${NUMERALS}${[...NUMERAL_BY_LOOKALIKE.keys()].join('')}]`;
+const NUMERAL_RUN = `(?=${NUMERAL_CLASS}*[${DIGITS}拾佰仟])(?=.\\p{Script=Han}?${NUMERAL_CLASS})${NUMERAL_CLASS}+`;
+// The match spans a misrecognized numeral, since the text after it may be a valid amount by itself.
+const MISRECOGNIZED_NUMERAL = String.raw`(?<![整正分])(?!${NUMERAL_CLASS})\p{Script=Han}(?=[${NUMERALS}])`;
 const AMOUNT_GRAMMAR = new RegExp(`^(?:(.+)圆)?零?(?:([${DIGITS}])角)?(?:零?([${DIGITS}])分)?整?$`);
 
 // An amount that ends at 圆 or starts at 拾 may have lost characters.
@@ -40,8 +44,14 @@ const MAX_TRUNCATED_CONFIDENCE = 0.8;
 
 function normalizeNumerals(text: string): string {
   const numerals = [...text].map((character) => NUMERAL_BY_LOOKALIKE.get(character) ?? character);
-  // 任 stands for 仟 after a digit and for 伍 elsewhere.
-  return numerals.join('').replace(/(?<=[壹贰叁肆伍陆柒捌玖])伍/g, '仟');
+  return (
+    numerals
+      .join('')
+      // 任 stands for 仟 after a digit and for 伍 elsewhere.
+      .replace(/(?<=[壹贰叁肆伍陆柒捌玖])伍/g, '仟')
+      // Only 圆 fits between the integer and 整 or the tenths.
+      .replace(/(?<=.)[^零壹贰叁肆伍陆柒捌玖拾佰仟万亿圆角分](?<!圆.)(?=整|.角)/, '圆')
+  );
 }
 
 /** Accepts only the standard spelling, so that a dropped character is an error and not a value. */
@@ -67,8 +77,10 @@ export function parseAmountInWords(text: string): number | null {
 /** An amount in financial numerals. A red invoice prefixes it with (负数) or 负. */
 export const AMOUNT_IN_WORDS_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(
-    String.raw`(负数?\)?\s?)?(?=${NUMERAL_CLASS}*[${DIGITS}拾佰仟])(${NUMERAL_CLASS}{2,})`,
+    String.raw`(负数?\)?\s?)?(${NUMERAL_RUN}(?:${MISRECOGNIZED_NUMERAL}${NUMERAL_CLASS}+)*)`,
+    'u',
   ),
+  alphabet: `${NUMERALS}元`,
   parse: ({ groups: [negativeSign, words = ''] }) => {
     const amount = parseAmountInWords(words);
     return amount && negativeSign ? -amount : amount;

@@ -1,6 +1,15 @@
+import { getMedian } from '../median';
+import { getCenterX } from '../rects';
 import { getCharacterConfidence, type ValueFormat } from './value-format';
 
 import type { TextMatch } from '../text/text-page';
+
+// A name with one doubtful character is still worth showing, unlike a doubtful number.
+const MIN_READABLE_CONFIDENCE = 0.5;
+const INCOMPLETE_CONFIDENCE = 0.3;
+const MIN_READABLE_MEAN_SCORE = 0.7;
+/** Relative to the median distance between characters. */
+const MAX_CHARACTER_PITCH = 1.65;
 
 const FULL_WIDTH_BRACKETS: Record<string, string> = { '(': '（', ')': '）' };
 
@@ -14,9 +23,30 @@ function restoreBrackets({ characters }: TextMatch): string {
   return parts.join('').trim();
 }
 
+/** OCR skips a character that it does not know, and only the gap shows it. */
+function hasDroppedCharacter({ characters }: TextMatch): boolean {
+  const pitches = characters.flatMap((character, index) => {
+    const next = characters[index + 1];
+    const isHanPair = next && /^\p{Script=Han}{2}$/u.test(character.text + next.text);
+    return isHanPair ? [getCenterX(next.box) - getCenterX(character.box)] : [];
+  });
+  return Math.max(...pitches) > MAX_CHARACTER_PITCH * (getMedian(pitches) ?? Infinity);
+}
+
+function getNameConfidence(match: TextMatch): number {
+  const { characters } = match;
+  const meanScore =
+    characters.reduce((sum, { confidence }) => sum + confidence, 0) / characters.length;
+  const confidence = getCharacterConfidence(characters);
+  if (meanScore < MIN_READABLE_MEAN_SCORE) return confidence;
+  return hasDroppedCharacter(match)
+    ? INCOMPLETE_CONFIDENCE
+    : Math.max(confidence, MIN_READABLE_CONFIDENCE * meanScore);
+}
+
 /** The name of a company or person: the text of one cell, after any label and its colon. */
 export const NAME_FORMAT: ValueFormat<string> = {
   pattern: /(?<=^|[\t:;] ?)[\p{L}\d(][^\t:;]*[\p{L}\d).](?![^\t])/u,
   parse: restoreBrackets,
-  getConfidence: ({ characters }) => getCharacterConfidence(characters),
+  getConfidence: getNameConfidence,
 };

@@ -11,6 +11,8 @@ export interface ValueFormat<Value> {
   parse: (match: TextMatch) => Value | null;
   /** The probability that the text was recognized correctly. Defaults to `getDigitConfidence`. */
   getConfidence?: (match: TextMatch) => number;
+  /** If a second recognition does not parse, it is decoded again with only these characters. */
+  alphabet?: string;
 }
 
 // The model is overconfident: a character scored 0.95 is wrong about one time in ten.

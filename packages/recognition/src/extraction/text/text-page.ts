@@ -1,7 +1,8 @@
+import { getMedian } from '../median';
 import { getBoundingRect } from '../rects';
 import { groupIntoRows, type RowCharacter } from './rows';
 
-import type { PageContent, TextLine } from '../../page-content';
+import type { PageContent } from '../../page-content';
 import type { Rect } from '@shipiao/documents';
 
 /** A row as a string, with the character behind each UTF-16 code unit (none for a separator). */
@@ -46,11 +47,6 @@ function indexRow(row: RowCharacter[], includeSeparators: boolean): IndexedText 
   return indexed;
 }
 
-function getMedianHeight(lines: readonly TextLine[]): number {
-  const heights = lines.map((line) => line.box.height).sort((first, second) => first - second);
-  return heights[Math.floor(heights.length / 2)] ?? 1;
-}
-
 export function createTextPage(
   { width, height, lines }: Pick<PageContent, 'width' | 'height' | 'lines'>,
   pageIndex = 0,
@@ -62,15 +58,21 @@ export function createTextPage(
     width,
     height,
     isExact,
-    lineHeight: getMedianHeight(lines),
+    lineHeight: getMedian(lines.map((line) => line.box.height)) ?? 1,
     rows: rows.map((row) => indexRow(row, true)),
     compactRows: rows.map((row) => indexRow(row, false)),
   };
 }
 
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
 function findMatches(rows: IndexedText[], pattern: RegExp): TextMatch[] {
-  const globalPattern = pattern.global ? pattern : new RegExp(pattern, `${pattern.flags}g`);
-  return rows.flatMap((row) =>
+  const globalPattern =
+    globalPatterns.get(pattern) ?? new RegExp(pattern, `${pattern.flags.replace('g', '')}g`);
+  globalPatterns.set(pattern, globalPattern);
+  // `matchAll` clones its pattern, which costs more than testing a row first.
+  const matchingRows = rows.filter((row) => row.text.search(globalPattern) >= 0);
+  return matchingRows.flatMap((row) =>
     [...row.text.matchAll(globalPattern)].flatMap((match) => {
       const [text, ...groups] = match;
       const units = row.characters.slice(match.index, match.index + text.length);

@@ -5,6 +5,7 @@ import {
   createRect,
   createSearchRegion,
   findCandidates,
+  findLabels,
   getCenterX,
   getCenterY,
   getRight,
@@ -26,6 +27,8 @@ const MAX_SUBTOTAL_DISTANCE = 2.5;
 const MAX_NET_OFFSET_FROM_LABEL = 2;
 const FIGURES_REGION_WIDTH = 8;
 const WORDS_REGION_WIDTH = 18;
+
+const CURRENCY_SIGN_PATTERN = /^-?[^\d-]/;
 
 const findAmounts = memoizeByPage((page) => findCandidates(page, AMOUNT_FORMAT));
 
@@ -60,25 +63,35 @@ const findTotal = memoizeByPage((page): Candidate<number> | undefined => {
   const getOffset = (box: Rect): number => (getCenterY(box) - expectedY) / page.lineHeight;
   const nearby = findAmounts(page).filter(
     ({ box }) =>
-      box.x > (row.figuresLabel ?? row.anchor).x &&
+      getCenterX(box) > (row.figuresLabel ?? row.anchor).x &&
       Math.abs(getOffset(box)) <= (row.words && !page.isExact ? SAME_ROW_OFFSET : MAX_DRIFT),
   );
   // Without the amount in words the drift is unknown, and the total is the lowest amount.
   return selectBest(nearby, (box) => (row.words ? Math.abs(getOffset(box)) : -getOffset(box)));
 });
 
+/** The total row may be on the next page, or cut off the photo. */
+function getYBelowSubtotalLabel(page: TextPage): number | null {
+  const [label] = findLabels(page, /^合计/);
+  return label ? getCenterY(label.box) + MAX_DRIFT * page.lineHeight : null;
+}
+
 /** The amounts of the 合计 row, from left to right. A traveler table may separate it from the total. */
 function findSubtotalRow(page: TextPage): Candidate<number>[] {
   const total = findTotal(page);
-  const totalY = total ? getCenterY(total.box) : getExpectedTotalY(page);
   // The earlier pages of a long invoice print an empty total row under the page's own subtotal.
-  if (totalY === null || (page.isExact && !total)) return [];
+  if (page.isExact && findTotalRow(page) && !total) return [];
+  const totalY = total
+    ? getCenterY(total.box)
+    : (getExpectedTotalY(page) ?? getYBelowSubtotalLabel(page));
+  if (totalY === null) return [];
 
   const getDistance = (box: Rect): number => (totalY - getCenterY(box)) / page.lineHeight;
   const amountsAbove = findAmounts(page).filter(({ box }) => getDistance(box) > SAME_ROW_OFFSET);
   const nearest = selectBest(
     amountsAbove.filter(
-      ({ box, text }) => text.includes('¥') || getDistance(box) <= MAX_SUBTOTAL_DISTANCE,
+      ({ box, text }) =>
+        CURRENCY_SIGN_PATTERN.test(text) || getDistance(box) <= MAX_SUBTOTAL_DISTANCE,
     ),
     getDistance,
   );

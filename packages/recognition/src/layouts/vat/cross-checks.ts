@@ -3,6 +3,7 @@ import { checkExemptTax, checkTaxRate } from './tax-rate';
 import { checkPlausibility, checkSum, hasLabel, type CrossCheck } from '../../extraction/toolkit';
 
 const MAX_FORM_AGE_YEARS = 5;
+const MAX_TAX_SHARE = 0.2;
 const RED_INVOICE_LABEL = /销项负数|\(负数\)|被红冲|对应正数/;
 
 /** OCR easily loses a minus sign, which would turn a reversal into an expense. */
@@ -35,8 +36,21 @@ export const DIGITAL_YEAR_CHECKS: CrossCheck[] = [
   ),
 ];
 
+function checkShareOfTotal(
+  field: 'amountExclTax' | 'taxAmount',
+  minShare: number,
+  maxShare: number,
+): CrossCheck {
+  return checkPlausibility(field, (amount, { getEstimates }) => {
+    const shares = getEstimates('totalAmount').map(({ value }) => amount / value);
+    return shares.length === 0 || shares.some((share) => share >= minShare && share <= maxShare);
+  });
+}
+
 export const AMOUNT_CHECKS: CrossCheck[] = [
   checkSum('totalAmount', ['amountExclTax', 'taxAmount']),
+  checkShareOfTotal('taxAmount', 0, MAX_TAX_SHARE),
+  checkShareOfTotal('amountExclTax', 1 - MAX_TAX_SHARE, 1),
   checkExemptTax,
   checkTaxRate,
   checkRedInvoiceSign,

@@ -1,7 +1,7 @@
 import { AMOUNT_LOCATORS } from './amount-locators';
 import { AMOUNT_CHECKS, DIGITAL_YEAR_CHECKS } from './cross-checks';
 import { locateDigitalNumber, locateIssueDate } from './header-locators';
-import { createHeaderTest, hasDigitalNumber, hasInvoiceCode, TABLE_MARKERS } from './markers';
+import { createTitleTest, hasDigitalNumber, hasInvoiceCode, TABLE_MARKERS } from './markers';
 import { SIDE_BY_SIDE_PARTY_LOCATORS } from './party-locators';
 import { PASSENGER_FLAG_LOCATORS, TRAVELER_LOCATORS } from './passenger-locators';
 import { locateTaxRate } from './tax-rate';
@@ -12,7 +12,7 @@ import type { Layout } from '../../extraction/toolkit';
 const DIGITAL_FORM = {
   markers: [
     ...TABLE_MARKERS,
-    { test: createHeaderTest(/电子发/), weight: 1 },
+    { test: createTitleTest(/电子发/), weight: 1 },
     { test: /信用代码.?纳税人/, weight: 3 },
     { test: /征收率/, weight: 1 },
     { test: hasDigitalNumber, weight: 3 },
@@ -43,7 +43,10 @@ export const DIGITAL_ORDINARY_LAYOUT: Layout = {
   ...DIGITAL_FORM,
   name: 'digital-ordinary',
   type: 'digital_ordinary',
-  markers: [...DIGITAL_FORM.markers, { test: createHeaderTest(/普通|通发|普.发票/), weight: 4 }],
+  markers: [
+    ...DIGITAL_FORM.markers,
+    { test: createTitleTest(/普|通发|电子发.{1,4}发票/), weight: 4 },
+  ],
 };
 
 export const DIGITAL_SPECIAL_LAYOUT: Layout = {
@@ -52,6 +55,6 @@ export const DIGITAL_SPECIAL_LAYOUT: Layout = {
   type: 'digital_special',
   markers: [
     ...DIGITAL_FORM.markers,
-    { test: createHeaderTest(/增值|值税|专用(?!章)|用发票/), weight: 4 },
+    { test: createTitleTest(/增值|值税|专用(?!章)|[专用]发票/), weight: 4 },
   ],
 };

@@ -1,4 +1,9 @@
-import { findHeader, isInHeader, ISSUE_DATE_LABEL } from './form-sections';
+import {
+  findHeader,
+  isInHeader,
+  ISSUE_DATE_LABEL,
+  PREPRINTED_NUMBER_PATTERN,
+} from './form-sections';
 import { parseInvoiceCode } from './invoice-code';
 import {
   applyWeight,
@@ -37,7 +42,7 @@ const STRUCTURED_CODE_FORMAT: ValueFormat<string> = {
 
 /** The large number after "№", which may run into the reprint of the code. */
 const PREPRINTED_NUMBER_FORMAT: ValueFormat<string> = {
-  pattern: /N[oOe][.:]?\s?(\d{8})(?=\d{6}|\D|$)/,
+  pattern: PREPRINTED_NUMBER_PATTERN,
   parse: ({ groups: [digits] }) => digits ?? null,
 };
 
@@ -74,7 +79,7 @@ function restrictToHeader<Value>(locate: Locator<Value>): Locator<Value> {
 /** Locates digits in the header that no label claims for another field. */
 function locateUnlabeled(format: ValueFormat<string>): Locator<string> {
   return (page) => {
-    const labeledValues = findText(page, /(?:[校验]码|编号|日期):?\s?[\d ]+/);
+    const labeledValues = findText(page, /(?:[校验]码|编号):?\s?[\d ]+|日期:?\s?20\d{6}/);
     return locateInRegion(
       findHeader,
       format,

@@ -1,15 +1,24 @@
-import { findTotalRow, isInHeader, ISSUE_DATE_LABEL, TAX_ID_LABEL } from './form-sections';
+import {
+  findTotalRow,
+  isInTitleBand,
+  ISSUE_DATE_LABEL,
+  PREPRINTED_NUMBER_PATTERN,
+  TAX_ID_LABEL,
+} from './form-sections';
 import { locateInvoiceCode, locateLabeledDigitalNumber } from './header-locators';
 import { parseInvoiceCode } from './invoice-code';
 import { findLabels, hasLabel, type Marker, type TextPage } from '../../extraction/toolkit';
 
 const VETO_WEIGHT = -20;
 
+/** A line of the cipher block (密码区). */
+export const CIPHER_PATTERN = /[<>][\d<>*+/-]{12}|[\d<>*+/-]{12}[<>]/;
+
 type PageTest = (page: TextPage) => boolean;
 
-/** Remarks and seals also say 专用 or 普通, so title words count only in the header. */
-export function createHeaderTest(pattern: RegExp): PageTest {
-  return (page) => findLabels(page, pattern).some(({ box }) => isInHeader(page, box));
+/** Remarks and seals also say 专用 or 普通, so title words count only above the date. */
+export function createTitleTest(pattern: RegExp): PageTest {
+  return (page) => findLabels(page, pattern).some(({ box }) => isInTitleBand(page, box));
 }
 
 export function createCodeVariantTest(variant: 'vat_special' | 'vat_ordinary'): PageTest {
@@ -19,6 +28,10 @@ export function createCodeVariantTest(variant: 'vat_special' | 'vat_ordinary'): 
 
 export function hasInvoiceCode(page: TextPage): boolean {
   return locateInvoiceCode(page).some(({ value }) => value !== null);
+}
+
+export function hasPreprintedHeader(page: TextPage): boolean {
+  return hasInvoiceCode(page) && hasLabel(page, PREPRINTED_NUMBER_PATTERN);
 }
 
 export function hasDigitalNumber(page: TextPage): boolean {
@@ -32,6 +45,8 @@ export function hasDigitalNumber(page: TextPage): boolean {
 function isOtherDocument(page: TextPage): boolean {
   const tableParts = [
     Boolean(findTotalRow(page)?.words),
+    hasPreprintedHeader(page),
+    hasLabel(page, CIPHER_PATTERN),
     ...[
       /[大小]写/,
       /规格型号|征收率|货物或应税/,
@@ -54,7 +69,7 @@ export const TABLE_MARKERS: Marker[] = [
   { test: ISSUE_DATE_LABEL, weight: 0.5 },
   { test: isOtherDocument, weight: VETO_WEIGHT },
   {
-    test: createHeaderTest(/电子客票|行程单|销售统一|通用.?(?:机打|电子|定额|手工)|票据/),
+    test: createTitleTest(/电子客票|行程单|销售统一|通用.?(?:机打|电子|定额|手工)|票据/),
     weight: VETO_WEIGHT,
   },
   { test: /发动机号码|转入地车辆管理所/, weight: -6 },

@@ -1,4 +1,5 @@
 import { findTotalRow } from './form-sections';
+import { ITEM_FLAG_PATTERNS } from './item-patterns';
 import {
   DATE_FORMAT,
   findCandidates,
@@ -61,17 +62,10 @@ function locateFlagAboveTotal(pattern: RegExp): Locator<boolean> {
     );
 }
 
-/** Item names start with their tax category between asterisks, as in "*运输服务*客运服务费". */
 export const PASSENGER_FLAG_LOCATORS: FieldLocators = {
-  isPassengerTransport: [
-    locateFlagAboveTotal(
-      /旅客运输服务(?!有限)|客运服务费|运输服务\*?\p{Script=Han}{0,8}(?:客运|旅客|[机车船客]票|乘车|出租|网约车|地铁|公交|退票)/u,
-    ),
-  ],
-  isInternational: [
-    locateFlagAboveTotal(/(?:国际|港澳台)(?:航空|铁路|道路|水路)?(?:旅客运输|[机客]票|客运服务)/),
-  ],
-  isRefundFee: [locateFlagAboveTotal(/退票(?:手续|服务)?费/)],
+  isPassengerTransport: [locateFlagAboveTotal(ITEM_FLAG_PATTERNS.isPassengerTransport)],
+  isInternational: [locateFlagAboveTotal(ITEM_FLAG_PATTERNS.isInternational)],
+  isRefundFee: [locateFlagAboveTotal(ITEM_FLAG_PATTERNS.isRefundFee)],
 };
 
 export const TRAVELER_LOCATORS: FieldLocators = {

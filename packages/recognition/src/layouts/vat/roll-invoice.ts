@@ -46,7 +46,8 @@ export const ROLL_LAYOUT: Layout = {
   type: 'vat_ordinary',
   markers: [
     { test: /\(卷[票式]|卷[票式]\)/, weight: 4 },
-    { test: (page) => locateRollCode(page).length > 0, weight: 3 },
+    { test: (page) => locateRollCode(page).length > 0, weight: 4 },
+    { test: /发票代码/, weight: 1 },
     { test: /机打号码/, weight: 1.5 },
     { test: /合计金额.?[大小]写/, weight: 2 },
     { test: /收款员/, weight: 1 },

@@ -9,10 +9,12 @@ import {
   locateIssueDate,
 } from './header-locators';
 import {
+  CIPHER_PATTERN,
   createCodeVariantTest,
-  createHeaderTest,
+  createTitleTest,
   hasDigitalNumber,
   hasInvoiceCode,
+  hasPreprintedHeader,
   TABLE_MARKERS,
 } from './markers';
 import { STACKED_PARTY_LOCATORS } from './party-locators';
@@ -27,6 +29,8 @@ const VAT_FORM = {
     ...TABLE_MARKERS,
     { test: /开户行及|地址.?电话/, weight: 2 },
     { test: /货物或应税|应税劳务/, weight: 1 },
+    { test: CIPHER_PATTERN, weight: 1 },
+    { test: hasPreprintedHeader, weight: 1 },
     { test: hasInvoiceCode, weight: 1 },
     { test: hasDigitalNumber, weight: -6 },
   ],
@@ -50,7 +54,7 @@ export const VAT_SPECIAL_LAYOUT: Layout = {
   type: 'vat_special',
   markers: [
     ...VAT_FORM.markers,
-    { test: createHeaderTest(/[税子]专|专用发|专.发票|[^通]用发票/), weight: 4 },
+    { test: createTitleTest(/[税子]专|专用发|专.发票|[^通]用发票/), weight: 4 },
     { test: createCodeVariantTest('vat_special'), weight: 4 },
     { test: /抵扣联/, weight: 2 },
   ],
@@ -62,7 +66,7 @@ export const VAT_ORDINARY_LAYOUT: Layout = {
   type: 'vat_ordinary',
   markers: [
     ...VAT_FORM.markers,
-    { test: createHeaderTest(/[税子]普|普通|通发票/), weight: 4 },
+    { test: createTitleTest(/[税子]普|普通|通发票/), weight: 4 },
     { test: createCodeVariantTest('vat_ordinary'), weight: 4 },
     { test: /校验码/, weight: 1 },
   ],
@@ -74,5 +78,5 @@ export const BLOCKCHAIN_LAYOUT: Layout = {
   ...VAT_FORM,
   name: 'vat-blockchain',
   type: 'vat_ordinary',
-  markers: [...VAT_FORM.markers, { test: createHeaderTest(/深圳电子普|区块链/), weight: 7 }],
+  markers: [...VAT_FORM.markers, { test: createTitleTest(/深圳电子普|区块链/), weight: 7 }],
 };
