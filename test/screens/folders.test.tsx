@@ -6,7 +6,8 @@ import { ApiError } from '@/services/api/api-error';
 
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
 import { createFolder, createInvoice } from '../fakes/records';
-import { getFolderLabels, getInvoiceTitles, pressControl } from './support/list-queries';
+import { pressControl } from './support/actions';
+import { getFolderLabels, getInvoiceTitles } from './support/list-queries';
 import { setOnline } from './support/network';
 import { advanceTime, renderApp } from './support/render-app';
 

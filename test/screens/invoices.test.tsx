@@ -7,7 +7,8 @@ import { usePreferencesStore } from '@/stores/preferences-store';
 
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
 import { createFolder, createInvoice } from '../fakes/records';
-import { getInvoiceTitles, pressControl } from './support/list-queries';
+import { pressControl } from './support/actions';
+import { getInvoiceTitles } from './support/list-queries';
 import { setOnline } from './support/network';
 import { advanceTime, renderApp } from './support/render-app';
 

@@ -1,10 +1,13 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { SPACING, TYPOGRAPHY, createStyles, useTheme } from '@/theme';
+import { DURATION_MS, SPACING, TYPOGRAPHY, createStyles, useTheme } from '@/theme';
 
 import { FieldFrame, INPUT_TEXT_STYLE, type FieldProps } from './field-frame';
 import { Text } from './text';
+
+// Android shows no keyboard for an input that is focused while its sheet is still opening.
+const AUTO_FOCUS_DELAY_MS = DURATION_MS.normal + 50;
 
 export interface TextFieldProps extends TextInputProps, FieldProps {
   prefix?: string;
@@ -22,6 +25,8 @@ export function TextField({
   containerStyle,
   prefix,
   isLarge,
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   style,
@@ -31,6 +36,14 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const frameProps = { label, error, warning, hint, counter, trailing, containerStyle };
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <FieldFrame {...frameProps} isFocused={isFocused}>
@@ -40,6 +53,7 @@ export function TextField({
         </Text>
       ) : null}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         accessibilityHint={error ?? warning ?? hint}
         placeholderTextColor={colors.textTertiary}

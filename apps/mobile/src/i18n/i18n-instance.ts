@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules. Without it, i18next applies English plurals to Chinese.
+import 'intl-pluralrules';
+
 import { getLocales, useLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useEffect } from 'react';

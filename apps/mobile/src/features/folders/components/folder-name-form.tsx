@@ -5,21 +5,17 @@ import {
   getFolderNameLength,
   type Folder,
 } from '@shipiao/domain';
-import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/button';
 import { TextField } from '@/components/text-field';
 import { commonTranslations, translateError, useTranslations } from '@/i18n';
 import { useIsOnline } from '@/services/connectivity';
-import { DURATION_MS } from '@/theme';
 
 import { useFolderRepository } from '../hooks/use-folder-repository';
 import { folderTranslations } from '../translations';
 
-// Android shows no keyboard for an input that is focused while its sheet is still opening, or
-// while the menu that opened the sheet is still closing.
-const FOCUS_DELAY_MS = DURATION_MS.normal + 50;
+import type { ReactNode } from 'react';
 
 interface FolderNameFormProps {
   /** The folder to rename. Without it, the form creates a folder. */
@@ -33,7 +29,7 @@ export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormP
   const tCommon = useTranslations(commonTranslations);
   const isOnline = useIsOnline();
   const repository = useFolderRepository();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(folderEndpoints.create.schema.body),
     defaultValues: { name: folder?.name ?? initialName ?? '' },
   });
@@ -42,11 +38,6 @@ export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormP
     fieldState: { error },
     formState: { isSubmitting },
   } = useController({ control, name: 'name' });
-
-  useEffect(() => {
-    const timer = setTimeout(() => setFocus('name'), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [setFocus]);
 
   function saveName({ name }: { name: string }): Promise<void> {
     const request = folder ? repository.renameFolder(folder, name) : repository.createFolder(name);
@@ -72,6 +63,7 @@ export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormP
     <>
       <TextField
         ref={ref}
+        autoFocus
         label={t('form.name')}
         placeholder={t('form.placeholder')}
         value={value}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
@@ -45,11 +45,15 @@ export function FolderPickerList({
   // A move clears the selection, which must not reorder the rows while the sheet closes.
   const [initial] = useState({ invoices, currentFolderId });
 
-  const suggestions = suggestFolders(initial.invoices, summaries).filter(
-    ({ summary }) => summary.folder.id !== initial.currentFolderId,
-  );
-  const reasons = new Map(suggestions.map(({ summary, reason }) => [summary, reason]));
-  const otherSummaries = sortSummaries(summaries, order).filter((summary) => !reasons.has(summary));
+  // The React Compiler would repeat the ranking at every keystroke.
+  const { rankedSummaries, reasons } = useMemo(() => {
+    const suggestions = suggestFolders(initial.invoices, summaries).filter(
+      ({ summary }) => summary.folder.id !== initial.currentFolderId,
+    );
+    const reasons = new Map(suggestions.map(({ summary, reason }) => [summary, reason]));
+    const others = sortSummaries(summaries, order).filter((summary) => !reasons.has(summary));
+    return { rankedSummaries: [...reasons.keys(), ...others], reasons };
+  }, [initial, summaries, order]);
 
   function renderFolder({ item }: { item: FolderSummary }): ReactElement {
     const reason = reasons.get(item);
@@ -67,7 +71,7 @@ export function FolderPickerList({
 
   return (
     <FlatList
-      data={searchSummaries([...reasons.keys(), ...otherSummaries], query)}
+      data={searchSummaries(rankedSummaries, query)}
       renderItem={renderFolder}
       keyExtractor={(summary) => summary.folder.id}
       alwaysBounceVertical={false}

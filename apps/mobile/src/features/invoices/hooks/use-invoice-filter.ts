@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useFolders } from '@/features/folders/hooks/use-folders';
 
@@ -33,12 +33,16 @@ export function useInvoiceFilter(
   const [storedFilter, setStoredFilter] = useState({ ...EMPTY_FILTER, ...initialFilter });
   // Keeps typing responsive while a long list renders.
   const deferredQuery = useDeferredValue(query);
-  const filter = omitDeletedFolders(storedFilter, folders);
+
+  // The React Compiler would merge these steps and repeat all of them when `query` changes.
+  const filter = useMemo(() => omitDeletedFolders(storedFilter, folders), [storedFilter, folders]);
+  const filtered = useMemo(() => filterInvoices(invoices, filter), [invoices, filter]);
+  const matches = useMemo(() => searchInvoices(filtered, deferredQuery), [filtered, deferredQuery]);
 
   return {
     query,
     filter,
-    matches: searchInvoices(filterInvoices(invoices, filter), deferredQuery),
+    matches,
     setQuery,
     updateFilter: (changes) => setStoredFilter((current) => ({ ...current, ...changes })),
     clearAll: () => {
