@@ -111,7 +111,7 @@ const config: ExpoConfig = {
     'expo-router',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+    ['expo-localization', { supportedLocales: { ios: ['en', 'zh-Hans'] } }],
     [
       'expo-camera',
       {

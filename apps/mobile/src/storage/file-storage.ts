@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileStorage } from './types';
 
@@ -42,6 +43,12 @@ function createFileStorage(root: Directory): FileStorage {
     remove: async (path) => deleteIfExists(new File(root, path)),
     clear: async () => deleteIfExists(root),
   };
+}
+
+/** Deletes a copy that the camera, a picker or "Open with" made for the app. Others are kept. */
+export function deleteTemporaryFile(uri: string): void {
+  const isInboxCopy = Platform.OS === 'ios' && uri.includes('/Documents/Inbox/');
+  if (isInboxCopy || uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
 }
 
 /** Queued uploads. The operating system never purges the document directory. */

@@ -52,6 +52,10 @@ function createFileStorage(databaseName: string): FileStorage {
   };
 }
 
+export function deleteTemporaryFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export const uploadStorage = createFileStorage('uploads');
 
 export function createDownloadStorage(userId: string): FileStorage {

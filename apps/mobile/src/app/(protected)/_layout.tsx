@@ -14,7 +14,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 const MODAL_OPTIONS = {
   animation: 'slide_from_bottom',
   animationDuration: DURATION_MS.normal,
-  animationMatchesGesture: true,
 } as const;
 
 export default function ProtectedLayout(): ReactElement | null {

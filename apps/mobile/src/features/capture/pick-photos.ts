@@ -1,23 +1,24 @@
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
+  type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
 import type { IncomingFile } from '@/features/uploads/upload-item';
 
+type Photo = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'mimeType'>;
 type PhotoSource = 'camera' | 'gallery';
 
 export function createPhotoFile(
-  uri: string,
+  { uri, fileName, mimeType }: Photo,
   source: PhotoSource,
-  name?: string | null,
 ): IncomingFile {
-  return { uri, name: name ?? 'photo.jpg', mimeType: 'image/*', source };
+  return { uri, name: fileName ?? 'photo.jpg', mimeType: mimeType ?? 'image/jpeg', source };
 }
 
 function convertResult({ assets }: ImagePickerResult, source: PhotoSource): IncomingFile[] {
-  return (assets ?? []).map(({ uri, fileName }) => createPhotoFile(uri, source, fileName));
+  return (assets ?? []).map((asset) => createPhotoFile(asset, source));
 }
 
 /** Browsers and older Android pickers ignore `selectionLimit`, so callers enforce it too. */

@@ -19,7 +19,7 @@ export const importTranslations = defineTranslations('import', {
       alipay: {
         title: 'Alipay',
         steps:
-          'Open the invoice in 发票管家, then share its file to Shipiao or send it to your collection mailbox.',
+          'Open the invoice in the invoice manager, then share its file to Shipiao or send it to your collection mailbox.',
       },
     },
   },

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { showToast } from '@/components/toast';
 import { commonTranslations, getTranslator } from '@/i18n';
-import { uploadStorage } from '@/storage/file-storage';
+import { deleteTemporaryFile, uploadStorage } from '@/storage/file-storage';
 import { useSessionStore } from '@/stores/session-store';
 
 import { compressPhoto } from './compress-photo';
@@ -19,24 +19,40 @@ interface BatchOptions {
   onStored?: () => void;
 }
 
+function isImage({ mimeType }: IncomingFile): boolean {
+  return mimeType?.startsWith('image/') ?? false;
+}
+
+/** Converts a photo to JPEG. Returns `file` itself if it is uploaded unchanged. */
+async function prepareFile(file: IncomingFile): Promise<IncomingFile> {
+  // A PNG is a screenshot or an export, whose transparent background would turn black in a JPEG.
+  if (!isImage(file) || file.mimeType === 'image/png') return file;
+  try {
+    const uri = await compressPhoto(file.uri);
+    return { ...file, uri, name: file.name.replace(/(\.\w+)?$/, '.jpg') };
+  } catch {
+    // The device cannot decode the image. The server reads it or names the cause.
+    return file;
+  }
+}
+
 async function enqueueFile(file: IncomingFile, batchFields: BatchFields): Promise<void> {
-  // An image that the device cannot decode is uploaded unchanged; the server names the cause.
-  const photoUri = file.mimeType?.startsWith('image/')
-    ? await compressPhoto(file.uri).catch(() => null)
-    : null;
+  const { uri, name } = await prepareFile(file);
   const id = randomUUID();
-  await uploadStorage.copyFrom(photoUri ?? file.uri, id);
+  await uploadStorage.copyFrom(uri, id);
   addUploadItem({
     ...batchFields,
     id,
     source: file.source,
-    fileName: photoUri ? file.name.replace(/(\.\w+)?$/, '.jpg') : file.name,
-    isPhoto: photoUri !== null,
+    fileName: name,
+    isPhoto: isImage(file),
     createdAt: new Date().toISOString(),
     fileKey: null,
     allowUnrecognized: false,
     state: { status: 'queued' },
   });
+  deleteTemporaryFile(uri);
+  deleteTemporaryFile(file.uri);
 }
 
 async function enqueueFiles(
@@ -64,7 +80,7 @@ async function enqueueFiles(
 /** Copies `files` to disk and queues them. Returns the batch id at once, so Review can open. */
 export function startUploadBatch(
   files: IncomingFile[] | Promise<IncomingFile[]>,
-  { folderId = null, onStored }: BatchOptions,
+  { folderId = null, onStored }: BatchOptions = {},
 ): string {
   const batchId = randomUUID();
   const userId = useSessionStore.getState().session?.user.id ?? null;

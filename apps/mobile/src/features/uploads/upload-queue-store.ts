@@ -58,9 +58,9 @@ export async function removeUploadItem(itemId: string): Promise<void> {
   await uploadStorage.remove(itemId);
 }
 
-export async function removeUserUploadItems(userId: string): Promise<void> {
-  const userItems = useUploadQueueStore.getState().items.filter((item) => item.userId === userId);
-  await Promise.all(userItems.map((item) => removeUploadItem(item.id)));
+export async function removeUploadItems(predicate: (item: UploadItem) => boolean): Promise<void> {
+  const matchingItems = useUploadQueueStore.getState().items.filter(predicate);
+  await Promise.all(matchingItems.map((item) => removeUploadItem(item.id)));
 }
 
 export function setBatchPending(batchId: string, isPending: boolean): void {

@@ -87,7 +87,6 @@ export function createHttpApiClientFactory(serverUrl: string): ApiClientFactory 
           method: 'POST',
           url: '/files',
           data: await createUploadForm(file),
-          headers: { 'Content-Type': 'multipart/form-data' },
           timeout: UPLOAD_TIMEOUT_MS,
           signal,
           onUploadProgress: ({ progress }) => onProgress(progress ?? 0),

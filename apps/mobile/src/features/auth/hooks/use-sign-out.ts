@@ -1,7 +1,7 @@
 import { accountEndpoints } from '@shipiao/domain';
 
 import { useUploadItems } from '@/features/uploads/hooks/use-upload-items';
-import { removeUserUploadItems } from '@/features/uploads/upload-queue-store';
+import { removeUploadItems } from '@/features/uploads/upload-queue-store';
 import { useSessionScope } from '@/providers/session-context';
 import { endSession } from '@/stores/session-store';
 
@@ -22,7 +22,7 @@ export function useSignOut(): SignOut {
   async function clearLocalSession(): Promise<void> {
     await Promise.all([
       endSession(session),
-      removeUserUploadItems(session.user.id),
+      removeUploadItems((item) => item.userId === session.user.id),
       deleteCachedData(),
     ]);
   }

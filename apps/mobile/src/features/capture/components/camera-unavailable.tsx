@@ -7,6 +7,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { showErrorToast } from '@/components/toast';
 import { useTranslations } from '@/i18n';
 
+import { BatchTray } from './batch-tray';
 import { CaptureTopBar } from './capture-top-bar';
 import { takeSystemCameraPhoto } from '../pick-photos';
 import { captureTranslations } from '../translations';
@@ -42,6 +43,7 @@ export function CameraUnavailable({ reason, session }: CameraUnavailableProps): 
           )}
           <Button variant="outlined" label={t('gallery')} onPress={session.chooseFromGallery} />
         </EmptyState>
+        {session.mode === 'batch' && <BatchTray session={session} isTakingPhoto={false} />}
       </ScrollContent>
     </>
   );

@@ -12,12 +12,15 @@ const OVERLAY_COLOR = 'rgba(7, 11, 20, 0.72)';
 const BRACKET_LENGTH = 28;
 const BRACKET_WIDTH = 3;
 
+// The brackets sit just outside the window, where they stay visible beside white paper.
+const OFFSET = -BRACKET_WIDTH;
+
 // One top-left bracket, rotated into each corner.
 const CORNER_STYLES = [
-  { left: 0, top: 0 },
-  { right: 0, top: 0, transform: [{ rotate: '90deg' }] },
-  { right: 0, bottom: 0, transform: [{ rotate: '180deg' }] },
-  { left: 0, bottom: 0, transform: [{ rotate: '270deg' }] },
+  { left: OFFSET, top: OFFSET },
+  { right: OFFSET, top: OFFSET, transform: [{ rotate: '90deg' }] },
+  { right: OFFSET, bottom: OFFSET, transform: [{ rotate: '180deg' }] },
+  { left: OFFSET, bottom: OFFSET, transform: [{ rotate: '270deg' }] },
 ];
 
 interface EdgeGuideProps {
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
     borderColor: 'white',
     borderLeftWidth: BRACKET_WIDTH,
     borderTopWidth: BRACKET_WIDTH,
-    borderTopLeftRadius: RADIUS.lg,
+    borderTopLeftRadius: RADIUS.lg + BRACKET_WIDTH,
   },
   hint: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
 });

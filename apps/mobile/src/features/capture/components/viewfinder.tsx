@@ -49,7 +49,7 @@ export function Viewfinder({
     const picture = await cameraRef.current?.takePictureAsync().catch(() => null);
     // The screen was closed while the photo was being taken.
     if (!cameraRef.current) return;
-    if (picture) session.addPhotos([createPhotoFile(picture.uri, 'camera')]);
+    if (picture) session.addPhotos([createPhotoFile(picture, 'camera')]);
     else showToast({ tone: 'danger', message: t('shotFailed') });
   });
 

@@ -88,21 +88,21 @@ export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): Re
         }
       >
         {isFormVisible ? (
-          <>
-            <ReviewFields folderId={actions.folderId} onFolderPress={openFolderSheet} />
-            <ReviewFooter
-              batch={batch}
-              verifiableInvoice={isSaved && !hasEdits ? invoice : undefined}
-              isDone={actions.hasSaved && !canSave}
-              onSave={canSave ? actions.submitForm : undefined}
-              onSkip={() => void actions.skipStep()}
-            />
-          </>
+          <ReviewFields folderId={actions.folderId} onFolderPress={openFolderSheet} />
         ) : (
           <UnrecognizedState
             isPhoto={invoice.originalFormat === 'none'}
             onRetake={actions.retakePhoto}
             onEnterManually={() => setIsManualEntry(true)}
+          />
+        )}
+        {(isFormVisible || batch) && (
+          <ReviewFooter
+            batch={batch}
+            verifiableInvoice={isSaved && !hasEdits ? invoice : undefined}
+            isDone={actions.hasSaved && !canSave}
+            onSave={isFormVisible && canSave ? actions.submitForm : undefined}
+            onSkip={() => void actions.skipStep()}
           />
         )}
       </ReviewLayout>

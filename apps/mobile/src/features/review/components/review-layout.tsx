@@ -11,7 +11,7 @@ const KEYBOARD_PREVIEW_HEIGHT_FRACTION = 120 / 844;
 
 interface ReviewLayoutProps {
   preview: ReactNode;
-  /** Pinned above the scrolling body. */
+  /** Pinned below the preview. */
   banner?: ReactNode;
   children: ReactNode;
 }
@@ -21,45 +21,32 @@ export function ReviewLayout({ preview, banner, children }: ReviewLayoutProps): 
   const { isWide } = useLayout();
   const windowHeight = useWindowDimensions().height;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const heightFraction = isKeyboardVisible
-    ? KEYBOARD_PREVIEW_HEIGHT_FRACTION
-    : PREVIEW_HEIGHT_FRACTION;
+  const fraction = isKeyboardVisible ? KEYBOARD_PREVIEW_HEIGHT_FRACTION : PREVIEW_HEIGHT_FRACTION;
+  const previewSize = isWide ? styles.fill : { height: Math.round(windowHeight * fraction) };
 
   return (
     <View style={[styles.fill, isWide && styles.columns]}>
-      <View style={isWide ? styles.previewColumn : styles.pinned}>
-        <View
-          style={[
-            styles.preview,
-            isWide ? styles.fill : { height: Math.round(windowHeight * heightFraction) },
-          ]}
-        >
-          {preview}
-        </View>
+      <View style={isWide ? styles.leftPane : styles.topPane}>
+        <View style={[styles.preview, previewSize]}>{preview}</View>
+        {banner}
       </View>
-      <View style={styles.fill}>
-        {banner ? <View style={styles.pinned}>{banner}</View> : null}
-        {children}
-      </View>
+      <View style={[styles.fill, isWide ? styles.rightPane : styles.bottomPane]}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  pinned: {
+  columns: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider },
+  topPane: {
     ...CONTENT_COLUMN,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.md,
   },
-  previewColumn: {
-    width: '55%',
-    padding: SPACING.lg,
-    borderRightWidth: 1,
-    borderRightColor: colors.divider,
-  },
+  bottomPane: { borderTopWidth: 1, borderTopColor: colors.divider },
+  leftPane: { width: '55%', gap: SPACING.md, padding: SPACING.lg },
+  rightPane: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   preview: {
     overflow: 'hidden',
     borderRadius: RADIUS.lg,

@@ -75,6 +75,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
   const { control } = form;
   // `keepDirtyValues` works only while `dirtyFields` has a subscriber.
   const { isSubmitted, dirtyFields } = useFormState({ control });
+  // Without `compute`, the result is typed as partial.
   const values = useWatch({ control, compute: (formValues) => ({ ...formValues }) });
   const [confirmedValues, setConfirmedValues] = useState<Partial<InvoiceFields>>({});
 

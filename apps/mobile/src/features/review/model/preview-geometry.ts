@@ -36,7 +36,15 @@ export function getBoxRect(page: Rect, box: FieldBox): Rect {
   };
 }
 
-/** Returns the transform that centers `target` in `frame` and enlarges it for reading. */
+/** On one axis, centers the scaled point `center` as far as the page still covers the frame. */
+function getOffset(frameLength: number, pageLength: number, center: number, scale: number): number {
+  const pageCenteringOffset = (frameLength / 2) * (1 - scale);
+  const maxShift = Math.max(0, (pageLength * scale - frameLength) / 2);
+  const shift = (frameLength / 2 - center) * scale;
+  return pageCenteringOffset + Math.min(maxShift, Math.max(-maxShift, shift));
+}
+
+/** Returns the transform that enlarges `target` for reading and moves it toward the center. */
 export function getZoomTransform(frame: Size, page: Rect, target: Rect): PreviewTransform {
   const scale = Math.max(
     1,
@@ -48,8 +56,8 @@ export function getZoomTransform(frame: Size, page: Rect, target: Rect): Preview
   );
   return {
     scale,
-    offsetX: frame.width / 2 - (target.left + target.width / 2) * scale,
-    offsetY: frame.height / 2 - (target.top + target.height / 2) * scale,
+    offsetX: getOffset(frame.width, page.width, target.left + target.width / 2, scale),
+    offsetY: getOffset(frame.height, page.height, target.top + target.height / 2, scale),
   };
 }
 

@@ -1,20 +1,28 @@
+import { useEffect, type ReactElement } from 'react';
+
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { StackHeader } from '@/components/stack-header';
 import { useInvoice, useInvoices } from '@/features/sync/hooks/use-invoices';
+import { removeUploadItems } from '@/features/uploads/upload-queue-store';
 import { useTranslations } from '@/i18n';
 
 import { InvoiceReview } from '../components/invoice-review';
 import { ReviewSkeleton } from '../components/review-skeleton';
 import { reviewTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
-
 export function ReviewScreen({ invoiceId }: { invoiceId: string }): ReactElement {
   const t = useTranslations(reviewTranslations);
   const invoice = useInvoice(invoiceId);
   const { isLoading, error, refresh } = useInvoices();
+
+  // An "Already imported" row has no further use once its invoice was opened.
+  useEffect(() => {
+    void removeUploadItems(
+      ({ state }) => state.status === 'failed' && state.invoiceId === invoiceId,
+    );
+  }, [invoiceId]);
 
   if (invoice || isLoading) {
     return (

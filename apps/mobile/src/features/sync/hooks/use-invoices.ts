@@ -31,9 +31,11 @@ function useSyncQueryOptions(): UseQueryOptions<string, Error, string, string[]>
   return queryOptions({
     queryKey: [SYNC_QUERY_NAME],
     meta: { isTransient: true },
+    // A query without data clears its error at every attempt, which would make the banner blink.
+    initialData: '',
     async queryFn({ client, queryKey }) {
       const cursor = await store.sync();
-      const previousCursor = client.getQueryData<string>(queryKey) ?? cursor;
+      const previousCursor = client.getQueryData<string>(queryKey) || cursor;
       // A refetch during a mutation would overwrite its optimistic data, so it waits for a poll.
       if (cursor === previousCursor || client.isMutating() > 0) return previousCursor;
 

@@ -44,7 +44,6 @@ export function useUploadActions({ id, source, state }: UploadItem): UploadActio
     // The invoice may have arrived by mail or from another device since the last poll.
     await invoiceStore.refresh();
     router.push(`/review/${invoiceId}`);
-    await removeUploadItem(id);
   }
 
   function getRecoveryAction(): UploadAction | null {
