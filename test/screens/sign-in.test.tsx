@@ -1,16 +1,13 @@
 import { accountEndpoints, invoiceEndpoints } from '@shipiao/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 import { SYNC_INTERVAL_MS } from '@/features/sync/sync-interval';
 import { ApiError } from '@/services/api/api-error';
 
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
+import { pressControl } from './support/actions';
 import { advanceTime, renderApp } from './support/render-app';
-
-function pressSignIn() {
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in with Apple' }));
-}
 
 test('a signed-out user sees a single sign-in button', async () => {
   await renderApp({ isSignedIn: false });
@@ -22,7 +19,7 @@ test('a signed-out user sees a single sign-in button', async () => {
 test('signing in opens Invoices and keeps the token in secure storage', async () => {
   await renderApp({ isSignedIn: false });
 
-  pressSignIn();
+  await pressControl('Sign in with Apple');
 
   expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
   expect(SecureStore.getItem('session')).toContain('new-session-token');
@@ -33,8 +30,8 @@ test('a failed sign-in offers Retry', async () => {
   backend.rejectNextRequest(accountEndpoints.signIn, new ApiError('invalid_identity_token'));
   await renderApp({ backend, isSignedIn: false });
 
-  pressSignIn();
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressControl('Sign in with Apple');
+  await pressControl('Retry');
 
   expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
 });
@@ -42,8 +39,7 @@ test('a failed sign-in offers Retry', async () => {
 test('canceling the Apple prompt shows no error', async () => {
   await renderApp({ isSignedIn: false, services: { requestAppleCredential: async () => null } });
 
-  pressSignIn();
-  await advanceTime(100);
+  await pressControl('Sign in with Apple');
 
   expect(screen.getAllByRole('button')).toHaveLength(1);
 });

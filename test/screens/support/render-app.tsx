@@ -7,12 +7,15 @@ import { startSession } from '@/stores/session-store';
 
 import { createInMemoryBackend, type InMemoryBackend } from '../../fakes/in-memory-backend';
 
+import type * as Linking from 'expo-linking';
+
 const STARTUP_DURATION_MS = 50;
 
 interface RenderAppOptions {
   backend?: InMemoryBackend;
-  /** A route, or a URL that the system opens the app with. */
   url?: string;
+  /** The URL that the system launches the app with. It replaces `url`. */
+  launchUrl?: string;
   isSignedIn?: boolean;
   services?: Partial<AppServices>;
 }
@@ -26,6 +29,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 export async function renderApp({
   backend = createInMemoryBackend(),
   url = '/invoices',
+  launchUrl,
   isSignedIn = true,
   services: serviceOverrides,
 }: RenderAppOptions = {}): Promise<ReturnType<typeof renderRouter>> {
@@ -42,8 +46,15 @@ export async function renderApp({
   };
   if (isSignedIn) await startSession({ token: 'session-token', user: backend.user });
 
+  if (launchUrl) {
+    jest
+      .spyOn(jest.requireMock<typeof Linking>('expo-linking'), 'getLinkingURL')
+      .mockReturnValue(launchUrl);
+  }
+
   const result = renderRouter('./apps/mobile/src/app', {
-    initialUrl: url,
+    // With null, the router asks the system for the launch URL, as it does on a phone.
+    initialUrl: launchUrl ? (null as never) : url,
     wrapper: ({ children }) => <AppServicesContext value={services}>{children}</AppServicesContext>,
   });
   // The first step restores the cache, and the second runs the queries that waited for it.

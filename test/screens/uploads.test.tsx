@@ -1,0 +1,299 @@
+import { invoiceEndpoints, MAX_CAPTURE_BATCH_SIZE, MAX_UPLOAD_BYTES } from '@shipiao/domain';
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { clearSharedPayloads, getResolvedSharedPayloadsAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+
+import { ApiError } from '@/services/api/api-error';
+
+import { createInMemoryBackend } from '../fakes/in-memory-backend';
+import { createFolder, createInvoice, createUser } from '../fakes/records';
+import { pressControl } from './support/actions';
+import { createDeviceFile } from './support/device-files';
+import { setCameraState } from './support/fake-camera';
+import { setOnline } from './support/network';
+import { advanceTime, renderApp } from './support/render-app';
+
+const SHARE_URL = 'shipiao://expo-sharing';
+
+let backend;
+
+beforeEach(() => {
+  backend = createInMemoryBackend();
+});
+
+function stubSharedPdf() {
+  const contentUri = createDeviceFile('电子发票.pdf');
+  getResolvedSharedPayloadsAsync.mockResolvedValueOnce([
+    { contentUri, originalName: '电子发票.pdf', contentMimeType: 'application/pdf' },
+  ]);
+  clearSharedPayloads.mockImplementationOnce(() => new File(contentUri).delete());
+}
+
+function createPickerResult(photoCount) {
+  return {
+    assets: Array.from({ length: photoCount }, () => ({ uri: createDeviceFile('photo.heic') })),
+  };
+}
+
+async function chooseGalleryPhotos(photoCount) {
+  launchImageLibraryAsync.mockResolvedValueOnce(createPickerResult(photoCount));
+  await pressControl('Choose from gallery');
+}
+
+async function importFiles(...assets) {
+  getDocumentAsync.mockResolvedValueOnce({ assets });
+  const app = await renderApp({ backend, url: '/import' });
+  await pressControl('Choose files');
+  return app;
+}
+
+function createAsset(name = 'invoice.ofd', content = name) {
+  return { name, uri: createDeviceFile(name, content) };
+}
+
+function getRecognitionBodies() {
+  return backend.getRequests(invoiceEndpoints.recognize).map(({ body }) => body);
+}
+
+describe('capture', () => {
+  test('a photo is recognized into the target folder and opens in Review', async () => {
+    const folder = backend.putFolder(createFolder());
+    await renderApp({ backend, url: `/capture?folderId=${folder.id}` });
+
+    await pressControl('Take photo');
+
+    expect(await screen.findByLabelText('Invoice number')).toHaveDisplayValue('2048 1357');
+    expect(backend.getInvoices()).toMatchObject([{ source: 'camera', folderId: folder.id }]);
+  });
+
+  test('a full batch disables the shutter and says why', async () => {
+    await renderApp({ backend, url: '/capture' });
+    await pressControl('Batch', 'radio');
+
+    await chooseGalleryPhotos(MAX_CAPTURE_BATCH_SIZE + 1);
+
+    expect(screen.getByText('20 / 20')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+    expect(screen.getByText(/Tap Done/)).toBeOnTheScreen();
+  });
+
+  test('a retake replaces the photo at its position', async () => {
+    await renderApp({ backend, url: '/capture' });
+    await pressControl('Batch', 'radio');
+    await chooseGalleryPhotos(2);
+
+    await pressControl('Photo 1');
+    await pressControl('Retake');
+    await pressControl('Take photo');
+    await pressControl('Done');
+
+    expect(getRecognitionBodies()).toMatchObject([{ source: 'camera' }, { source: 'gallery' }]);
+  });
+
+  test('closing with photos in the tray asks first', async () => {
+    await renderApp({ backend, url: '/capture' });
+    await pressControl('Batch', 'radio');
+    await pressControl('Take photo');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard 1 photo?')).toBeOnTheScreen();
+  });
+
+  test('a denied camera links to Settings', async () => {
+    setCameraState('denied');
+    await renderApp({ backend, url: '/capture' });
+
+    await pressControl('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('a camera that fails to start falls back to the system camera', async () => {
+    setCameraState('broken');
+    launchCameraAsync.mockResolvedValueOnce(createPickerResult(1));
+    await renderApp({ backend, url: '/capture' });
+
+    await pressControl('Use the system camera');
+
+    expect(backend.getInvoices()).toMatchObject([{ source: 'camera' }]);
+  });
+
+  test('retaking a photo from which nothing was read deletes its draft', async () => {
+    const emptyFields = {
+      invoiceCode: null,
+      invoiceNumber: null,
+      issueDate: null,
+      totalAmount: null,
+    };
+    const draft = backend.putInvoice(createInvoice({ status: 'draft', ...emptyFields }));
+    const app = await renderApp({ backend, url: `/review/${draft.id}` });
+
+    await pressControl('Retake');
+
+    expect(backend.getInvoices()).toEqual([]);
+    expect(app.getPathname()).toBe('/capture');
+  });
+});
+
+describe('batch review', () => {
+  test('steps through the invoices of one file and reports the result', async () => {
+    backend.handle(invoiceEndpoints.recognize, () => ({
+      invoices: [1, 2, 3].map(() => backend.putInvoice(createInvoice({ status: 'draft' }))),
+    }));
+    await importFiles(createAsset('invoices.zip'));
+
+    await pressControl('Save & next');
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+    await pressControl('Skip');
+    await pressControl('Save & finish');
+
+    expect(await screen.findByText('2 saved, 1 left as a draft')).toBeOnTheScreen();
+  });
+
+  test('the chosen folder carries forward', async () => {
+    const folder = backend.putFolder(createFolder());
+    await importFiles(createAsset(), createAsset());
+
+    await pressControl('Folder, Unfiled');
+    await pressControl(folder.name);
+    await pressControl('Save & next');
+    await pressControl('Save & finish');
+
+    expect(backend.getInvoices().map((invoice) => invoice.folderId)).toEqual([
+      folder.id,
+      folder.id,
+    ]);
+  });
+});
+
+describe('incoming shares', () => {
+  test('acceptance 7: a shared PDF opens as a draft with a previewable original', async () => {
+    const draft = createInvoice({ status: 'draft', originalFormat: 'pdf', originalFileKey: 'key' });
+    backend.handle(invoiceEndpoints.recognize, () => ({ invoices: [backend.putInvoice(draft)] }));
+    stubSharedPdf();
+
+    await renderApp({ backend, launchUrl: SHARE_URL });
+
+    expect(getRecognitionBodies()).toMatchObject([{ source: 'share' }]);
+    expect(screen.getByLabelText('Total')).toHaveDisplayValue('113.00');
+    await pressControl('Open the PDF original');
+    expect((await screen.findByLabelText('Original')).props.source.uri).toMatch(/^file:.*\.pdf$/);
+  });
+
+  test('acceptance 7: a file shared again is rejected and leads to the first import', async () => {
+    const { id: invoiceId } = backend.putInvoice(createInvoice());
+    backend.rejectNextRequest(
+      invoiceEndpoints.recognize,
+      new ApiError('duplicate_file', { invoiceId }),
+    );
+    stubSharedPdf();
+    const app = await renderApp({ backend, launchUrl: SHARE_URL });
+    expect(screen.getByText('Already imported')).toBeOnTheScreen();
+
+    await pressControl('View');
+
+    expect(app.getPathname()).toBe(`/review/${invoiceId}`);
+    await pressControl('Close');
+    expect(app.getPathname()).toBe('/invoices');
+    expect(screen.queryByText('Already imported')).toBeNull();
+  });
+
+  test('a file opened with the app is uploaded under its name', async () => {
+    await renderApp({ backend, launchUrl: createDeviceFile('车票 1.ofd') });
+
+    expect(backend.uploadedFiles).toMatchObject([{ name: '车票 1.ofd' }]);
+  });
+
+  test('a file shared while signed out is imported after sign-in', async () => {
+    stubSharedPdf();
+    await renderApp({ backend, launchUrl: SHARE_URL, isSignedIn: false });
+    expect(screen.getByText(/1 shared file will be imported/)).toBeOnTheScreen();
+
+    await pressControl('Sign in with Apple');
+    await advanceTime(100);
+
+    expect(backend.getInvoices()).toMatchObject([{ source: 'share' }]);
+  });
+});
+
+describe('upload queue', () => {
+  test('a photo taken offline waits and is sent after reconnecting', async () => {
+    await renderApp({ backend, url: '/capture' });
+    setOnline(false);
+
+    await pressControl('Take photo');
+    expect(await screen.findByText('Waiting for network')).toBeOnTheScreen();
+    expect(backend.uploadedFiles).toEqual([]);
+    setOnline(true);
+
+    expect(await screen.findByText('¥113.00')).toBeOnTheScreen();
+  });
+
+  test('an oversized file fails alone, without being uploaded', async () => {
+    await importFiles(createAsset('scan.pdf', new Uint8Array(MAX_UPLOAD_BYTES + 1)), createAsset());
+
+    expect(screen.getByText(/20 MB/)).toBeOnTheScreen();
+    expect(backend.uploadedFiles).toMatchObject([{ name: 'invoice.ofd' }]);
+  });
+
+  test('a file that is no invoice can be added anyway', async () => {
+    backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('no_invoice'));
+    await importFiles(createAsset());
+
+    await pressControl('Add anyway');
+
+    expect(getRecognitionBodies().at(-1)).toMatchObject({
+      fileKey: 'upload-1',
+      allowUnrecognized: true,
+    });
+  });
+
+  test('a busy server is not asked again before Retry-After', async () => {
+    backend.rejectNextRequest(
+      invoiceEndpoints.recognize,
+      new ApiError('server_busy', { retryAfterMs: 8_000 }),
+    );
+    await importFiles(createAsset());
+
+    await advanceTime(7_000);
+    expect(getRecognitionBodies()).toHaveLength(1);
+    await advanceTime(1_000);
+
+    expect(backend.getInvoices()).toHaveLength(1);
+  });
+
+  test('a file whose upload expired on the server is sent again', async () => {
+    backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('internal_error'));
+    await importFiles(createAsset());
+    backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('not_found'));
+
+    await pressControl('Retry');
+
+    expect(backend.getInvoices()).toMatchObject([{ imageFileKey: 'upload-2' }]);
+  });
+
+  test('a file that could not be stored can be retried', async () => {
+    jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'));
+    await importFiles(createAsset());
+
+    await pressControl('Retry');
+
+    expect(backend.getInvoices()).toHaveLength(1);
+  });
+
+  test('after an expired session, an item is sent for its own user only', async () => {
+    backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('unauthorized'));
+    (await importFiles(createAsset())).unmount();
+    const otherBackend = createInMemoryBackend({ user: createUser({ id: 'other-user' }) });
+
+    (await renderApp({ backend: otherBackend })).unmount();
+    await renderApp({ backend });
+
+    expect(otherBackend.getInvoices()).toEqual([]);
+    expect(backend.getInvoices()).toHaveLength(1);
+  });
+});
