@@ -111,16 +111,20 @@ export class ApiClient {
     return this.request(invoiceEndpoints.listChanges, { querystring: { since } });
   }
 
-  /** Syncs from the start, as a new device does. */
-  async listInvoices(): Promise<Invoice[]> {
+  /** Follows every page after the cursor `since`, or from the start as a new device does. */
+  async syncInvoices(since?: string): Promise<{ invoices: Invoice[]; cursor: string }> {
     const invoiceById = new Map<string, Invoice>();
     let page;
     do {
-      page = await this.listChanges(page?.cursor);
+      page = await this.listChanges(page?.cursor ?? since);
       for (const invoice of page.invoices) invoiceById.set(invoice.id, invoice);
       for (const id of page.deletedIds) invoiceById.delete(id);
     } while (page.hasMore);
-    return [...invoiceById.values()];
+    return { invoices: [...invoiceById.values()], cursor: page.cursor };
+  }
+
+  async listInvoices(): Promise<Invoice[]> {
+    return (await this.syncInvoices()).invoices;
   }
 }
 
