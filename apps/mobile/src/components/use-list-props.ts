@@ -15,6 +15,8 @@ const styles = StyleSheet.create({
 const STATIC_PROPS = {
   // Anchoring would keep a new first row above the top edge, out of sight.
   maintainVisibleContentPosition: { disabled: true },
+  // The default on phones. FlashList doubles it on web.
+  drawDistance: 250,
   automaticallyAdjustKeyboardInsets: true,
   keyboardShouldPersistTaps: 'handled',
   // react-native-web blurs the input at every scroll, including one caused by a new search result.

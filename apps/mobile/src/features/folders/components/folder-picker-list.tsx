@@ -17,6 +17,9 @@ import { folderTranslations } from '../translations';
 import type { FolderSummary } from '../model/folder-summary';
 import type { Folder } from '@shipiao/domain';
 
+// FlatList's default of 21 screens would render 200 folders while the sheet opens.
+const RENDERED_SCREEN_COUNT = 3;
+
 export interface FolderChoiceProps {
   /** The invoices being filed. They determine which folders are suggested. */
   invoices: readonly SuggestionInput[];
@@ -74,6 +77,7 @@ export function FolderPickerList({
       data={searchSummaries(rankedSummaries, query)}
       renderItem={renderFolder}
       keyExtractor={(summary) => summary.folder.id}
+      windowSize={RENDERED_SCREEN_COUNT}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

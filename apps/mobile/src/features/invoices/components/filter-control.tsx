@@ -3,21 +3,21 @@ import { useTranslations } from '@/i18n';
 
 import { DateRangePicker } from './date-range-picker';
 import { OptionChips } from './option-chips';
-import { useFilterOptions } from '../hooks/use-filter-options';
 import { invoiceListTranslations } from '../list-translations';
 
+import type { FilterOptions } from '../hooks/use-filter-options';
 import type { FilterGroup, InvoiceFilter } from '../model/invoice-filter';
 import type { ReactNode } from 'react';
 
 interface FilterControlProps {
   group: FilterGroup;
   filter: InvoiceFilter;
+  options: FilterOptions;
   onChange: (changes: Partial<InvoiceFilter>) => void;
 }
 
-export function FilterControl({ group, filter, onChange }: FilterControlProps): ReactNode {
+export function FilterControl({ group, filter, options, onChange }: FilterControlProps): ReactNode {
   const t = useTranslations(invoiceListTranslations);
-  const options = useFilterOptions();
 
   if (group === 'dateRange') {
     return (

@@ -11,6 +11,7 @@ import { FilterControl } from './filter-control';
 import { invoiceListTranslations } from '../list-translations';
 import { EMPTY_FILTER, type FilterGroup } from '../model/invoice-filter';
 
+import type { FilterOptions } from '../hooks/use-filter-options';
 import type { InvoiceFilterState } from '../hooks/use-invoice-filter';
 import type { ScrollView } from 'react-native-gesture-handler';
 
@@ -18,6 +19,7 @@ interface FilterSheetProps {
   groups: readonly FilterGroup[];
   /** The group to scroll to. Null hides the sheet. */
   openedGroup: FilterGroup | null;
+  options: FilterOptions;
   filterState: InvoiceFilterState;
   onClose: () => void;
 }
@@ -25,6 +27,7 @@ interface FilterSheetProps {
 export function FilterSheet({
   groups,
   openedGroup,
+  options,
   filterState: { filter, matches, updateFilter },
   onClose,
 }: FilterSheetProps): ReactNode {
@@ -65,7 +68,7 @@ export function FilterSheet({
           style={styles.group}
         >
           <GroupHeading title={t(`filters.${group}`)} />
-          <FilterControl group={group} filter={filter} onChange={updateFilter} />
+          <FilterControl group={group} filter={filter} options={options} onChange={updateFilter} />
         </View>
       ))}
     </Sheet>

@@ -8,6 +8,7 @@ import { SPACING } from '@/theme';
 
 import { FilterSheet } from './filter-sheet';
 import { useFilterLabels } from '../hooks/use-filter-labels';
+import { useFilterOptions } from '../hooks/use-filter-options';
 import { invoiceListTranslations } from '../list-translations';
 import { EMPTY_FILTER, FILTER_GROUPS, type FilterGroup } from '../model/invoice-filter';
 
@@ -28,7 +29,8 @@ export function FilterToolbar({
   const t = useTranslations(invoiceListTranslations);
   const [openedGroup, setOpenedGroup] = useState<FilterGroup | null>(null);
   const { query, filter, setQuery, updateFilter } = filterState;
-  const valueLabels = useFilterLabels(filter);
+  const options = useFilterOptions();
+  const valueLabels = useFilterLabels(filter, options);
 
   function renderChip(group: FilterGroup): ReactNode {
     const valueLabel = valueLabels[group];
@@ -60,6 +62,7 @@ export function FilterToolbar({
       <FilterSheet
         groups={groups}
         openedGroup={openedGroup}
+        options={options}
         filterState={filterState}
         onClose={() => setOpenedGroup(null)}
       />

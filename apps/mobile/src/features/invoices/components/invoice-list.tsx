@@ -18,7 +18,7 @@ import type { UploadItem } from '@/features/uploads/upload-item';
 import type { Invoice } from '@shipiao/domain';
 
 interface InvoiceListProps {
-  /** In any order. */
+  /** In the order of `sortInvoices`. */
   invoices: readonly Invoice[];
   uploads?: readonly UploadItem[];
   selection?: InvoiceSelection;

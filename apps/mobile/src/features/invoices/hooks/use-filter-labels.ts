@@ -1,8 +1,8 @@
 import { useDateFormatter, useTranslations } from '@/i18n';
 
-import { useFilterOptions, type FilterOption } from './use-filter-options';
 import { invoiceListTranslations } from '../list-translations';
 
+import type { FilterOption, FilterOptions } from './use-filter-options';
 import type { DateRange } from '../model/date-range';
 import type { FilterGroup, InvoiceFilter } from '../model/invoice-filter';
 
@@ -17,10 +17,12 @@ function summarizeValues<Value>(
 }
 
 /** Returns a short label for the value of each filter group, or null if the group is not set. */
-export function useFilterLabels(filter: InvoiceFilter): Record<FilterGroup, string | null> {
+export function useFilterLabels(
+  filter: InvoiceFilter,
+  options: FilterOptions,
+): Record<FilterGroup, string | null> {
   const t = useTranslations(invoiceListTranslations);
   const { formatDate, formatDateRange } = useDateFormatter();
-  const options = useFilterOptions();
 
   function describeDateRange({ preset, from, to }: DateRange): string | null {
     if (preset !== 'custom') return t(`dates.${preset}`);

@@ -17,7 +17,7 @@ export interface FilterOption<Value> {
   label: string;
 }
 
-interface FilterOptions {
+export interface FilterOptions {
   folderIds: FilterOption<string | null>[];
   types: FilterOption<InvoiceType>[];
   statuses: FilterOption<VerifyStatus>[];

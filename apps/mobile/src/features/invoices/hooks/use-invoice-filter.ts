@@ -4,13 +4,14 @@ import { useFolders } from '@/features/folders/hooks/use-folders';
 
 import { EMPTY_FILTER, filterInvoices, type InvoiceFilter } from '../model/invoice-filter';
 import { searchInvoices } from '../model/invoice-search';
+import { sortInvoices } from '../model/invoice-sections';
 
 import type { Folder, Invoice } from '@shipiao/domain';
 
 export interface InvoiceFilterState {
   query: string;
   filter: InvoiceFilter;
-  /** The invoices that match both `query` and `filter`. */
+  /** The invoices that match both `query` and `filter`, newest first. */
   matches: readonly Invoice[];
   setQuery: (query: string) => void;
   updateFilter: (changes: Partial<InvoiceFilter>) => void;
@@ -36,7 +37,8 @@ export function useInvoiceFilter(
 
   // The React Compiler would merge these steps and repeat all of them when `query` changes.
   const filter = useMemo(() => omitDeletedFolders(storedFilter, folders), [storedFilter, folders]);
-  const filtered = useMemo(() => filterInvoices(invoices, filter), [invoices, filter]);
+  const sorted = useMemo(() => sortInvoices(invoices), [invoices]);
+  const filtered = useMemo(() => filterInvoices(sorted, filter), [sorted, filter]);
   const matches = useMemo(() => searchInvoices(filtered, deferredQuery), [filtered, deferredQuery]);
 
   return {

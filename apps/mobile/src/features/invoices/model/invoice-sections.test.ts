@@ -5,10 +5,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getIds } from './collections';
-import { createSections } from './invoice-sections';
+import { createSections, sortInvoices } from './invoice-sections';
+
+const getSections = (invoices) => createSections(sortInvoices(invoices));
 
 function getListedIds(invoices) {
-  const { toReview, months } = createSections(invoices);
+  const { toReview, months } = getSections(invoices);
   return getIds([...toReview, ...months.flatMap((section) => section.invoices)]);
 }
 
@@ -17,7 +19,7 @@ describe('createSections', () => {
     const [december, earlyMarch, lateMarch] = ['2025-12-31', '2026-03-01', '2026-03-20'].map(
       (issueDate) => createInvoice({ issueDate }),
     );
-    expect(createSections([december, earlyMarch, lateMarch]).months).toMatchObject([
+    expect(getSections([december, earlyMarch, lateMarch]).months).toMatchObject([
       { month: '2026-03', invoices: [lateMarch, earlyMarch] },
       { month: '2025-12', invoices: [december] },
     ]);
@@ -25,12 +27,12 @@ describe('createSections', () => {
 
   it('lists a draft for review and in no month', () => {
     const draft = createInvoice({ status: 'draft' });
-    expect(createSections([draft])).toEqual({ toReview: [draft], months: [] });
+    expect(getSections([draft])).toEqual({ toReview: [draft], months: [] });
   });
 
   it('lists a red invoice in its month without adding it to the total', () => {
     const redInvoice = createInvoice({ status: 'draft', totalAmount: -500 });
-    expect(createSections([redInvoice])).toMatchObject({
+    expect(getSections([redInvoice])).toMatchObject({
       toReview: [],
       months: [{ invoices: [redInvoice], totals: { totalAmount: 0 } }],
     });
@@ -44,7 +46,7 @@ describe('createSections', () => {
       issueDate: null,
       createdAt,
     });
-    expect(createSections([invoice]).months).toMatchObject([{ month: '2026-04' }]);
+    expect(getSections([invoice]).months).toMatchObject([{ month: '2026-04' }]);
   });
 
   it('lists every invoice exactly once', () => {
@@ -66,7 +68,7 @@ describe('createSections', () => {
   it('has month totals that add up to the account total', () => {
     fc.assert(
       fc.property(createInvoicesArbitrary(), (invoices) => {
-        const { months } = createSections(invoices);
+        const { months } = getSections(invoices);
         const sum = months.reduce((total, { totals }) => total + totals.totalAmount, 0);
         expect(sum).toBe(computeTotals(invoices).totalAmount);
       }),

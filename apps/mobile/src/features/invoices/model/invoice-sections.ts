@@ -37,26 +37,22 @@ function compareByCreation(first: Invoice, second: Invoice): number {
   );
 }
 
-function compareByDate(first: Invoice, second: Invoice): number {
-  return (
-    compareDescending(getListDate(first), getListDate(second)) || compareByCreation(first, second)
-  );
+/** Sorts newest first. Grouping by day first needs far fewer comparisons than one large sort. */
+export function sortInvoices(invoices: readonly Invoice[]): Invoice[] {
+  return [...groupBy(invoices, getListDate)]
+    .sort(([firstDate], [secondDate]) => compareDescending(firstDate, secondDate))
+    .flatMap(([, dayInvoices]) => dayInvoices.sort(compareByCreation));
 }
 
-/** Splits invoices into those to review and one section per month, all newest first. */
-export function createSections(invoices: readonly Invoice[]): InvoiceSections {
-  const invoicesByMonth = groupBy(
-    invoices.filter((invoice) => !needsReview(invoice)),
-    (invoice) => getListDate(invoice).slice(0, MONTH_LENGTH),
+/** Splits invoices, in the order of `sortInvoices`, into those to review and a section per month. */
+export function createSections(sortedInvoices: readonly Invoice[]): InvoiceSections {
+  const groups = groupBy(sortedInvoices, (invoice) =>
+    needsReview(invoice) ? null : getListDate(invoice).slice(0, MONTH_LENGTH),
   );
-  const months = Array.from(invoicesByMonth, ([month, monthInvoices]) => ({
-    month,
-    invoices: monthInvoices.sort(compareByDate),
-    totals: computeTotals(monthInvoices),
-  }));
-
   return {
-    toReview: invoices.filter(needsReview).sort(compareByCreation),
-    months: months.sort((first, second) => compareDescending(first.month, second.month)),
+    toReview: groups.get(null)?.sort(compareByCreation) ?? [],
+    months: [...groups].flatMap(([month, invoices]) =>
+      month === null ? [] : { month, invoices, totals: computeTotals(invoices) },
+    ),
   };
 }
