@@ -4,7 +4,7 @@ import type { FileStore } from './files/file-store';
 import type { Settings } from './settings';
 import type { VerificationSource } from './verification/verification-source';
 import type { DocumentTasks } from './workers/document-tasks';
-import type { RecognitionTasks } from './workers/recognition-tasks';
+import type { RecognitionPool } from './workers/recognition-pool';
 import type { WorkerPool } from './workers/worker-pool';
 import type { FastifyBaseLogger } from 'fastify';
 import type { RequestFilteringAgentOptions } from 'request-filtering-agent';
@@ -26,6 +26,6 @@ export interface ServerContext extends ServerOptions {
   log: FastifyBaseLogger;
   db: Database;
   fileStore: FileStore;
-  recognitionPool: WorkerPool<RecognitionTasks>;
+  recognitionPool: RecognitionPool;
   documentPool: WorkerPool<DocumentTasks>;
 }

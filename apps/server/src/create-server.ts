@@ -7,7 +7,8 @@ import { SmtpListener } from './inbox/smtp-listener';
 import { ALL_JOBS } from './jobs/all-jobs';
 import { JobRunner } from './jobs/job-runner';
 import { rethrowAsStartupError } from './startup-error';
-import { createDocumentPool, createRecognitionPool } from './workers/create-pools';
+import { createDocumentPool } from './workers/document-pool';
+import { RecognitionPool } from './workers/recognition-pool';
 
 import type { ServerContext, ServerOptions } from './context';
 
@@ -28,7 +29,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     db,
     log: app.log,
     fileStore: new FileStore(settings.filesDir),
-    recognitionPool: createRecognitionPool(settings),
+    recognitionPool: new RecognitionPool(settings),
     documentPool: createDocumentPool(settings),
   };
   registerRoutes(app, context);

@@ -8,17 +8,11 @@ import { StartupError } from './startup-error';
 
 const ENV_FILE = '.env';
 
-// Inference on one photo gains little from more threads.
-const MAX_DEFAULT_RECOGNITION_THREADS = 4;
-// With a single worker, one long document would block every other user's upload.
-const MIN_DEFAULT_WORKERS = 2;
-
-const coreCount = availableParallelism();
-const defaultThreadCount = Math.min(coreCount, MAX_DEFAULT_RECOGNITION_THREADS);
-const defaultWorkerCount = Math.max(
-  Math.floor(coreCount / defaultThreadCount),
-  MIN_DEFAULT_WORKERS,
-);
+// Inference on one photo gains little from more than four threads.
+const DEFAULT_RECOGNITION_THREADS = Math.min(availableParallelism(), 4);
+// A recognition worker needs about 0.5 GB, which a machine with many cores may not have per core.
+const DEFAULT_RECOGNITION_WORKERS = Math.min(availableParallelism(), 4);
+const DEFAULT_DOCUMENT_WORKERS = 2;
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const countSchema = z.coerce.number().int().positive();
@@ -51,9 +45,9 @@ const variablesSchema = z.object({
   verificationSourceName: z.string().optional(),
   smtpUrl: z.url({ protocol: /^smtps?$/ }).optional(),
   mailFrom: z.string().optional(),
-  recognitionWorkers: countSchema.default(defaultWorkerCount),
-  recognitionThreads: countSchema.default(defaultThreadCount),
-  documentWorkers: countSchema.default(defaultWorkerCount),
+  recognitionWorkers: countSchema.default(DEFAULT_RECOGNITION_WORKERS),
+  recognitionThreads: countSchema.default(DEFAULT_RECOGNITION_THREADS),
+  documentWorkers: countSchema.default(DEFAULT_DOCUMENT_WORKERS),
   ocrModelDir: existingPathSchema.optional(),
 });
 

@@ -46,6 +46,8 @@ export class FileStore {
   async write(userId: string, key: string, content: FileContent): Promise<void> {
     const filePath = this.getPath(userId, key);
     const userDirectory = path.dirname(filePath);
+    // If the root is gone, as when a volume is unmounted, recreating it would strand the file.
+    await access(this.rootDirectory);
     const createdDirectory = await mkdir(userDirectory, { recursive: true });
     await writeFile(filePath, content, { flag: 'wx', mode: 0o600 });
     await Promise.all([syncPath(filePath), syncPath(userDirectory)]);

@@ -1,10 +1,11 @@
 import { createReadStream } from 'node:fs';
+import { unescape } from 'node:querystring';
 
 import { fileKeyResponseSchema, fileKeySchema } from '@shipiao/domain';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 
-import { saveUpload } from './save-upload';
+import { saveUpload, type Upload } from './save-upload';
 import { getFileRow } from './stored-files';
 import { HOUR_MS } from '../durations';
 import { ApiError } from '../http/api-error';
@@ -13,11 +14,12 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/app';
 import type { FastifyRequest } from 'fastify';
 
-async function readUpload(request: FastifyRequest): Promise<{ fileName: string; content: Buffer }> {
+async function readUpload(request: FastifyRequest): Promise<Upload> {
   try {
     const part = await request.file();
     if (part?.fieldname === 'file') {
-      return { fileName: part.filename, content: await part.toBuffer() };
+      // React Native percent-encodes the name.
+      return { fileName: unescape(part.filename ?? ''), content: await part.toBuffer() };
     }
   } catch (error) {
     // Any other error means a malformed or truncated body, which is reported below.

@@ -15,7 +15,7 @@ export interface Upload {
 }
 
 /** Keeps the end of a long name, where the extension is. */
-export function normalizeFileName(fileName = ''): string {
+export function normalizeFileName(fileName: string): string {
   return normalizeText(fileName.slice(-MAX_FILE_NAME_LENGTH)) || 'file';
 }
 

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
@@ -63,7 +65,11 @@ export async function createApp(settings: Settings, corsOrigin?: RegExp): Promis
       maxAge: CORS_MAX_AGE_SECONDS,
     });
   }
-  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
   await app.register(fastifyMultipart, { limits: { fileSize: MAX_UPLOAD_BYTES, parts: 10 } });
   await app.register(fastifyRateLimit, {
     global: false,

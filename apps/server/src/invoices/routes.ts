@@ -27,6 +27,8 @@ export function registerInvoiceRoutes(app: App, context: ServerContext): void {
 
   app.route({
     ...invoiceEndpoints.listChanges,
+    // Validating the response would double the time of a full sync.
+    serializerCompiler: () => (page) => JSON.stringify(page),
     handler: async ({ user, query }) => {
       const scope = { db, userId: user.id };
       const { rows, ...page } = await listInvoiceChanges(scope, user.revision, query.since);

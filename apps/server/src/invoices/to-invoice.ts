@@ -1,16 +1,49 @@
 import type { InvoiceRow } from './tables';
 import type { Invoice } from '@shipiao/domain';
 
-/** Converts a row to the API model. The response schema strips the internal columns. */
+/** Converts a row to the API model. Spreading a row this wide is many times slower. */
 export function toInvoice(row: InvoiceRow): Invoice {
   const { format, pages } = row.location;
   return {
-    ...row,
+    id: row.id,
+    userId: row.userId,
+    folderId: row.folderId,
+    reimbursementId: row.reimbursementId,
+    source: row.source,
+    status: row.status,
+    isNew: row.isNew,
+    type: row.type,
+    invoiceCode: row.invoiceCode,
+    invoiceNumber: row.invoiceNumber,
+    issueDate: row.issueDate,
+    checkCodeLast6: row.checkCodeLast6,
+    amountExclTax: row.amountExclTax,
+    taxAmount: row.taxAmount,
+    totalAmount: row.totalAmount,
+    taxRate: row.taxRate,
+    sellerName: row.sellerName,
+    sellerTaxId: row.sellerTaxId,
+    buyerName: row.buyerName,
+    buyerTaxId: row.buyerTaxId,
+    passengerName: row.passengerName,
+    travelDate: row.travelDate,
+    origin: row.origin,
+    destination: row.destination,
+    fareAmount: row.fareAmount,
+    fuelSurcharge: row.fuelSurcharge,
+    isPassengerTransport: row.isPassengerTransport,
+    isInternational: row.isInternational,
+    isRefundFee: row.isRefundFee,
     imageFileKey: format === 'image' ? row.fileKey : null,
     originalFileKey: format === 'image' ? null : row.fileKey,
     originalFormat: format === 'image' ? 'none' : format,
     pageCount: pages.length,
+    ocrConfidence: row.ocrConfidence,
+    fieldBoxes: row.fieldBoxes,
+    verifyStatus: row.verifyStatus,
+    riskFlags: row.riskFlags,
     verifiedAt: row.verifiedAt?.toISOString() ?? null,
+    duplicateOfId: row.duplicateOfId,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

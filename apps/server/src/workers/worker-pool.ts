@@ -30,6 +30,11 @@ export class WorkerPool<Tasks extends TaskMap> {
     this.#limit = pLimit(options.workerCount);
   }
 
+  /** The number of running and queued tasks. */
+  get taskCount(): number {
+    return this.#limit.activeCount + this.#limit.pendingCount;
+  }
+
   /** Starts all workers ahead of their first task, and resolves when they have loaded. */
   async start(): Promise<void> {
     this.#startup ??= Promise.all(
@@ -43,7 +48,7 @@ export class WorkerPool<Tasks extends TaskMap> {
     ...args: Parameters<Tasks[Name]>
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     const { maxQueueLength, workerCount } = this.options;
-    if (this.#limit.activeCount + this.#limit.pendingCount >= workerCount + maxQueueLength) {
+    if (this.taskCount >= workerCount + maxQueueLength) {
       throw new ApiError('server_busy', `The queue of ${maxQueueLength} tasks is full`);
     }
     // Tasks have no side effects, so one whose worker was killed from outside can run again.
