@@ -20,15 +20,17 @@ export async function listOriginalEntries(
   userId: string,
   invoices: DocumentInvoice[],
 ): Promise<ArchiveEntry[]> {
-  const baseNames = new Map(
-    invoices.map((invoice) => [invoice.id, createInvoiceBaseName(invoice)]),
+  const invoiceIds = invoices.map(({ id }) => id);
+  const files = await listOriginalFiles({ db, userId }, invoiceIds);
+  const filesByInvoiceId = groupBy(files, ({ invoiceId }) => invoiceId);
+  const links = invoices.flatMap(
+    (invoice) => filesByInvoiceId.get(invoice.id)?.map((file) => ({ ...file, invoice })) ?? [],
   );
-  const links = await listOriginalFiles({ db, userId }, [...baseNames.keys()]);
   return Array.from(groupBy(links, ({ fileKey }) => fileKey).values(), (linksToFile) => {
     const [file] = linksToFile;
     const suffix = linksToFile.length > 1 ? `_等${linksToFile.length}张` : '';
     return {
-      baseName: `${baseNames.get(file.invoiceId)}${suffix}`,
+      baseName: `${createInvoiceBaseName(file.invoice)}${suffix}`,
       extension: getExtension(file),
       source: { path: fileStore.getPath(userId, file.fileKey) },
     };

@@ -69,6 +69,11 @@ describe('computePassengerDeduction', () => {
     ).toMatchObject({ method: 'stated', taxAmount: 317 });
   });
 
+  test('tax that is stated with a rate wins, whatever the ticket’s number', () => {
+    const amounts = { fareAmount: 50_000, taxAmount: 4500, taxRate: 0.09, totalAmount: 59_500 };
+    expect(computeDeduction({ type: 'air_itinerary', ...amounts })?.taxAmount).toBe(4500);
+  });
+
   test('a tax amount on a paper ticket does not replace the formula', () => {
     const amounts = { totalAmount: 10_900, taxAmount: 317 };
     expect(computeDeduction({ type: 'train', invoiceNumber: 'A000001', ...amounts })).toMatchObject(

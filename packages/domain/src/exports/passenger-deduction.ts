@@ -53,7 +53,9 @@ function getStatedDeduction(fields: InvoiceFields): PassengerDeduction | null {
 export function computePassengerDeduction(fields: InvoiceFields): PassengerDeduction | null {
   const statedDeduction = getStatedDeduction(fields);
   if (isVatType(fields.type) || isDigitalType(fields.type)) return statedDeduction;
-  if (statedDeduction && isDigitalInvoiceNumber(fields.invoiceNumber)) return statedDeduction;
+  // Paper tickets print neither a 20-digit number nor a tax rate.
+  const isElectronic = isDigitalInvoiceNumber(fields.invoiceNumber) || fields.taxRate !== null;
+  if (statedDeduction && isElectronic) return statedDeduction;
 
   // The total is no substitute for a missing air fare, because it includes the aviation fund.
   if (fields.type === 'air_itinerary') return applyFormula('air', getAirFareWithFuel(fields));
