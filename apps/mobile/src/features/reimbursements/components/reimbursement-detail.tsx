@@ -6,6 +6,7 @@ import { DataBoundary } from '@/components/data-boundary';
 import { IconButton } from '@/components/icon-button';
 import { StackHeader } from '@/components/stack-header';
 import { InvoiceList } from '@/features/invoices/components/invoice-list';
+import { sortInvoices } from '@/features/invoices/model/invoice-sections';
 import { useInvoices } from '@/features/sync/hooks/use-invoices';
 import { commonTranslations, useTranslations } from '@/i18n';
 import { useIsOnline } from '@/services/connectivity';
@@ -66,7 +67,7 @@ export function ReimbursementDetail({
         }
       />
       <DataBoundary loadState={invoiceLoadState} hasData>
-        <InvoiceList invoices={members} header={listHeader} />
+        <InvoiceList invoices={sortInvoices(members)} header={listHeader} />
       </DataBoundary>
       <NextStepFooter reimbursement={reimbursement} pdfOpener={pdfOpener} />
       <ReimbursementMenu
