@@ -16,13 +16,14 @@ export const COMPANY_NAME_FORMAT: ValueFormat<string> = {
     /(?<=^|[^\p{Script=Han}(]|单位|名称)(?!.{0,4}(?:单位|名称))[\p{Script=Han}()]{4,30}(?:公司|旅行社|中心|营业部|售票处)/u,
 };
 
-const NUMBER = String.raw`(\d[\d,]*(?:\. ?\d\d?)?)`;
-const MARKED_PRICE = String.raw`¥\s?${NUMBER}元?|(?<![\d.,])${NUMBER}\s?元`;
+const NUMBER = String.raw`(\d[\d,]*(?:[.:] ?\d\d?)?)`;
+const MARKED_PRICE = String.raw`(?:¥|(?<![A-Za-z])Y)\s?${NUMBER}元?|(?<![\d.,])${NUMBER}\s?元`;
 
 /** An amount with a currency sign or unit, which may lack decimals: "¥200" or "15.5元". */
 export const MARKED_PRICE_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(MARKED_PRICE),
-  parse: ({ groups }) => parseYuan(groups.join('')),
+  // Zero is what remains of a price whose integer part was not recognized.
+  parse: ({ groups }) => parseYuan(groups.join('').replace(':', '.')) || null,
 };
 
 /** A marked price, or a number with decimals: "95.0" or "1,200.00". */

@@ -9,11 +9,12 @@ import { PAPER_TRAIN_LAYOUT } from './train/layout';
 
 import type { Layout } from '../../extraction/toolkit';
 
+/** Ties go to the first layout, so a local invoice without markers of its own is a general one. */
 export const TICKET_LAYOUTS: readonly Layout[] = [
+  GENERAL_PRINTED_LAYOUT,
   TAXI_LAYOUT,
   PAPER_TRAIN_LAYOUT,
   PAPER_AIR_LAYOUT,
-  GENERAL_PRINTED_LAYOUT,
   FIXED_AMOUNT_LAYOUT,
   COACH_AND_FERRY_LAYOUT,
   VEHICLE_SALE_LAYOUT,

@@ -25,10 +25,11 @@ const MAX_STOCK_AGE_YEARS = 5;
 
 const CODE_LABEL = /[发票]代码|发.代码|发票代|(?<!\p{Script=Han})代码/u;
 const NUMBER_LABEL = /[发票]号码|发.号码|发票号|(?<!\p{Script=Han})号码|^N[oO]/u;
+const PARTIAL_NUMBER_LABEL = /(?<!代)码/;
 /** The labels of other values that may have 8 or 12 digits. */
 const DECOY_LABEL = /电话|Tel|[证税工编账]号|注册号|识别[号码]|查询码|校验码|密码|单位/;
 
-const WEIGHTS = { certain: 1, likely: 0.99, possible: 0.9, unlikely: 0.2 };
+const WEIGHTS = { certain: 1, likely: 0.99, possible: 0.9, guessed: 0.7, unlikely: 0.2 };
 /** A value assembled from separately detected pieces may repeat or lack a digit at the joint. */
 const JOINED_CONFIDENCE_FACTOR = 0.8;
 
@@ -135,7 +136,7 @@ export function hasLocalCode(page: TextPage): boolean {
   );
 }
 
-function locateNumber(page: TextPage): Candidate<string>[] {
+const locateNumber = memoizeByPage((page): Candidate<string>[] => {
   const codeBox = findCodeBox(page);
   const getDistance = ({ box }: Candidate<string>): number =>
     codeBox ? getCenterDistance(box, codeBox) : 0;
@@ -146,7 +147,8 @@ function locateNumber(page: TextPage): Candidate<string>[] {
     if (isBesideLabel(page, box, NUMBER_LABEL)) return WEIGHTS.certain;
     if (isBesideLabel(page, box, DECOY_LABEL)) return WEIGHTS.unlikely;
     const isUnderCode = codeBox !== undefined && isStacked(codeBox, box);
-    return isUnderCode || isLabeled(page, box, NUMBER_LABEL) ? WEIGHTS.certain : WEIGHTS.unlikely;
+    if (isUnderCode || isLabeled(page, box, NUMBER_LABEL)) return WEIGHTS.certain;
+    return isBesideLabel(page, box, PARTIAL_NUMBER_LABEL) ? WEIGHTS.guessed : WEIGHTS.unlikely;
   });
   if (best) return selectWithReprints(best, numbers);
   if (!codeBox) return createLabelSearchRegions(page, NUMBER_LABEL, NUMBER_FORMAT);
@@ -159,6 +161,10 @@ function locateNumber(page: TextPage): Candidate<string>[] {
     height: 2.5 * height,
   };
   return [createSearchRegion(page, region, NUMBER_FORMAT)];
+});
+
+export function hasLocalCodeAndNumber(page: TextPage): boolean {
+  return hasLocalCode(page) && locateNumber(page).some(({ value }) => value !== null);
 }
 
 function isDateWithinStockAge(code: string, isoDate: string): boolean {

@@ -1,4 +1,4 @@
-import { hasLocalCode } from './local-identifiers';
+import { hasLocalCode, hasLocalCodeAndNumber } from './local-identifiers';
 
 import type { Marker } from '../../extraction/toolkit';
 
@@ -8,9 +8,10 @@ export const NOT_ELECTRONIC_MARKER: Marker = { test: /电子发票|号码:?\d{19
 /** Shared by all locally printed invoices, so that only their own markers tell them apart. */
 export const LOCAL_INVOICE_MARKERS: Marker[] = [
   { test: hasLocalCode, weight: 2.5 },
-  { test: /发票代码/, weight: 1 },
-  { test: /发票号码/, weight: 1 },
-  { test: /机打发票|手写无效|发票联|发票专用章/, weight: 1 },
-  { test: /增值税.{0,4}(?:专用|普通)|规格型号|货物或应税|销售方|合计金额\(?[大小]写/, weight: -4 },
+  { test: hasLocalCodeAndNumber, weight: 1.5 },
+  { test: /发票/, weight: 1 },
+  { test: /发票[代号]码/, weight: 1 },
+  { test: /机打发票|手[写开]无效|发票联|发票专用章/, weight: 1 },
+  { test: /增值税.{0,4}(?:专用|普通)|规格型号|货物或应税|销售方|合计金额\(?[大小]写/, weight: -7 },
   NOT_ELECTRONIC_MARKER,
 ];

@@ -13,6 +13,7 @@ import {
   type TextPage,
   type ValueFormat,
 } from '../../../extraction/toolkit';
+import { createFuzzyPattern } from '../fuzzy-pattern';
 
 import type { Rect } from '@shipiao/documents';
 
@@ -21,22 +22,27 @@ const LANDMARKS: [label: RegExp, x: number, y: number][] = [
   [/航空运/, 100, 7.4],
   [/行程单/, 138, 7.4],
   [/印刷序/, 158, 10.6],
-  [/SERIAL/, 152, 14.7],
+  [createFuzzyPattern('SERIAL'), 152, 14.7],
+  [/(?<!\d)\d{11}(?!\d)/, 199, 14.7],
   [/旅客姓/, 22, 18],
   [/有效身份/, 72, 18.2],
-  [/CARRIER/, 66.5, 32],
+  [createFuzzyPattern('CARRIER'), 66.5, 32],
   [/免费行李/, 214, 30.4],
-  [/燃油附加/, 122, 71.5],
+  [/油附加/, 123, 71.5],
   [/合计/, 176, 72],
-  [/电子客.号/, 24.5, 79.5],
+  [createFuzzyPattern('客票号码'), 28.5, 79.5],
   [/验证码/, 79, 80],
+  [/提示信息/, 114, 80],
   [/保险费/, 196, 81],
-  [/INSURANCE/, 198, 85],
-  [/销售单位/, 23, 88.3],
-  [/AGENTCODE/, 23.4, 92],
+  [createFuzzyPattern('INSURANCE'), 198, 85],
+  [createFuzzyPattern('销售单位'), 23, 88.3],
+  [createFuzzyPattern('AGENTCODE'), 23.4, 92],
   [/填开单/, 79, 89],
-  [/[填项]开日期/, 179, 89.6],
-  [/DATEOF/, 178, 93.4],
+  [createFuzzyPattern('ISSUEDBY'), 80, 92.6],
+  [/开日期/, 180, 89.6],
+  [createFuzzyPattern('DATEOF'), 178, 93.4],
+  [createFuzzyPattern('RAVELSKY'), 52, 97.5],
+  [createFuzzyPattern('短信验真'), 118, 98],
 ];
 
 /** In millimeters. Wider than the printed cells, since values are up to 5 mm off. */
@@ -113,14 +119,15 @@ function getPageRect({ toPage }: FormTransforms, name: FormRegionName): Rect {
   });
 }
 
-/** Locates every value in a region of the form, from top to bottom. */
+/** Locates every value in a region, from top to bottom. Uses `fallback` if the form is not found. */
 export function locateInForm<Value>(
   name: FormRegionName,
   format: ValueFormat<Value>,
+  fallback?: Locator<Value>,
 ): Locator<Value> {
   return (page) => {
     const transforms = findFormTransforms(page);
-    if (!transforms) return [];
+    if (!transforms) return fallback?.(page) ?? [];
     const candidates = findCandidates(page, format)
       .filter(({ box }) => isInFormRegion(page, name, box))
       .sort((first, second) => first.box.y - second.box.y);

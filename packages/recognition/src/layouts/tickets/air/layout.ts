@@ -3,14 +3,20 @@ import { locateInForm } from './form-grid';
 import {
   checkPlausibility,
   checkSum,
+  createDigitsFormat,
   DATE_FORMAT,
   getDigitConfidence,
+  locateAfterLabel,
+  locateAnywhere,
+  locateBelowLabel,
   locateFirst,
   locateFlag,
+  requireConfirmation,
   type Layout,
   type ValueFormat,
 } from '../../../extraction/toolkit';
 import { COMPANY_NAME_FORMAT, createHanNameFormat } from '../formats';
+import { createFuzzyPattern } from '../fuzzy-pattern';
 import { NOT_ELECTRONIC_MARKER } from '../markers';
 
 import type { RegionOptions } from '../../../page-content';
@@ -55,20 +61,38 @@ export const PAPER_AIR_LAYOUT: Layout = {
   name: 'paper-air-itinerary',
   type: 'air_itinerary',
   markers: [
-    { test: /航空运|客票行程单|RECEIPTOFE|AIRTRANS/, weight: 4 },
-    { test: /印刷序号|SERIALN?UMBER/, weight: 3 },
-    { test: /电子客.号码|E-?TICKETNO/, weight: 2 },
-    { test: /填开[单日]|ISSUEDBY|DATEOFISS/, weight: 2 },
-    { test: /销售单位代号|AGENTCODE/, weight: 2 },
+    { test: createFuzzyPattern('航空运输', '客票行程单', 'RECEIPTOF', 'AIRTRANS'), weight: 4 },
+    { test: createFuzzyPattern('印刷序号', 'SERIALNUM'), weight: 3 },
+    { test: createFuzzyPattern('客票号码', 'TICKETNO'), weight: 2 },
+    { test: createFuzzyPattern('填开单位', '填开日期', 'ISSUEDBY', 'DATEOFISS'), weight: 2 },
+    { test: createFuzzyPattern('销售单位代号', 'AGENTCODE'), weight: 2 },
     { test: /民航发展|机场建设|FAREBASIS/, weight: 1 },
-    { test: /验真|TRAVELSKY|付款凭证/, weight: 2 },
+    { test: /验真|RAVELSKY|付款凭证/, weight: 2 },
     { test: /购买方|增值税税[率额]|开具状态/, weight: -6 },
     NOT_ELECTRONIC_MARKER,
   ],
   fields: {
-    invoiceNumber: [locateInForm('ticketNumber', TICKET_NUMBER_FORMAT)],
-    issueDate: [locateInForm('issueDate', DATE_FORMAT)],
-    totalAmount: [locateInForm('total', CHARGE_FORMAT)],
+    invoiceNumber: [
+      locateInForm(
+        'ticketNumber',
+        TICKET_NUMBER_FORMAT,
+        requireConfirmation(locateAnywhere(createDigitsFormat(TICKET_NUMBER_LENGTH))),
+      ),
+    ],
+    issueDate: [
+      locateInForm(
+        'issueDate',
+        DATE_FORMAT,
+        locateAfterLabel(/填开日期/, DATE_FORMAT, { maxRowOffset: 1.5 }),
+      ),
+    ],
+    totalAmount: [
+      locateInForm(
+        'total',
+        CHARGE_FORMAT,
+        locateBelowLabel(/合计/, CHARGE_FORMAT, { maxColumnOffset: 6 }),
+      ),
+    ],
     fareAmount: [locateInForm('fare', CHARGE_FORMAT)],
     fuelSurcharge: [locateFuelSurcharge],
     sellerName: [locateInForm('seller', COMPANY_NAME_FORMAT)],

@@ -53,7 +53,7 @@ export const COACH_AND_FERRY_LAYOUT: Layout = {
     { test: /[班车航)]次/, weight: 1 },
     { test: /票口|检票|上车地点|码头/, weight: 1.5 },
     { test: /[乘发开][车船航](?:日期|时间)/, weight: 1.5 },
-    { test: /[起终]点|到达?[站港]|始发|目的地|起[讫止]站/, weight: 1 },
+    { test: /[起终]点|到达?[站港]|始发|的地|起[讫止]站|承运人/, weight: 1 },
     { test: /票价|票种|价\(元/, weight: 1 },
     { test: /航班|登机|铁路|12306|订单/, weight: -6 },
   ],

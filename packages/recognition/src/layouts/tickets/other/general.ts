@@ -54,7 +54,7 @@ export const GENERAL_PRINTED_LAYOUT: Layout = {
   ],
   fields: {
     ...LOCAL_IDENTIFIER_FIELDS,
-    issueDate: [locatePrintedDate(/开票日期|出[口场]时间/, /日期/, /时间/)],
+    issueDate: [locatePrintedDate(/开票日期|出[口场]时间/, /日期/, /时间:/)],
     totalAmount: [
       (page) => locateTotalInFigures(page).map(discountUnfiltered),
       locateAnywhere(AMOUNT_IN_WORDS_FORMAT),

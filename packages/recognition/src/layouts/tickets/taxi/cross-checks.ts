@@ -1,4 +1,3 @@
-import { hasTotalRow } from './locators';
 import { DISTANCE_PATTERN } from './meter-grid';
 import {
   checkPlausibility,
@@ -15,7 +14,10 @@ const MIN_PRICE_PER_KM = 100;
 const MAX_PRICE_PER_KM = 800;
 const MAX_BASE_CHARGE = 5000;
 const MAX_FARE_WITHOUT_DISTANCE = 60_000;
+
 const MIN_DISTANCE_CONFIDENCE = 0.9;
+/** The usual surcharges, by which a total exceeds the sum if one was not recognized. In fen. */
+const MISSED_SURCHARGES = [0, 100, 200, 300];
 
 function findDistanceKm(page: TextPage): number | null {
   const match = findText(page, DISTANCE_PATTERN).find(({ groups: [integer] }) => integer);
@@ -31,20 +33,39 @@ function isFarePlausible(fare: number, { pages: [page] }: CrossCheckContext): bo
   );
 }
 
-/** The total is the fare plus surcharges, which most cities round to whole yuan. */
-function checkRoundedSum({ pages, getAmountEstimates }: CrossCheckContext): Finding[] {
-  if (!pages.some(hasTotalRow)) return [];
-  const totals = getAmountEstimates('totalAmount');
-  const surcharges = ['fuelSurcharge', 'bookingFee', 'otherSurcharge'].reduce(
+function sumSurcharges({ getAmountEstimates }: CrossCheckContext): number {
+  return ['fuelSurcharge', 'bookingFee', 'otherSurcharge'].reduce(
     (sum, name) => sum + (getAmountEstimates(name)[0]?.value ?? 0),
     0,
   );
-  return getAmountEstimates('fareAmount').flatMap((fare): Finding[] => {
-    const sum = fare.value + surcharges;
-    const roundedSum = Math.round(sum / 100) * 100;
-    const total = totals.find(({ value }) => value === sum || value === roundedSum);
+}
+
+/** Returns the totals that `fare` allows. Most cities round the total to whole yuan. */
+function listExpectedTotals(fare: number, context: CrossCheckContext): [number, number] {
+  const sum = fare + sumSurcharges(context);
+  return [Math.round(sum / 100) * 100, sum];
+}
+
+function isTotalNearSum(total: number, context: CrossCheckContext): boolean {
+  const excesses = context
+    .getAmountEstimates('fareAmount')
+    .flatMap(({ value }) => listExpectedTotals(value, context))
+    .map((expectedTotal) => total - expectedTotal);
+  return excesses.length === 0 || excesses.some((excess) => MISSED_SURCHARGES.includes(excess));
+}
+
+/** A fare and a total that agree confirm each other. An illegible total is derived from the fare. */
+function checkRoundedSum(context: CrossCheckContext): Finding[] {
+  const totals = context.getAmountEstimates('totalAmount');
+  return context.getAmountEstimates('fareAmount').flatMap((fare): Finding[] => {
+    const expectedTotals = listExpectedTotals(fare.value, context);
+    const total = totals.find(({ value }) => expectedTotals.includes(value));
     return [
-      { field: 'totalAmount', value: total?.value ?? roundedSum, confidence: fare.confidence },
+      {
+        field: 'totalAmount',
+        value: total?.value ?? expectedTotals[0],
+        confidence: fare.confidence,
+      },
       ...(total ? [{ field: 'fareAmount', value: fare.value, confidence: total.confidence }] : []),
     ];
   });
@@ -52,5 +73,6 @@ function checkRoundedSum({ pages, getAmountEstimates }: CrossCheckContext): Find
 
 export const TAXI_CROSS_CHECKS: CrossCheck[] = [
   checkRoundedSum,
+  checkPlausibility('totalAmount', isTotalNearSum),
   checkPlausibility('totalAmount', isFarePlausible),
 ];

@@ -1,5 +1,6 @@
 import { TAXI_CROSS_CHECKS } from './cross-checks';
-import { locateDate, locateFare, locateSurcharge, locateTotal } from './locators';
+import { locateFare, locateFee, locateSurcharge, locateTotal } from './charge-locators';
+import { locateDate } from './date-locator';
 import { DISTANCE_LABEL, findWaitingTimeBox, WAITING_LABEL } from './meter-grid';
 import { locateAfterLabel, type Layout } from '../../../extraction/toolkit';
 import { DOT_MATRIX_RETRIES } from '../dot-matrix/retries';
@@ -38,8 +39,8 @@ export const TAXI_LAYOUT: Layout = {
     sellerName: [locateAfterLabel(/单位名称:?/, COMPANY_NAME_FORMAT)],
   },
   auxiliaryAmounts: {
-    bookingFee: [locateSurcharge(/预约|叫车|电[召调]费/)],
-    otherSurcharge: [locateSurcharge(/^(?:另收)?附加费|路桥费|过[路桥]费/)],
+    bookingFee: [locateFee(/预约|叫车|电[召调]费/)],
+    otherSurcharge: [locateFee(/^(?:另收)?附加费|路桥费|过[路桥]费/)],
   },
   crossChecks: [...LOCAL_IDENTIFIER_CHECKS, ...TAXI_CROSS_CHECKS],
   requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount', 'fareAmount'],

@@ -21,11 +21,11 @@ export const DISTANCE_LABEL = /[里计路]程/;
 
 /** Hours, minutes and seconds. The hours are nearly always 00, in slashed zeros. */
 const DURATION_PATTERN =
-  /(?<![\d.·-])[089O日][\dO日] ?[:.·*] ?[\d日]{2} ?[:.·*] ?[\d日]{2}(?![\d·-])/;
+  /(?<![\d.·-])[089O日][\dO日]? ?[:.·*] ?[\d日]{2} ?[:.·*] ?[\d日]{2}(?![\d·-])/;
 /** Also accepts a colon that was lost or recognized as 1 or 8. Only safe next to the label. */
 const LOOSE_DURATION_PATTERN = /(?<![\d.·¥-])[089][089] ?[:.·*18]? ?\d\d ?[:.·*18] ?\d\d(?![\d元])/;
 export const DISTANCE_PATTERN = /(?:(\d{1,3}) ?[.·] ?(\d\d?)|\d*) ?(?:[kK][mMnH]|公里|(?<=\d)公)/;
-const TIME_RANGE_PATTERN = /\d\d[:·.]\d\d ?- ?\d\d[:·.]\d\d/;
+const TIME_RANGE_PATTERN = /\d\d?[:·.]\d\d ?- ?\d\d?[:·.]\d\d/;
 
 /** In label heights. */
 const MAX_PRINT_OFFSET = 2.6;
@@ -75,11 +75,21 @@ const findAnchors = memoizeByPage((page): Anchor[] => {
   const distances = findText(page, DISTANCE_PATTERN).filter(({ text }) => /\d|^k/.test(text));
   return [
     findAnchor(page, DATE_LABEL, dates),
-    findAnchor(page, /(?<!候)时间/, findText(page, TIME_RANGE_PATTERN)),
+    findAnchor(page, /(?<!候)时间|上.?下车/, findText(page, TIME_RANGE_PATTERN)),
     findAnchor(page, DISTANCE_LABEL, distances.slice(-1)),
     findWaitingAnchor(page),
   ].filter((anchor) => anchor !== undefined);
 });
+
+/** Assumes a value level with its label, in the column of the nearest time or decimal number. */
+function assumeAnchor(page: TextPage, labelBox: Rect): Anchor {
+  const numbers = findText(page, /\d[:.·]\d\d元?/).filter(({ box }) => box.x > getRight(labelBox));
+  const { x, width, height } = findNearestRow(numbers, labelBox)?.box ?? {
+    ...labelBox,
+    width: DEFAULT_COLUMN_WIDTH * labelBox.height,
+  };
+  return { box: labelBox, valueBox: { x, y: getCenterY(labelBox) - height / 2, width, height } };
+}
 
 /** Predicts where the value of `label` is printed. `aspectRatio` is the cell's width per height. */
 export function predictCell(page: TextPage, label: RegExp, aspectRatio: number): MeterCell | null {
@@ -87,10 +97,7 @@ export function predictCell(page: TextPage, label: RegExp, aspectRatio: number):
   if (!labelBox) return null;
 
   const anchor = findNearestRow(findAnchors(page), labelBox);
-  const { box, valueBox } = anchor ?? {
-    box: labelBox,
-    valueBox: { ...labelBox, width: DEFAULT_COLUMN_WIDTH * labelBox.height },
-  };
+  const { box, valueBox } = anchor ?? assumeAnchor(page, labelBox);
   const { height } = valueBox;
   const width = aspectRatio * height;
   const x = getRight(valueBox) + CELL_PADDING * height - width;

@@ -39,14 +39,19 @@ const OTHER_TEXT = String.raw`(?!${HAN}*(?:[票候检售座卧室厅限乘仅报
 /** The characters of a two-character station are set far apart. */
 const STATION_FORMAT = createHanNameFormat(
   new RegExp(
-    String.raw`(?<=^|\P{Script=Han}|次)${OTHER_TEXT}(?!次)(${HAN}{2,7}?|${HAN}[\s\p{P}]{0,3}${HAN}|${HAN}(?=\s?站))(?:\s?站|(?!${HAN}))`,
+    String.raw`(?<=^|\P{Script=Han}|次)${OTHER_TEXT}(?!次)(?:(?!.\s?站)(${HAN}{2,7}?|${HAN}[\s\p{P}]{0,3}${HAN})|${HAN}(?=\s?站))(?:\s?站|(?!${HAN}))`,
     'u',
   ),
 );
 
 const NAME_AFTER_ID_FORMAT = createHanNameFormat(
-  new RegExp(String.raw`[\d*] ?\d{2}[\dXx]\s?${OTHER_TEXT}([${HAN}·]{1,12})`, 'u'),
+  new RegExp(String.raw`(?:\* ?\d{2,3}|\d{11})[\dXx]\s?${OTHER_TEXT}([${HAN}·]{1,12})`, 'u'),
 );
+/** Follows a masked passport number. */
+const LATIN_NAME_FORMAT: ValueFormat<string> = {
+  pattern: /\*\w{0,4}\s([A-Z]{2,}(?:[ /][A-Z]+)*)/,
+  parse: ({ groups: [name] }) => name ?? null,
+};
 /** Until 2015 the name was printed on its own row, above the ID number. */
 const NAME_ROW_FORMAT = createHanNameFormat(
   new RegExp(String.raw`^${OTHER_TEXT}(${HAN}{2,4})(?![^\t])`, 'u'),
@@ -108,6 +113,7 @@ export const PAPER_TRAIN_LAYOUT: Layout = {
     passengerName: [
       locateFirst(
         locateInTicket('passenger', NAME_AFTER_ID_FORMAT),
+        locateInTicket('passenger', LATIN_NAME_FORMAT),
         locateInTicket('passenger', NAME_ROW_FORMAT),
       ),
     ],

@@ -1,0 +1,92 @@
+import { CONFIDENCE_THRESHOLD } from '@shipiao/domain';
+import { expect, test } from 'vitest';
+
+import { createPage } from './text-page';
+import { extractInvoice } from '../../packages/recognition/src/extraction';
+
+const ROWS = {
+  neighborFooter: '',
+  gap: '',
+  serial: 'B052817',
+  route: '  合肥南站             G7431      芜湖站',
+  departure: '2024年03月09日 14:25开         05车12F号',
+  price: '¥57.5元                        二等座',
+  notice: '仅供报销使用',
+  passenger: '3401021988****4417 周明',
+  advert: '    退票改签时须交回车站',
+  footer: '31204300510310B052817 JM',
+};
+const FIELDS = {
+  type: 'train',
+  invoiceNumber: 'B052817',
+  issueDate: '2024-03-09',
+  travelDate: '2024-03-09',
+  totalAmount: 5750,
+  origin: '合肥南',
+  destination: '芜湖',
+  passengerName: '周明',
+  isRefundFee: false,
+};
+
+function extractTicket(rows) {
+  return extractInvoice(createPage(Object.values({ ...ROWS, ...rows })));
+}
+
+test.each([
+  ['its text is clean', {}],
+  [
+    'the characters of a station are far apart',
+    { route: '  合肥南站             G7431    芜   湖站' },
+  ],
+  ['the decimal point is not recognized', { price: '¥575元' }],
+  ['the serial letter is recognized as a digit', { serial: '8052817' }],
+  ["a neighbor's footer is in the photo", { neighborFooter: '40118300220101K093311 JM' }],
+  ['its advertisement has text after a number', { advert: '  买票请到12306 发货请到95306' }],
+  ['it lists a handling fee', { notice: '含手续费:2.0元' }],
+])('All fields of a ticket are extracted when %s', async (_description, rows) => {
+  const { fields, confidence } = await extractTicket(rows);
+  expect(fields).toMatchObject(FIELDS);
+  expect(confidence.passengerName).toBeGreaterThan(CONFIDENCE_THRESHOLD);
+});
+
+test('The layout used until 2015 has the stations under the date', async () => {
+  const page = createPage([
+    'B052817                        合肥南售',
+    '2024年03月09日 14:25开         05车12F号',
+    '  合肥南           G7431次     芜湖',
+    '¥57.50元                       二等座',
+    '限乘当日当次车',
+    '周明',
+    '3401021988****4417',
+  ]);
+  expect((await extractInvoice(page)).fields).toMatchObject(FIELDS);
+});
+
+test('A serial number keeps the prefix that the footer leaves out', async () => {
+  expect((await extractTicket({ serial: 'Z46B052817' })).fields.invoiceNumber).toBe('Z46B052817');
+});
+
+test('A serial number that the footer contradicts has low confidence', async () => {
+  const { confidence } = await extractTicket({ serial: 'B052317' });
+  expect(confidence.invoiceNumber).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test('A faded serial number is taken from the footer, with low confidence', async () => {
+  const { fields, confidence } = await extractTicket({ serial: '' });
+  expect(fields.invoiceNumber).toBe('B052817');
+  expect(confidence.invoiceNumber).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test('A ticket sold on board may name no passenger', async () => {
+  const { fields } = await extractTicket({ passenger: '3401021988****4417     事由:无票' });
+  expect(fields.passengerName).toBeNull();
+});
+
+test('A passenger with a passport has a name in Latin letters', async () => {
+  const { fields } = await extractTicket({ passenger: 'E1234****  SMITH JOHN' });
+  expect(fields.passengerName).toBe('SMITH JOHN');
+});
+
+test('A ticket for a refund fee is marked as one', async () => {
+  expect((await extractTicket({ notice: '退票费' })).fields.isRefundFee).toBe(true);
+});
