@@ -16,12 +16,13 @@ const REGION_LEVELS: ContrastLevels = { blackFraction: 0.02, whiteFraction: 0.3,
 /** Dot pitch grows with the line height, and so does the blur that joins the dots. */
 const LINE_HEIGHT_PER_BLUR = 16;
 const HISTOGRAM_BIN_COUNT = 256;
-const HISTOGRAM_SAMPLE_COUNT = 20_000;
+/** Gives about 1,500 samples for a line and 15,000 for a page. */
+const HISTOGRAM_SAMPLES_PER_ROW = 20;
 
 function computeHistogram(image: PlanarImage): Float32Array {
   const pixelCount = image.width * image.height;
   // An odd stride visits every column of an image whose width is a multiple of 8.
-  const stride = Math.floor(pixelCount / HISTOGRAM_SAMPLE_COUNT) | 1;
+  const stride = Math.floor(Math.sqrt(pixelCount) / HISTOGRAM_SAMPLES_PER_ROW) | 1;
   const histogram = new Float32Array(HISTOGRAM_BIN_COUNT);
   for (let index = 0; index < pixelCount; index += stride) {
     const bin = Math.round(((getGrayValue(image, index) + 1) / 2) * (HISTOGRAM_BIN_COUNT - 1));
@@ -45,7 +46,8 @@ export function stretchContrast(image: PlanarImage, levels: ContrastLevels): voi
   const { data } = image;
   for (let index = 0; index < data.length; index++) {
     const value = ((data[index] ?? 0) - white) * gain + 1;
-    data[index] = value > 1 ? 1 : value < -1 ? -1 : value;
+    // Clamps to [-1, 1] without a branch, which paper noise around white would make unpredictable.
+    data[index] = (Math.abs(value + 1) - Math.abs(value - 1)) / 2;
   }
 }
 

@@ -36,6 +36,7 @@ export interface OcrPage extends RegionReader {
   detectionScale: number;
   /** Returns an element of `boxes` in image coordinates, with its own slope. */
   getLineBox(box: Rect): OrientedBox;
+  isRecognized(box: Rect): boolean;
   /** Recognizes elements of `boxes`, each at most once, and leaves out those without text. */
   recognizeBoxes(boxes: readonly Rect[]): Promise<TextLine[]>;
   decodeQrCodes(): Promise<string[]>;
@@ -88,6 +89,7 @@ function createPage(scan: Scan, angle: number): OcrPage {
     lineHeight,
     detectionScale,
     getLineBox,
+    isRecognized: (box) => entries.get(box)?.line !== undefined,
     async recognizeBoxes(selectedBoxes) {
       const lines: TextLine[] = [];
       for (const box of selectedBoxes) {

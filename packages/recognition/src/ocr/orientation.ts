@@ -1,7 +1,7 @@
 import { applyFilters } from './image-filters';
 import { sampleBox } from './image-sampler';
 import { isLegible, recognizeBox } from './line-recognizer';
-import { getAxisDeviation, toRadians, type OrientedBox } from './oriented-box';
+import { getAxisDeviation, measureGaps, toRadians, type OrientedBox } from './oriented-box';
 import { isElongated, MAX_LINE_DEVIATION, type Detection } from './text-detector';
 
 import type { OcrModels } from './models';
@@ -120,6 +120,16 @@ export async function findPageAngle(
   return isUpsideDown ? axis + Math.PI : axis;
 }
 
+/** Leaves out isolated lines, such as the vertical labels and marginal notes of a form. */
+function selectStackedLines(lines: readonly OrientedBox[]): OrientedBox[] {
+  return lines.filter((line) =>
+    getParallelBoxes(lines, line.angle).some((other) => {
+      const gaps = measureGaps(line, other);
+      return other !== line && gaps.x < -line.height && gaps.y < line.height;
+    }),
+  );
+}
+
 function isWithinAngle(line: OrientedBox, angle: number, tolerance: number): boolean {
   return Math.cos(line.angle - angle) >= Math.cos(tolerance);
 }
@@ -150,7 +160,7 @@ export async function findOtherAngles(
   detections: readonly Detection[],
   pageAngle: number,
 ): Promise<number[]> {
-  const undirectedLines = selectLines(detections);
+  const undirectedLines = selectStackedLines(selectLines(detections));
   if (undirectedLines.length < MIN_ROTATED_LINE_COUNT) return [];
   let lines: OrientedBox[] = [];
   for (const line of undirectedLines) {

@@ -40,28 +40,49 @@ function followLineSlope({ frame, lineBoxes }: PageGeometry, rect: Rect): Orient
   return best.box;
 }
 
+async function recognizeRegion(
+  models: OcrModels,
+  image: RasterImage,
+  { frame, lineHeight }: PageGeometry,
+  rect: Rect,
+  options?: RegionOptions,
+): Promise<RecognizedLine[]> {
+  if (rect.width <= 0 || rect.height <= 0) return [];
+  const maxScale = Math.sqrt(MAX_REGION_PIXEL_COUNT / (rect.width * rect.height));
+  const scale = Math.min(REGION_LINE_HEIGHT / lineHeight, maxScale);
+  const region = toImageBox(frame, rect);
+  const lines: RecognizedLine[] = [];
+  for (const detection of await detectText(models.detector, image, region, scale, options)) {
+    const box = alignDetection(detection, frame.angle);
+    if (box) lines.push(await recognizeBox(models, image, frame, box, options));
+  }
+  return lines.filter(({ text }) => text.trim() !== '');
+}
+
+type RegionRequest<Result> = (rect: Rect, options?: RegionOptions) => Promise<Result>;
+
+function memoizeRequests<Result>(request: RegionRequest<Result>): RegionRequest<Result> {
+  const results = new Map<string, Promise<Result>>();
+  return (rect, options) => {
+    const key = JSON.stringify([rect, options]);
+    const result = results.get(key) ?? request(rect, options);
+    results.set(key, result);
+    return result;
+  };
+}
+
+/** Requests are memoized, because extraction runs again when more lines become available. */
 export function createRegionReader(
   models: OcrModels,
   image: RasterImage,
   geometry: PageGeometry,
 ): RegionReader {
-  const { frame, lineHeight } = geometry;
   return {
-    recognizeLine: (rect, options) =>
-      recognizeBox(models, image, frame, followLineSlope(geometry, rect), options),
-
-    async recognizeRegion(rect, options) {
-      if (rect.width <= 0 || rect.height <= 0) return [];
-      const maxScale = Math.sqrt(MAX_REGION_PIXEL_COUNT / (rect.width * rect.height));
-      const scale = Math.min(REGION_LINE_HEIGHT / lineHeight, maxScale);
-      const region = toImageBox(frame, rect);
-      const detections = await detectText(models.detector, image, region, scale, options);
-      const lines: RecognizedLine[] = [];
-      for (const detection of detections) {
-        const box = alignDetection(detection, frame.angle);
-        if (box) lines.push(await recognizeBox(models, image, frame, box, options));
-      }
-      return lines.filter(({ text }) => text.trim() !== '');
-    },
+    recognizeLine: memoizeRequests((rect, options) =>
+      recognizeBox(models, image, geometry.frame, followLineSlope(geometry, rect), options),
+    ),
+    recognizeRegion: memoizeRequests((rect, options) =>
+      recognizeRegion(models, image, geometry, rect, options),
+    ),
   };
 }

@@ -1,4 +1,4 @@
-import { isRedInvoice, KEY_FIELD_NAMES } from '@shipiao/domain';
+import { CONFIDENCE_THRESHOLD, isRedInvoice, KEY_FIELD_NAMES } from '@shipiao/domain';
 
 import { extractInvoice, type ExtractedInvoice } from '../extraction';
 
@@ -8,18 +8,28 @@ import type { PageContent, TextLine } from '../page-content';
 
 /** With every key field above this confidence, the QR code has nothing to add. */
 const SETTLED_CONFIDENCE = 0.995;
+/** Below this confidence of a key field, its text was probably detected badly. */
+const SECOND_ATTEMPT_CONFIDENCE = 0.6;
 
 export function createPageContent({ frame }: OcrPage, lines: TextLine[]): PageContent {
   return { width: frame.width, height: frame.height, lines, qrPayloads: [] };
 }
 
-export function getLowestKeyConfidence(invoice: ExtractedInvoice | null): number {
+function getLowestKeyConfidence(invoice: ExtractedInvoice | null): number {
   return invoice ? Math.min(...KEY_FIELD_NAMES.map((name) => invoice.confidence[name] ?? 1)) : 0;
 }
 
-function needsSkippedBoxes(draft: ExtractedInvoice | null): boolean {
+export function needsSecondAttempt(invoice: ExtractedInvoice | null): boolean {
+  return getLowestKeyConfidence(invoice) < SECOND_ATTEMPT_CONFIDENCE;
+}
+
+/** The remark names the invoice that a red invoice reverses, and the seller of an agent's (代开). */
+function needsSkippedBoxes(invoice: ExtractedInvoice | null, lines: readonly TextLine[]): boolean {
+  if (invoice === null || Object.values(invoice.confidence).includes(0)) return true;
   return (
-    draft === null || isRedInvoice(draft.fields) || Object.values(draft.confidence).includes(0)
+    isRedInvoice(invoice.fields) ||
+    lines.some(({ text }) => text.includes('代开')) ||
+    (invoice.confidence.type ?? 0) < CONFIDENCE_THRESHOLD
   );
 }
 
@@ -30,8 +40,9 @@ export async function extractFromPage({
 }: FirstPass): Promise<ExtractedInvoice | null> {
   const content = createPageContent(page, lines);
   const draft = await extractInvoice(content);
-  if (getLowestKeyConfidence(draft) < SETTLED_CONFIDENCE)
-    content.qrPayloads = await page.decodeQrCodes();
-  if (needsSkippedBoxes(draft)) content.lines = await page.recognizeBoxes(page.boxes);
-  return extractInvoice(content, page);
+  const isSettled = getLowestKeyConfidence(draft) >= SETTLED_CONFIDENCE;
+  if (!isSettled && draft?.fields.type !== 'taxi') content.qrPayloads = await page.decodeQrCodes();
+  const invoice = await extractInvoice(content, page);
+  if (!needsSkippedBoxes(invoice, lines)) return invoice;
+  return extractInvoice({ ...content, lines: await page.recognizeBoxes(page.boxes) }, page);
 }

@@ -1,4 +1,5 @@
-import { findVatForm, TAX_ID_LABEL, type VatForm } from './vat-form';
+import { findCipherBoxes, isSingleCharacter, selectSkippedVatBoxes } from './vat-box-selection';
+import { findVatForm, type VatForm } from './vat-form';
 
 import type { OcrPage } from '../ocr';
 import type { TextLine } from '../page-content';
@@ -11,48 +12,55 @@ export interface FirstPass {
   forms: VatForm[];
 }
 
-const MIN_CIPHER_ASPECT_RATIO = 8;
-const MIN_CIPHER_LINE_COUNT = 3;
+const TAXI_LABELS = [/上.?下?车/, /里程/, /等候/, /车号/];
+const MIN_TAXI_LABEL_COUNT = 2;
+/** More boxes than this are several receipts, which may be of several types. */
+const MAX_TAXI_BOX_COUNT = 75;
+const MIN_SMALL_PRINT_ASPECT_RATIO = 11.5;
 
-/** The cipher block (密码区) of a VAT invoice is four long lines with the same two edges. */
-function findCipherBoxes(boxes: readonly Rect[]): Rect[] {
-  const longBoxes = boxes.filter(({ width, height }) => width > MIN_CIPHER_ASPECT_RATIO * height);
-  return longBoxes.filter((box) => {
-    const block = longBoxes.filter(
-      ({ x, y, width }) =>
-        Math.abs(x - box.x) < box.height / 2 &&
-        Math.abs(width - box.width) < box.height / 2 &&
-        Math.abs(y - box.y) < MIN_CIPHER_LINE_COUNT * box.height,
-    );
-    return block.length >= MIN_CIPHER_LINE_COUNT;
-  });
+// Distances are in line heights.
+const MAX_TAXI_WIDTH = 12;
+const MAX_SPECK_HEIGHT = 0.65;
+
+function isSpeck(box: Rect, lineHeight: number): boolean {
+  return box.height < MAX_SPECK_HEIGHT * lineHeight && box.width < lineHeight;
 }
 
-/** Recognizes a page from top to bottom, except the parts of VAT forms that hold no field. */
+/** Stamp characters, web addresses and the printer's imprint. A train ticket needs such boxes. */
+function isTaxiDecoration(box: Rect, lineHeight: number): boolean {
+  const isSmallPrint =
+    box.width > MIN_SMALL_PRINT_ASPECT_RATIO * box.height &&
+    box.width < MAX_TAXI_WIDTH * lineHeight;
+  return isSmallPrint || isSingleCharacter(box);
+}
+
+function isSingleTaxiReceipt(page: OcrPage, lines: readonly TextLine[]): boolean {
+  const labels = TAXI_LABELS.filter((label) => lines.some(({ text }) => label.test(text)));
+  return labels.length >= MIN_TAXI_LABEL_COUNT && page.boxes.length <= MAX_TAXI_BOX_COUNT;
+}
+
+/**
+ * Recognizes a page from top to bottom. Boxes that probably hold no field wait until the other
+ * lines have shown what the page is, and are skipped only on a VAT form or a taxi receipt.
+ */
 export async function runFirstPass(page: OcrPage): Promise<FirstPass> {
-  const cipherBoxes = findCipherBoxes(page.boxes);
-  const skippedBoxes = new Set<Rect>();
+  const { boxes, lineHeight } = page;
+  const decorations = boxes.filter((box) => isTaxiDecoration(box, lineHeight));
+  const deferredBoxes = new Set([...decorations, ...findCipherBoxes(boxes)]);
+  const skippedBoxes = boxes.filter((box) => isSpeck(box, lineHeight));
   const forms: VatForm[] = [];
   const linesAbove: TextLine[] = [];
-  for (const box of page.boxes) {
-    if (skippedBoxes.has(box) || cipherBoxes.includes(box)) continue;
+  for (const box of boxes) {
+    if (deferredBoxes.has(box) || skippedBoxes.includes(box)) continue;
     const [line] = await page.recognizeBoxes([box]);
-    if (!line) continue;
+    if (!line || forms.some((form) => form.boxes.includes(box))) continue;
+    const form = await findVatForm(page, line, linesAbove);
     linesAbove.push(line);
-    if (!TAX_ID_LABEL.test(line.text) || forms.some(({ boxes }) => boxes.includes(box))) continue;
-    const form = await findVatForm(page, box, linesAbove);
     if (!form) continue;
     forms.push(form);
-    const formCipherBoxes = cipherBoxes.filter(
-      (cipher) =>
-        form.boxes.includes(cipher) &&
-        cipher.x > box.x + box.width &&
-        Math.abs(cipher.y - box.y) < 4 * page.lineHeight &&
-        cipher.x - box.x > 14 * page.lineHeight,
-    );
-    for (const skippedBox of [...form.skippedBoxes, ...formCipherBoxes])
-      skippedBoxes.add(skippedBox);
+    skippedBoxes.push(...(await selectSkippedVatBoxes(page, form)));
   }
-  const lines = await page.recognizeBoxes(page.boxes.filter((box) => !skippedBoxes.has(box)));
-  return { page, lines, forms };
+  if (isSingleTaxiReceipt(page, linesAbove)) skippedBoxes.push(...decorations);
+  const isNeeded = (box: Rect): boolean => page.isRecognized(box) || !skippedBoxes.includes(box);
+  return { page, lines: await page.recognizeBoxes(boxes.filter(isNeeded)), forms };
 }

@@ -1,4 +1,4 @@
-import { INVOICE_FIELD_NAMES, KEY_FIELD_NAMES } from '@shipiao/domain';
+import { INVOICE_FIELD_NAMES, KEY_FIELD_NAMES, type InvoiceFieldName } from '@shipiao/domain';
 
 import { toImageBox, toLocalRect } from '../ocr/oriented-box';
 
@@ -14,37 +14,47 @@ function discountConfidence(confidence: number, rivalConfidence: number): number
   return bothRight === 1 ? 0.5 : Number(((confidence - bothRight) / (1 - bothRight)).toFixed(3));
 }
 
+function moveToFrame(invoice: FramedInvoice, { frame, bounds }: FramedInvoice): FramedInvoice {
+  const boxes = Object.entries(invoice.boxes).map(([name, box]) => [
+    name,
+    { ...box, ...toLocalRect(frame, toImageBox(invoice.frame, box)) },
+  ]);
+  return { ...invoice, frame, bounds, boxes: Object.fromEntries(boxes) };
+}
+
+function mergeField(target: FramedInvoice, source: FramedInvoice, name: InvoiceFieldName): void {
+  const targetConfidence = target.confidence[name] ?? 0;
+  const sourceConfidence = source.confidence[name] ?? 0;
+  if (sourceConfidence === 0) return;
+  const higher = Math.max(targetConfidence, sourceConfidence);
+  const lower = Math.min(targetConfidence, sourceConfidence);
+  target.confidence[name] =
+    target.fields[name] === source.fields[name] ? higher : discountConfidence(higher, lower);
+  if (sourceConfidence <= targetConfidence) return;
+  Object.assign(target.fields, { [name]: source.fields[name] });
+  if (source.boxes[name]) target.boxes[name] = source.boxes[name];
+}
+
 /**
- * Combines two extractions of one invoice field by field. Disagreement lowers the confidence.
- * Agreement does not raise it, because both attempts saw the same damaged print.
+ * Combines two extractions of one invoice field by field, in the frame of the first. Disagreement
+ * lowers the confidence. Agreement does not raise it, because both saw the same damaged print.
  */
 export function mergeAttempts(
   first: FramedInvoice | null,
   second: FramedInvoice | null,
 ): FramedInvoice | null {
   if (!first || !second) return first ?? second;
+  const moved = moveToFrame(second, first);
   const [better, other] =
-    sumKeyConfidences(second) > sumKeyConfidences(first) ? [second, first] : [first, second];
+    sumKeyConfidences(moved) > sumKeyConfidences(first) ? [moved, first] : [first, moved];
   const merged = structuredClone(better);
-  const names =
-    better.fields.type === other.fields.type ? INVOICE_FIELD_NAMES : (['type'] as const);
-  for (const name of names) {
-    const ownConfidence = better.confidence[name] ?? 0;
-    const otherConfidence = other.confidence[name] ?? 0;
-    if (otherConfidence === 0) continue;
-    const shouldReplace = name !== 'type' && otherConfidence > ownConfidence;
-    const [confidence, rivalConfidence] = shouldReplace
-      ? [otherConfidence, ownConfidence]
-      : [ownConfidence, otherConfidence];
-    merged.confidence[name] =
-      better.fields[name] === other.fields[name]
-        ? Math.max(confidence, rivalConfidence)
-        : discountConfidence(confidence, rivalConfidence);
-    if (!shouldReplace) continue;
-    Object.assign(merged.fields, { [name]: other.fields[name] });
-    const box = other.boxes[name];
-    if (box)
-      merged.boxes[name] = { ...box, ...toLocalRect(merged.frame, toImageBox(other.frame, box)) };
+  if (better.fields.type === other.fields.type) {
+    for (const name of INVOICE_FIELD_NAMES) mergeField(merged, other, name);
+  } else {
+    merged.confidence.type = discountConfidence(
+      better.confidence.type ?? 0,
+      other.confidence.type ?? 0,
+    );
   }
   return merged;
 }

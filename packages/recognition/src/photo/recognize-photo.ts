@@ -1,14 +1,13 @@
-import { extractFromPage, getLowestKeyConfidence } from './extract-from-page';
+import { extractFromPage, needsSecondAttempt } from './extract-from-page';
 import { runFirstPass, type FirstPass } from './first-pass';
 import { mergeAttempts } from './merge-attempts';
 import { toPhotoInvoice, type FramedInvoice, type PhotoInvoice } from './photo-invoice';
-import { findSheetParts, recognizePart } from './recognize-sheet';
+import { findSheetParts, recognizeSheet } from './recognize-sheet';
 import { getTextBounds, openPhoto, zoomToText } from './zoom';
+import { MIN_IMAGE_SIDE } from '../ocr/image-sampler';
 
 import type { OcrEngine } from '../ocr';
 import type { RasterImage } from '@shipiao/documents';
-
-const SECOND_ATTEMPT_CONFIDENCE = 0.6;
 
 async function extractFramedInvoice(firstPass: FirstPass): Promise<FramedInvoice | null> {
   const { page } = firstPass;
@@ -16,30 +15,37 @@ async function extractFramedInvoice(firstPass: FirstPass): Promise<FramedInvoice
   return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page) };
 }
 
+async function recognizeSingleInvoice(
+  engine: OcrEngine,
+  image: RasterImage,
+  firstPass: FirstPass,
+): Promise<FramedInvoice | null> {
+  const invoice = await extractFramedInvoice(firstPass);
+  if (!needsSecondAttempt(invoice) || firstPass.lines.length === 0) return invoice;
+  const page = await zoomToText(engine, image, firstPass.page);
+  return mergeAttempts(invoice, await extractFramedInvoice(await runFirstPass(page)));
+}
+
+async function findInvoices(engine: OcrEngine, image: RasterImage): Promise<FramedInvoice[]> {
+  const firstPass = await runFirstPass(await openPhoto(engine, image));
+  const parts = await findSheetParts(firstPass);
+  const isOnPage = parts.every(({ page }) => page === firstPass.page);
+  const invoices = parts.length > 1 || !isOnPage ? await recognizeSheet(engine, image, parts) : [];
+  if (invoices.length > 1 || (invoices.length === 1 && !isOnPage)) return invoices;
+  // The parts that were no invoices may have been pieces of the only one.
+  const invoice = mergeAttempts(
+    await recognizeSingleInvoice(engine, image, firstPass),
+    invoices[0] ?? null,
+  );
+  return invoice ? [invoice] : [];
+}
+
 /** Returns the invoices in a photo, or an empty array if it shows none. */
 export async function recognizePhoto(
   engine: OcrEngine,
   image: RasterImage,
 ): Promise<PhotoInvoice[]> {
-  const firstPass = await runFirstPass(await openPhoto(engine, image));
-  const parts = await findSheetParts(firstPass);
-  if (parts.length > 1) {
-    const invoices: FramedInvoice[] = [];
-    for (const part of parts) {
-      const invoice = await recognizePart(engine, image, part, parts);
-      if (
-        invoice &&
-        invoice.fields.invoiceNumber &&
-        (invoice.fields.totalAmount || invoice.fields.issueDate)
-      )
-        invoices.push(invoice);
-    }
-    if (invoices.length > 1) return invoices.map((invoice) => toPhotoInvoice(invoice, image));
-  }
-  let invoice = await extractFramedInvoice(firstPass);
-  if (getLowestKeyConfidence(invoice) < SECOND_ATTEMPT_CONFIDENCE) {
-    const page = await zoomToText(engine, image, firstPass.page);
-    invoice = mergeAttempts(invoice, await extractFramedInvoice(await runFirstPass(page)));
-  }
-  return invoice ? [toPhotoInvoice(invoice, image)] : [];
+  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) return [];
+  const invoices = await findInvoices(engine, image);
+  return invoices.map((invoice) => toPhotoInvoice(invoice, image));
 }

@@ -28,12 +28,8 @@ export interface SheetPart extends Cluster {
   fields: InvoiceFields;
 }
 
-const IDENTIFYING_FIELD_NAMES = [
-  'invoiceCode',
-  'invoiceNumber',
-  'issueDate',
-  'totalAmount',
-] as const;
+/** Not the code: a machine number has the same form, and one roll of receipts shares a code. */
+const IDENTIFYING_FIELD_NAMES = ['invoiceNumber', 'issueDate', 'totalAmount'] as const;
 const MIN_INVOICE_LINE_COUNT = 3;
 
 // Distances are in line heights. Receipts side by side are often closer to each other than a label
