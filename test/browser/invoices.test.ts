@@ -71,6 +71,16 @@ it('deletes a selected month after a confirmation', async () => {
   await expect.poll(() => client.listInvoices()).toHaveLength(2);
 });
 
+it('sticks the first month header after the list changed while covered', async () => {
+  const { page } = await openInvoices();
+  await clickControl(page, /^Cab,/);
+  for (const name of ['More', /^Delete/, /^Delete/]) await clickControl(page, name);
+  await expectInvoiceTitles(page, ['Hotel', 'Railway', 'Stationer', 'Diner']);
+
+  // FlashList renders the stuck header a second time.
+  await expect.poll(() => page.getByRole('heading', { name: 'March 2025' }).count()).toBe(2);
+});
+
 it('shows search results from the top of a list that was scrolled', async () => {
   const client = await getServer().signIn();
   const olderRows = Array.from({ length: 200 }, () => ({ sellerName: 'Older cafe' }));

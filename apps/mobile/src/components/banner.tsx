@@ -10,6 +10,8 @@ import type { ReactNode } from 'react';
 
 // Below this width the action wraps onto its own line.
 const MIN_MESSAGE_WIDTH = 180;
+// Light tints are close to the screen's background, so a faint border outlines the banner.
+const BORDER_ALPHA_HEX = '33';
 
 interface BannerProps {
   tone: Tone;
@@ -25,7 +27,10 @@ export function Banner({ tone, icon, message, title, action }: BannerProps): Rea
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: background }]}
+      style={[
+        styles.banner,
+        { backgroundColor: background, borderColor: foreground + BORDER_ALPHA_HEX },
+      ]}
     >
       <View style={styles.content}>
         <Icon name={icon} color={foreground} />
@@ -54,6 +59,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADIUS.md,
+    borderWidth: 1,
   },
   content: { flexDirection: 'row', flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, gap: SPACING.sm },
   texts: { flex: 1, gap: SPACING.xxs },

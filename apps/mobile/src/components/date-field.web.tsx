@@ -1,14 +1,18 @@
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { commonTranslations, useTranslations } from '@/i18n';
 import { useTheme } from '@/theme';
 
 import { FieldFrame, INPUT_TEXT_STYLE } from './field-frame';
+import { Text } from './text';
 
 import type { DateFieldProps } from './date-field-props';
 
 // Without a maximum, browsers accept six-digit years.
 const MAX_ISO_DATE = '9999-12-31';
 
+/** A browser formats its date input by locale, so the ISO date is drawn over it until focused. */
 export function DateField({
   value,
   onChange,
@@ -19,6 +23,7 @@ export function DateField({
   ref,
   ...frameProps
 }: DateFieldProps): ReactNode {
+  const t = useTranslations(commonTranslations);
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<HTMLInputElement>(null);
@@ -45,10 +50,17 @@ export function DateField({
           ...INPUT_TEXT_STYLE,
           border: 'none',
           background: 'none',
-          color: value ? colors.textPrimary : colors.textTertiary,
+          color: isFocused ? colors.textPrimary : 'transparent',
           colorScheme: isDark ? 'dark' : 'light',
         }}
       />
+      {!isFocused && (
+        <Text aria-hidden color={value ? 'textPrimary' : 'textTertiary'} style={styles.value}>
+          {value || t('chooseDate')}
+        </Text>
+      )}
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ value: { position: 'absolute', pointerEvents: 'none' } });

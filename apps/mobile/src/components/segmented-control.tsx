@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStyles } from '@/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStyles, useLayout } from '@/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -22,6 +22,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -43,7 +44,13 @@ export function SegmentedControl<Value>({
               onPress={() => onChange(option.value)}
               style={styles.touchTarget}
             >
-              <View style={[styles.segment, isChecked && styles.checked]}>
+              <View
+                style={[
+                  styles.segment,
+                  isNarrow && styles.narrowSegment,
+                  isChecked && styles.checked,
+                ]}
+              >
                 <Text variant="calloutMedium" color={isChecked ? 'onAccent' : 'textSecondary'}>
                   {option.label}
                 </Text>
@@ -77,5 +84,6 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
   },
+  narrowSegment: { paddingHorizontal: SPACING.sm },
   checked: { backgroundColor: colors.accent },
 }));

@@ -14,7 +14,7 @@ export const invoiceListTranslations = defineTranslations('invoiceList', {
     },
     noMatch: {
       title: 'No matching invoices',
-      message: 'Try another number or seller, or fewer filters.',
+      message: 'Try another search or fewer filters.',
       action: 'Clear filters',
     },
     excluded: {

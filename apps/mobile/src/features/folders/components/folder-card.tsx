@@ -25,6 +25,7 @@ export function FolderCard({ summary, onLongPress }: FolderCardProps): ReactNode
   const t = useTranslations(folderTranslations);
   const { colors } = useTheme();
   const { isLargeText, isNarrow } = useLayout();
+  const isStacked = isLargeText || isNarrow;
   const contentsLabel = useContentsLabel(summary);
   const { folder, invoices, totals } = summary;
   const amount = formatMoney(totals.totalAmount);
@@ -39,7 +40,7 @@ export function FolderCard({ summary, onLongPress }: FolderCardProps): ReactNode
       <View style={styles.row}>
         <IconTile icon="folder" size={48} />
         <View style={styles.lines}>
-          <View style={!isLargeText && !isNarrow && styles.titleLine}>
+          <View style={!isStacked && styles.titleLine}>
             <Text variant="bodyStrong" numberOfLines={2} style={styles.text}>
               {folder.name}
             </Text>
@@ -50,7 +51,7 @@ export function FolderCard({ summary, onLongPress }: FolderCardProps): ReactNode
               {contentsLabel}
             </Text>
             {folder.isPinned && <Icon name="pin" size={16} color={colors.accent} />}
-            {folder.isPinned && !isNarrow && (
+            {folder.isPinned && !isStacked && (
               <Text variant="captionMedium" color="accent">
                 {t('pinned')}
               </Text>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListHost } from '@/components/list-host';
 import { useListProps } from '@/components/use-list-props';
 import { SPACING } from '@/theme';
 
@@ -49,17 +50,19 @@ export function FolderList({
   }
 
   return (
-    <FlashList
-      {...listProps}
-      ref={listRef}
-      data={summaries}
-      renderItem={renderItem}
-      keyExtractor={(summary) => summary.folder.id}
-      ListHeaderComponent={
-        header ? <View style={[styles.item, styles.header]}>{header}</View> : null
-      }
-      ListEmptyComponent={emptyState}
-    />
+    <ListHost>
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        data={summaries}
+        renderItem={renderItem}
+        keyExtractor={(summary) => summary.folder.id}
+        ListHeaderComponent={
+          header ? <View style={[styles.item, styles.header]}>{header}</View> : null
+        }
+        ListEmptyComponent={emptyState}
+      />
+    </ListHost>
   );
 }
 

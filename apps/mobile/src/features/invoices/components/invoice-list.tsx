@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListHost } from '@/components/list-host';
 import { useListProps } from '@/components/use-list-props';
 import { useInvoices } from '@/features/sync/hooks/use-invoices';
 import { UploadRow } from '@/features/uploads/components/upload-row';
@@ -78,17 +79,19 @@ export function InvoiceList({
   }
 
   return (
-    <FlashList
-      {...listProps}
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      stickyHeaderIndices={headerIndices}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={emptyState}
-    />
+    <ListHost>
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        stickyHeaderIndices={headerIndices}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={emptyState}
+      />
+    </ListHost>
   );
 }
 

@@ -25,8 +25,9 @@ export function SectionHeader({ item, selection, isSelectable }: SectionHeaderPr
   const styles = useStyles();
   const t = useTranslations(invoiceListTranslations);
   const dateFormatter = useDateFormatter();
-  const { isNarrow } = useLayout();
-  const formatMonth = isNarrow ? dateFormatter.formatShortMonth : dateFormatter.formatMonth;
+  const { isNarrow, isLargeText } = useLayout();
+  const formatMonth =
+    isNarrow || isLargeText ? dateFormatter.formatShortMonth : dateFormatter.formatMonth;
   const isMonth = item.type === 'monthHeader';
   const exclusionNote = useExclusionNote(isMonth ? item.totals : undefined);
 
