@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { folderEndpoints } from '@shipiao/domain';
 import { expect, test } from 'vitest';
 
 import { createSampleInvoice, renderPdf } from '../../fixtures';
@@ -44,7 +45,7 @@ test('acceptance 9: a train fare of ¥109.00 gives ¥9.00 in the passenger table
   await selectAllInvoices(page);
   await pressButton(page, 'Export');
   await page.getByRole('radio', { name: 'Passenger deduction table' }).click();
-  await expectVisible(page.getByText('1 included, 0 excluded'));
+  await expectVisible(page.getByText('1 included', { exact: true }));
 
   const [record] = await readWorksheetRecords(await downloadWithButton(page, 'Export'));
   expect(record).toMatchObject({ 票价: 109, 可抵扣税额: 9 });
@@ -103,4 +104,20 @@ test('a selection joins an existing reimbursement without the invoices that cann
 
   await pressButton(page, 'Back');
   await expectVisible(page.getByRole('button', { name: /^上海出差, ¥125.00, 2 invoices/ }));
+});
+
+test('a folder’s menu claims its invoices under the folder’s name', async () => {
+  const client = await getServer().signIn();
+  const folder = await client.request(folderEndpoints.create, { body: { name: '差旅' } });
+  await seedInvoices(getServer().context, client.user.id, [{ folderId: folder.id }, {}]);
+
+  const page = await openPage({ client, path: `/folders/${folder.id}` });
+  await pressButton(page, 'More');
+  await pressButton(page, 'Claim');
+  await page.getByRole('textbox', { name: 'Purpose' }).fill('拜访客户');
+  await pressButton(page, 'Create claim');
+  await expectVisible(page.getByRole('button', { name: 'Generate PDF' }));
+
+  await pressButton(page, 'Back');
+  await expectVisible(page.getByRole('button', { name: /^差旅, ¥100.00, 1 invoice/ }));
 });

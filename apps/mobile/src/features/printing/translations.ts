@@ -14,8 +14,7 @@ export const printingTranslations = defineTranslations('printing', {
   zh: {
     title: '合并打印',
     preparing_other: '正在将 {{count}} 张发票排版到 A4 纸…',
-    splitNotice:
-      '一次最多打印 {{maxCount}} 张发票，这 {{invoiceCount}} 张请分 {{jobCount}} 批打印。',
+    splitNotice: '一次最多 {{maxCount}} 张，这 {{invoiceCount}} 张请分 {{jobCount}} 批打印。',
     parts: '批次',
     emptyTitle: '没有可打印的发票',
     emptyMessage: '请先在列表中选择发票，再点“打印”。',

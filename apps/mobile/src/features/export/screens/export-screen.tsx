@@ -81,7 +81,7 @@ export function ExportScreen({ initialContent, invoiceSetId }: ExportScreenProps
           <Banner
             tone={included.length > 0 ? 'info' : 'warning'}
             icon="information-circle"
-            message={t('summary', counts)}
+            message={t(excluded.length > 0 ? 'summary' : 'summaryWithoutExclusions', counts)}
             action={excluded.length > 0 ? reasonsAction : undefined}
           />
         </ScrollContent>

@@ -14,7 +14,7 @@ import { useDetailsForm } from '../hooks/use-details-form';
 import { useSaveAndClose } from '../hooks/use-save-and-close';
 import { reimbursementTranslations } from '../translations';
 
-import type { Reimbursement, ReimbursementDetails } from '@shipiao/domain';
+import type { Reimbursement } from '@shipiao/domain';
 import type { ReactNode } from 'react';
 
 export function DetailsEditor({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {

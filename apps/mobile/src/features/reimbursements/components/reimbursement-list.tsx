@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { ListHost } from '@/components/list-host';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useListProps } from '@/components/use-list-props';
 import { useTranslations } from '@/i18n';
@@ -44,26 +45,28 @@ export function ReimbursementList({ items, refresh }: ReimbursementListProps): R
           onChange={setStateFilter}
         />
       </View>
-      <FlashList
-        {...listProps}
-        ref={listRef}
-        data={visibleItems}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <ReimbursementCard reimbursement={item} onPress={openReimbursement} />
-          </View>
-        )}
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t('empty.noMatch')}>
-            <Button
-              label={t('empty.showAll')}
-              variant="outlined"
-              onPress={() => setStateFilter(null)}
-            />
-          </EmptyState>
-        }
-      />
+      <ListHost>
+        <FlashList
+          {...listProps}
+          ref={listRef}
+          data={visibleItems}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View style={styles.row}>
+              <ReimbursementCard reimbursement={item} onPress={openReimbursement} />
+            </View>
+          )}
+          ListEmptyComponent={
+            <EmptyState icon="search-outline" title={t('empty.noMatch')}>
+              <Button
+                label={t('empty.showAll')}
+                variant="outlined"
+                onPress={() => setStateFilter(null)}
+              />
+            </EmptyState>
+          }
+        />
+      </ListHost>
     </>
   );
 }
