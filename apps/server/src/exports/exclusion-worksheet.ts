@@ -1,9 +1,13 @@
 import { EXCLUSION_LIST_TITLE } from './file-names';
-import { createAmountFieldColumns, createTextFieldColumns, TYPE_COLUMN } from './invoice-columns';
+import {
+  createAmountFieldColumns,
+  createTextFieldColumns,
+  TYPE_COLUMN,
+  type InvoiceColumn,
+} from './invoice-columns';
 import { createTextColumn, createWorksheet, ROW_NUMBER_COLUMN, type Worksheet } from './workbook';
 import { getSellerOrRoute, type DocumentInvoice } from '../pdf/document-invoice';
 
-import type { InvoiceColumn } from './invoice-columns';
 import type { Exclusion, ExportExclusionReason } from '@shipiao/domain';
 
 const REASON_LABELS: Record<ExportExclusionReason, string> = {
@@ -28,7 +32,7 @@ export function createExclusionWorksheet(
   exclusions: Exclusion<DocumentInvoice, ExportExclusionReason>[],
   extraColumns: InvoiceColumn[] = [],
 ): Worksheet {
-  return createWorksheet({
+  return createWorksheet<DocumentInvoice & { reason: ExportExclusionReason }>({
     name: EXCLUSION_LIST_TITLE,
     items: exclusions.map(({ invoice, reason }) => ({ ...invoice, reason })),
     columns: [

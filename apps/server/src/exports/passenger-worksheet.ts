@@ -2,6 +2,7 @@ import {
   computePassengerDeduction,
   isInVatDeductionTable,
   type DeductionMethod,
+  type PassengerDeduction,
 } from '@shipiao/domain';
 
 import {
@@ -42,7 +43,7 @@ export function createPassengerWorksheet(name: string, invoices: DocumentInvoice
     const deduction = computePassengerDeduction(invoice);
     return deduction ? { ...invoice, deduction } : [];
   });
-  return createWorksheet({
+  return createWorksheet<DocumentInvoice & { deduction: PassengerDeduction }>({
     name,
     items,
     hasTotalRow: true,

@@ -3,6 +3,9 @@ import { PassThrough } from 'node:stream';
 
 import { ZipFile } from 'yazl';
 
+// Reads a typical photo in one call instead of in several of the default 64 KiB.
+const READ_CHUNK_BYTES = 512 * 1024;
+
 export interface ArchiveEntry {
   baseName: string;
   extension: string;
@@ -36,7 +39,10 @@ export async function* streamArchive(entries: ArchiveEntry[]): AsyncGenerator<Ui
     } else {
       // Photos, PDF and OFD are compressed already.
       zipFile.addReadStreamLazy(name, { compress: false }, (callback) => {
-        openFile = createReadStream(source.path).on('error', abortOutput);
+        openFile = createReadStream(source.path, { highWaterMark: READ_CHUNK_BYTES }).on(
+          'error',
+          abortOutput,
+        );
         callback(null, openFile);
       });
     }

@@ -17,11 +17,12 @@ import {
 import { INVOICE_FIELD_LABELS } from '../pdf/labels';
 
 import type { ReimbursementDocument } from './reimbursement-document';
+import type { DocumentInvoice } from '../pdf/document-invoice';
 
 /** Renders one flat table for import: each row repeats the reimbursement, and none is a total. */
 export function renderReimbursementWorkbook(document: ReimbursementDocument): Promise<Uint8Array> {
   const { totalAmount } = computeTotals(document.invoices);
-  const worksheet = createWorksheet({
+  const worksheet = createWorksheet<DocumentInvoice>({
     name: '报销明细',
     items: document.invoices,
     columns: [
