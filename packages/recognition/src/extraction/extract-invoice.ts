@@ -100,11 +100,7 @@ export async function extractInvoice(
   if (selection === null) return null;
 
   const { layout, typeConfidence } = selection;
-  // A QR code of another invoice type belongs to other paper in the photo.
-  const ownQrRecords = qrRecords.filter(
-    ({ fields }) => (fields.type ?? layout.type) === layout.type,
-  );
-  const evidence = collectEvidence(layout, textPages, ownQrRecords);
+  const evidence = collectEvidence(layout, textPages, qrRecords);
   if (regionReader) await retryUncertainFields(evidence, regionReader);
   const invoice = assembleInvoice(evidence, records, typeConfidence);
   const { invoiceCode, invoiceNumber, totalAmount } = invoice.fields;

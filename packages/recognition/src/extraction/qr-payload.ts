@@ -1,4 +1,11 @@
-import { parseDate, parseYuan, type InvoiceFields, type InvoiceType } from '@shipiao/domain';
+import {
+  isDigitalInvoiceNumber,
+  isVatType,
+  parseDate,
+  parseYuan,
+  type InvoiceFields,
+  type InvoiceType,
+} from '@shipiao/domain';
 
 /** Field values from a source other than the page text. */
 export interface FieldRecord {
@@ -70,10 +77,14 @@ function parseTaxPayload(payload: string): Partial<InvoiceFields> | null {
     .map((part) => part.trim());
   const invoiceNumber = matchOrNull(number, /^\d{8,20}$/);
   if (version !== '01' || invoiceNumber === null) return null;
+  const type = TYPE_BY_QR_CODE[typeCode];
+  // A digital invoice on paper stock has two numbers, and the one printed as № is the field.
+  const isSecondNumber =
+    type !== undefined && isVatType(type) && isDigitalInvoiceNumber(invoiceNumber);
   return {
-    type: TYPE_BY_QR_CODE[typeCode],
+    type,
     invoiceCode: matchOrNull(code, /^(?:\d{10}|\d{12})$/),
-    invoiceNumber,
+    invoiceNumber: isSecondNumber ? null : invoiceNumber,
     issueDate: parseDate(date),
     checkCodeLast6: matchOrNull(checkCode, /(?<=^\d{14})\d{6}$/),
     amountExclTax: CODES_WITH_AMOUNT_EXCL_TAX.includes(typeCode) ? parseYuan(amount) : null,

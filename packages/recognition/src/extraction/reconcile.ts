@@ -1,7 +1,7 @@
 import { INVOICE_FIELD_NAMES, type InvoiceFieldName } from '@shipiao/domain';
 
 import { COMMON_CROSS_CHECKS } from './cross-checks';
-import { estimateField } from './estimate-field';
+import { estimateField, groupByOccurrence } from './estimate-field';
 
 import type { Candidate, CrossCheckContext, Estimate, Finding, Layout, ValueOf } from './layout';
 import type { FieldRecord } from './qr-payload';
@@ -13,6 +13,21 @@ export interface InvoiceEvidence {
   pages: readonly TextPage[];
   qrRecords: readonly FieldRecord[];
   candidates: Map<string, Candidate[]>;
+}
+
+/** Leaves out the QR codes of other invoices in the photo. */
+function selectOwnRecords(
+  qrRecords: readonly FieldRecord[],
+  layout: Layout,
+  numberCandidates: readonly Candidate[],
+): FieldRecord[] {
+  const records = qrRecords.filter(({ fields }) => (fields.type ?? layout.type) === layout.type);
+  const numbers = groupByOccurrence(numberCandidates).flatMap(([first]) => first?.value ?? []);
+  const matchingRecords = records.filter(({ fields }) =>
+    numbers.includes(fields.invoiceNumber ?? ''),
+  );
+  const isNumberPrintedTwice = new Set(numbers).size < numbers.length;
+  return matchingRecords.length > 0 || isNumberPrintedTwice ? matchingRecords : records;
 }
 
 export function collectEvidence(
@@ -27,7 +42,8 @@ export function collectEvidence(
       pages.flatMap((page) => locators.flatMap((locate): Candidate[] => locate(page))),
     );
   }
-  return { layout, pages, qrRecords, candidates };
+  const ownRecords = selectOwnRecords(qrRecords, layout, candidates.get('invoiceNumber') ?? []);
+  return { layout, pages, qrRecords: ownRecords, candidates };
 }
 
 function getRecordEstimates(records: readonly FieldRecord[], name: string): Estimate[] {

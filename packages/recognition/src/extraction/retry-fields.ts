@@ -11,7 +11,7 @@ import type { RegionOptions, RegionReader, TextLine } from '../page-content';
 import type { Rect } from '@shipiao/documents';
 
 const DEFAULT_RETRY_OPTIONS: readonly RegionOptions[] = [
-  { normalizeContrast: true, widthScale: 1.3 },
+  { normalizeContrast: true },
   { channel: 'red', normalizeContrast: true },
   { channel: 'gray', normalizeContrast: true, strokeFilter: 'blur', widthScale: 1.5 },
 ];

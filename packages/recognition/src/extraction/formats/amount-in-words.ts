@@ -1,7 +1,7 @@
 import { MAX_AMOUNT_FEN } from '@shipiao/domain';
 import Nzh from 'nzh';
 
-import { getCharacterConfidence, type ValueFormat } from './value-format';
+import { getCharacterConfidence, isExactMatch, type ValueFormat } from './value-format';
 
 const DIGITS = '零壹贰叁肆伍陆柒捌玖';
 const NUMERALS = `${DIGITS}拾佰仟万亿圆角分整`;
@@ -85,12 +85,14 @@ export const AMOUNT_IN_WORDS_FORMAT: ValueFormat<number> = {
     const amount = parseAmountInWords(words);
     return amount && negativeSign ? -amount : amount;
   },
-  getConfidence: ({ characters, groups: [, words = ''] }) => {
-    // The grammar already confirms the units, so only the digits can be wrong.
-    const digits = characters.filter(({ text }) => DIGITS.includes(normalizeNumerals(text)));
+  getConfidence: (match) => {
+    const [, words = ''] = match.groups;
+    // The grammar confirms the units, so only the digits and any unknown character can be wrong.
+    const digits = match.characters.filter(
+      ({ text }) => !/[拾佰仟万亿圆角分整]/.test(normalizeNumerals(text)),
+    );
     const mayBeTruncated =
-      TRUNCATION_PATTERN.test(normalizeNumerals(words)) &&
-      characters.some(({ confidence }) => confidence < 1);
+      TRUNCATION_PATTERN.test(normalizeNumerals(words)) && !isExactMatch(match);
     return Math.min(getCharacterConfidence(digits), mayBeTruncated ? MAX_TRUNCATED_CONFIDENCE : 1);
   },
 };

@@ -1,14 +1,15 @@
-import { hasTaxIdChecksumError, isTaxIdFormatValid } from '@shipiao/domain';
+import { hasTaxIdChecksumError, isTaxIdFormatValid, normalizeIdentifier } from '@shipiao/domain';
 
 import { repairDigits } from './digits';
-import { getDigitConfidence, type ValueFormat } from './value-format';
+import { getDigitConfidence, isExactMatch, type ValueFormat } from './value-format';
 
 import type { TextMatch } from '../text/text-page';
 
 const CREDIT_CODE_LENGTH = 18;
 const REGION_CODE_END = 8;
 
-const VALID_CHECKSUM_CONFIDENCE = 0.99;
+/** A wrong code has a valid check character one time in 31. */
+const CHECKSUM_FALSE_POSITIVE_RATE = 1 / 31;
 const REPAIRED_CONFIDENCE = 0.8;
 const INVALID_CHECKSUM_CONFIDENCE = 0.15;
 
@@ -45,14 +46,21 @@ function repairCreditCode(creditCode: string): string | null {
 }
 
 function parseTaxId(match: TextMatch): { taxId: string; confidence: number } | null {
-  const text = match.text.toUpperCase();
+  const text = normalizeIdentifier(match.text);
   if (!isTaxIdFormatValid(text)) return null;
 
   const confidence = getDigitConfidence(match);
-  if (confidence === 1 || text.length !== CREDIT_CODE_LENGTH) return { taxId: text, confidence };
+  if (isExactMatch(match)) return { taxId: text, confidence };
+  if (text.length !== CREDIT_CODE_LENGTH) {
+    // Other tax IDs start with a province, so a leading 9 is a credit code with characters lost or added.
+    return text.startsWith('9') ? null : { taxId: text, confidence };
+  }
 
   const taxId = normalizeCreditCode(text);
-  if (!hasTaxIdChecksumError(taxId)) return { taxId, confidence: VALID_CHECKSUM_CONFIDENCE };
+  if (!hasTaxIdChecksumError(taxId)) {
+    const errorProbability = (1 - confidence) * CHECKSUM_FALSE_POSITIVE_RATE;
+    return { taxId, confidence: confidence / (confidence + errorProbability) };
+  }
   const repairedTaxId = repairCreditCode(taxId);
   return repairedTaxId === null
     ? { taxId, confidence: INVALID_CHECKSUM_CONFIDENCE }
@@ -61,7 +69,9 @@ function parseTaxId(match: TextMatch): { taxId: string; confidence: number } | n
 
 /** A taxpayer ID. The check character of an 18-character ID confirms or repairs OCR text. */
 export const TAX_ID_FORMAT: ValueFormat<string> = {
-  pattern: /(?<![0-9A-Z.])(?=[0-9A-Z]*\d{4})[0-9A-Z]{14,21}(?![0-9A-Z])/i,
+  // OCR may insert spaces. A check code (校验码) has the same length as some tax IDs.
+  pattern:
+    /(?<![0-9A-Z.]|验码:?\s?[\d ]*)(?=[0-9A-Z]*\d{4})(?:[0-9A-Z]{18,21}|[0-9A-Z](?: ?[0-9A-Z]){17}|[0-9A-Z]{14,17})(?![0-9A-Z])/i,
   parse: (match) => parseTaxId(match)?.taxId ?? null,
   getConfidence: (match) => parseTaxId(match)?.confidence ?? 0,
 };

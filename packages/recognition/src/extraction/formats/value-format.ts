@@ -17,12 +17,18 @@ export interface ValueFormat<Value> {
 
 // The model is overconfident: a character scored 0.95 is wrong about one time in ten.
 const ERROR_RATE_FACTOR = 2;
-const MIN_CONFIDENCE = 0.1;
+// Keeps low scores positive and ordered.
+const LOW_SCORE_FACTOR = 0.3;
 
 /** Converts the lowest model score among `characters` to the probability that all are right. */
 export function getCharacterConfidence(characters: readonly { confidence: number }[]): number {
   const lowestScore = Math.min(1, ...characters.map(({ confidence }) => confidence));
-  return Math.max(MIN_CONFIDENCE, 1 - ERROR_RATE_FACTOR * (1 - lowestScore));
+  return Math.max(LOW_SCORE_FACTOR * lowestScore, 1 - ERROR_RATE_FACTOR * (1 - lowestScore));
+}
+
+/** Repairs and allowances for OCR errors do not apply to text from a PDF or OFD. */
+export function isExactMatch({ characters }: TextMatch): boolean {
+  return characters.every(({ confidence }) => confidence === 1);
 }
 
 /** Ignores signs and separators, whose misrecognition does not change a numeric value. */

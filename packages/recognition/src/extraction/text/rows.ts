@@ -13,6 +13,7 @@ const MAX_OCR_OVERLAP = 0.9;
 const MAX_EXACT_OVERLAP = 0.35;
 
 const HAN_PATTERN = /\p{Script=Han}/u;
+const LETTER_SPACING_PATTERN = / {4,}/g;
 
 export interface RowCharacter {
   /** NFKC-normalized. May hold several code units, as "No" does for "№". */
@@ -102,6 +103,17 @@ function findRowToContinue(rows: Run[], next: Rect, isExact: boolean): Run | und
   return closestRow;
 }
 
+/** Joins letter-spaced text such as "9 1 3 3 0", which would otherwise be a word per character. */
+function removeLetterSpacing(row: RowCharacter[]): RowCharacter[] {
+  const separators = row.map(({ separator }) => separator || '.').join('');
+  const joinedSeparators = separators.replace(LETTER_SPACING_PATTERN, (spaces) =>
+    '.'.repeat(spaces.length),
+  );
+  return row.map((character, index) =>
+    joinedSeparators[index] === separators[index] ? character : { ...character, separator: '' },
+  );
+}
+
 /**
  * Joins lines into rows by position, whatever their drawing order. Each run is compared with the
  * end of a row, so a row follows a curved or skewed page. Rows are sorted from top to bottom.
@@ -122,5 +134,7 @@ export function groupIntoRows(lines: readonly TextLine[], isExact: boolean): Row
       rows.push([{ ...first, separator: '' }, ...rest]);
     }
   }
-  return rows.sort((first, second) => (first[0]?.box.y ?? 0) - (second[0]?.box.y ?? 0));
+  return rows
+    .map(removeLetterSpacing)
+    .sort((first, second) => (first[0]?.box.y ?? 0) - (second[0]?.box.y ?? 0));
 }

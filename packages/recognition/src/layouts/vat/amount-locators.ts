@@ -1,6 +1,6 @@
+import { hasCurrencySign, VAT_AMOUNT_FORMAT } from './amount-format';
 import { findTotalRow } from './form-sections';
 import {
-  AMOUNT_FORMAT,
   AMOUNT_IN_WORDS_FORMAT,
   createRect,
   createSearchRegion,
@@ -28,9 +28,7 @@ const MAX_NET_OFFSET_FROM_LABEL = 2;
 const FIGURES_REGION_WIDTH = 8;
 const WORDS_REGION_WIDTH = 18;
 
-const CURRENCY_SIGN_PATTERN = /^-?[^\d-]/;
-
-const findAmounts = memoizeByPage((page) => findCandidates(page, AMOUNT_FORMAT));
+const findAmounts = memoizeByPage((page) => findCandidates(page, VAT_AMOUNT_FORMAT));
 
 function createRegionAfter(page: TextPage, label: Rect, width: number): Rect {
   const halfHeight = (MAX_DRIFT + 0.5) * page.lineHeight;
@@ -80,7 +78,8 @@ function getYBelowSubtotalLabel(page: TextPage): number | null {
 function findSubtotalRow(page: TextPage): Candidate<number>[] {
   const total = findTotal(page);
   // The earlier pages of a long invoice print an empty total row under the page's own subtotal.
-  if (page.isExact && findTotalRow(page) && !total) return [];
+  const row = findTotalRow(page);
+  if (page.isExact && row && !row.words && !total) return [];
   const totalY = total
     ? getCenterY(total.box)
     : (getExpectedTotalY(page) ?? getYBelowSubtotalLabel(page));
@@ -90,8 +89,7 @@ function findSubtotalRow(page: TextPage): Candidate<number>[] {
   const amountsAbove = findAmounts(page).filter(({ box }) => getDistance(box) > SAME_ROW_OFFSET);
   const nearest = selectBest(
     amountsAbove.filter(
-      ({ box, text }) =>
-        CURRENCY_SIGN_PATTERN.test(text) || getDistance(box) <= MAX_SUBTOTAL_DISTANCE,
+      ({ box, text }) => hasCurrencySign(text) || getDistance(box) <= MAX_SUBTOTAL_DISTANCE,
     ),
     getDistance,
   );
@@ -123,7 +121,11 @@ const locateTotalInFigures: Locator<number> = (page) => {
   const label = findTotalRow(page)?.figuresLabel;
   if (!label) return [];
   return [
-    createSearchRegion(page, createRegionAfter(page, label, FIGURES_REGION_WIDTH), AMOUNT_FORMAT),
+    createSearchRegion(
+      page,
+      createRegionAfter(page, label, FIGURES_REGION_WIDTH),
+      VAT_AMOUNT_FORMAT,
+    ),
   ];
 };
 
@@ -137,6 +139,6 @@ const locateTotalInWords: Locator<number> = (page) => {
 
 export const AMOUNT_LOCATORS: FieldLocators = {
   totalAmount: [requireConfirmation(locateTotalInFigures), requireConfirmation(locateTotalInWords)],
-  amountExclTax: [(page) => findSubtotals(page).net],
-  taxAmount: [(page) => findSubtotals(page).tax],
+  amountExclTax: [requireConfirmation((page) => findSubtotals(page).net)],
+  taxAmount: [requireConfirmation((page) => findSubtotals(page).tax)],
 };

@@ -12,7 +12,7 @@ export const checkRedInvoiceSign = checkPlausibility(
   (amount, { pages }) => amount < 0 || !pages.some((page) => hasLabel(page, RED_INVOICE_LABEL)),
 );
 
-export const checkDateAgainstCode = checkPlausibility('issueDate', (date, { getEstimates }) => {
+const checkDateAgainstCode = checkPlausibility('issueDate', (date, { getEstimates }) => {
   const structure = parseInvoiceCode(getEstimates('invoiceCode')[0]?.value ?? '');
   if (!structure) return true;
   const formAge = Number(date.slice(0, 4)) - structure.year;
@@ -21,6 +21,11 @@ export const checkDateAgainstCode = checkPlausibility('issueDate', (date, { getE
     (formAge >= 0 && formAge <= MAX_FORM_AGE_YEARS) || date.startsWith(`${structure.year - 1}-12`)
   );
 });
+
+export const CODE_CHECKS: CrossCheck[] = [
+  checkPlausibility('invoiceCode', (code) => parseInvoiceCode(code) !== null),
+  checkDateAgainstCode,
+];
 
 function startsWithYear(number: string | undefined, date: string | undefined): boolean {
   return number === undefined || date === undefined || number.startsWith(date.slice(2, 4));

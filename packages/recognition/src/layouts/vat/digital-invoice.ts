@@ -1,6 +1,11 @@
 import { AMOUNT_LOCATORS } from './amount-locators';
 import { AMOUNT_CHECKS, DIGITAL_YEAR_CHECKS } from './cross-checks';
-import { locateDigitalNumber, locateIssueDate } from './header-locators';
+import { PREPRINTED_NUMBER_PATTERN } from './form-sections';
+import {
+  locateDigitalNumber,
+  locateIssueDate,
+  REPEATED_DIGIT_RETRY_OPTIONS,
+} from './header-locators';
 import { createTitleTest, hasDigitalNumber, hasInvoiceCode, TABLE_MARKERS } from './markers';
 import { SIDE_BY_SIDE_PARTY_LOCATORS } from './party-locators';
 import { PASSENGER_FLAG_LOCATORS, TRAVELER_LOCATORS } from './passenger-locators';
@@ -17,6 +22,8 @@ const DIGITAL_FORM = {
     { test: /征收率/, weight: 1 },
     { test: hasDigitalNumber, weight: 3 },
     { test: hasInvoiceCode, weight: -6 },
+    { test: PREPRINTED_NUMBER_PATTERN, weight: -3 },
+    { test: /货物或应税/, weight: -3 },
   ],
   fields: {
     invoiceNumber: [locateDigitalNumber],
@@ -37,6 +44,10 @@ const DIGITAL_FORM = {
     'sellerName',
     'sellerTaxId',
   ],
+  retryOptions: {
+    invoiceNumber: REPEATED_DIGIT_RETRY_OPTIONS,
+    issueDate: REPEATED_DIGIT_RETRY_OPTIONS,
+  },
 } satisfies Partial<Layout>;
 
 export const DIGITAL_ORDINARY_LAYOUT: Layout = {
@@ -45,7 +56,7 @@ export const DIGITAL_ORDINARY_LAYOUT: Layout = {
   type: 'digital_ordinary',
   markers: [
     ...DIGITAL_FORM.markers,
-    { test: createTitleTest(/普|通发|电子发.{1,4}发票/), weight: 4 },
+    { test: createTitleTest(/普|通发|电子发.{1,4}发票/), weight: 6 },
   ],
 };
 
@@ -55,6 +66,6 @@ export const DIGITAL_SPECIAL_LAYOUT: Layout = {
   type: 'digital_special',
   markers: [
     ...DIGITAL_FORM.markers,
-    { test: createTitleTest(/增值|值税|专用(?!章)|[专用]发票/), weight: 4 },
+    { test: createTitleTest(/增值|值税|专用(?!章)|[专用]发票/), weight: 6 },
   ],
 };

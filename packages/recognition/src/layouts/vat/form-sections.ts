@@ -11,6 +11,7 @@ import {
   memoizeByPage,
   selectBest,
   type Candidate,
+  type TextMatch,
   type TextPage,
 } from '../../extraction/toolkit';
 
@@ -35,9 +36,12 @@ export const findHeader = memoizeByPage((page): Rect | null => {
     createRect({ left: 0, right: width, top: isExact ? 0 : top, bottom });
 
   const taxIdTop = findLabels(page, TAX_ID_LABEL)[0]?.box.y;
-  const date = [...findLabels(page, ISSUE_DATE_LABEL), ...findText(page, DATE_FORMAT.pattern)].find(
-    ({ box }) => box.y < (taxIdTop ?? Infinity),
-  );
+  const isAboveParties = ({ box }: TextMatch): boolean => box.y < (taxIdTop ?? Infinity);
+  const dateLabels = findLabels(page, ISSUE_DATE_LABEL).filter(isAboveParties);
+  // Higher labels belong to other invoices in a stack, or to the app around a screenshot.
+  const date =
+    dateLabels.at(taxIdTop === undefined ? 0 : -1) ??
+    findText(page, DATE_FORMAT.pattern).find(isAboveParties);
   if (date) {
     return createBand(
       date.box.y - HEADER_HEIGHT_ABOVE_DATE * lineHeight,

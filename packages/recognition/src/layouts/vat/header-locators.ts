@@ -12,6 +12,7 @@ import {
   DATE_FORMAT,
   findText,
   getDigitConfidence,
+  isExactMatch,
   locateAfterLabel,
   locateFirst,
   locateInRegion,
@@ -20,6 +21,8 @@ import {
   type Locator,
   type ValueFormat,
 } from '../../extraction/toolkit';
+
+import type { RegionOptions } from '../../page-content';
 
 const DIGITAL_NUMBER_LENGTH = 20;
 const CHECK_CODE_LENGTH = 20;
@@ -31,7 +34,19 @@ const DRIFT_TOLERANCE = { maxRowOffset: 1.2 };
 const NUMBER_LABEL = /(?:发.号码|票号码|发票.码|发票号\D):?/;
 const CHECK_CODE_LABEL = /(?:校.码|验码|校验\D):?/;
 
-export const CODE_FORMAT = createDigitsFormat(10, 12);
+/** Stretching a line separates repeated digits, which the recognizer otherwise merges. */
+export const REPEATED_DIGIT_RETRY_OPTIONS: readonly RegionOptions[] = [
+  { normalizeContrast: true, widthScale: 1.3 },
+  { channel: 'gray', normalizeContrast: true, strokeFilter: 'blur', widthScale: 1.6 },
+  { channel: 'red', strokeFilter: 'dotMatrix' },
+];
+
+/** Only 12-digit codes start with 0, so ten such digits are a code that lost two. */
+export const CODE_FORMAT: ValueFormat<string> = {
+  pattern: createDigitsFormat(10, 12).pattern,
+  parse: ({ text }) => (/^(?:[1-9]\d{9}|\d{12})$/.test(text) ? text : null),
+};
+
 export const NUMBER_FORMAT = createDigitsFormat(8);
 
 /** Without a label, only its structure tells a code from a machine number. */
@@ -49,11 +64,10 @@ const PREPRINTED_NUMBER_FORMAT: ValueFormat<string> = {
 /** OCR drops digits from the run of zeros in most of these numbers. Restoring them is a guess. */
 const DIGITAL_NUMBER_FORMAT: ValueFormat<string> = {
   pattern: /(?<!\d)\d(?: ?\d){15,21}(?!\d)/,
-  parse: ({ text, characters }) => {
-    const digits = text.replaceAll(' ', '');
-    const isExact = characters.every(({ confidence }) => confidence === 1);
+  parse: (match) => {
+    const digits = match.text.replaceAll(' ', '');
     const missingZeros = '0'.repeat(Math.max(0, DIGITAL_NUMBER_LENGTH - digits.length));
-    const number = isExact ? digits : digits.replace('000', `000${missingZeros}`);
+    const number = isExactMatch(match) ? digits : digits.replace('000', `000${missingZeros}`);
     return number.length === DIGITAL_NUMBER_LENGTH ? number : null;
   },
   getConfidence: (match) =>

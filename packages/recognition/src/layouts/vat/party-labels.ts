@@ -20,9 +20,9 @@ export type Party = 'buyer' | 'seller';
 export type PartyLabels = Record<'name' | 'taxId', Rect | undefined>;
 
 const NAME_LABEL = /(?<![务目业物位人]名)称:?/;
-const FORM_EDGE_LABEL = new RegExp(`${ISSUE_DATE_LABEL.source}|名称|价税合计|小写|税额`);
+const FORM_EDGE_LABEL = new RegExp(`${ISSUE_DATE_LABEL.source}|名称|统一社会|价税合计|小写|税额`);
 const ORGANIZATION_NAME_PATTERN =
-  /(?<=^|[\t:])(?:[\p{Script=Han}()]{3,}(?:公司|中心|[所院学店厂会社局部馆])|个人)(?=$|\t)/u;
+  /(?<=^|[\t:])(?![^\t]*税务总?局)(?:[\p{Script=Han}()]{3,}(?:公司|中心|[所院学店厂会社局部馆])|个人)(?=$|\t)/u;
 
 // Distances are in line heights.
 const STACKED_BLOCK_HEIGHT = 4;

@@ -1,6 +1,6 @@
 import { KEY_FIELD_NAMES } from '@shipiao/domain';
 
-import { checkDateAgainstCode, checkRedInvoiceSign } from './cross-checks';
+import { checkRedInvoiceSign, CODE_CHECKS } from './cross-checks';
 import { ISSUE_DATE_LABEL, TAX_ID_LABEL } from './form-sections';
 import { CODE_FORMAT, locateCheckCode, NUMBER_FORMAT } from './header-locators';
 import { parseInvoiceCode } from './invoice-code';
@@ -77,6 +77,6 @@ export const ROLL_LAYOUT: Layout = {
     buyerName: [locateAfterLabel(BUYER_LABEL, PARTY_NAME_FORMAT, DRIFT_TOLERANCE)],
     buyerTaxId: [locateTaxId('buyer')],
   },
-  crossChecks: [checkDateAgainstCode, checkRedInvoiceSign],
+  crossChecks: [...CODE_CHECKS, checkRedInvoiceSign],
   requiredFields: [...KEY_FIELD_NAMES, 'checkCodeLast6', 'sellerName', 'sellerTaxId'],
 };

@@ -1,12 +1,13 @@
 import { KEY_FIELD_NAMES } from '@shipiao/domain';
 
 import { AMOUNT_LOCATORS } from './amount-locators';
-import { AMOUNT_CHECKS, checkDateAgainstCode } from './cross-checks';
+import { AMOUNT_CHECKS, CODE_CHECKS } from './cross-checks';
 import {
   locateCheckCode,
   locateInvoiceCode,
   locateInvoiceNumber,
   locateIssueDate,
+  REPEATED_DIGIT_RETRY_OPTIONS,
 } from './header-locators';
 import {
   CIPHER_PATTERN,
@@ -44,8 +45,9 @@ const VAT_FORM = {
     ...STACKED_PARTY_LOCATORS,
     ...PASSENGER_FLAG_LOCATORS,
   },
-  crossChecks: [...AMOUNT_CHECKS, checkDateAgainstCode],
+  crossChecks: [...AMOUNT_CHECKS, ...CODE_CHECKS],
   requiredFields: [...KEY_FIELD_NAMES, 'amountExclTax', 'buyerName', 'sellerName', 'sellerTaxId'],
+  retryOptions: { issueDate: REPEATED_DIGIT_RETRY_OPTIONS },
 } satisfies Partial<Layout>;
 
 export const VAT_SPECIAL_LAYOUT: Layout = {
