@@ -4,6 +4,7 @@ export * from './buyer-profiles';
 export * from './exports';
 export * from './files';
 export * from './folders';
+export * from './group-by';
 export * from './inbox';
 export * from './invoices';
 export * from './limits';

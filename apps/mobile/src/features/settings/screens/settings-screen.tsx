@@ -45,5 +45,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT, gap: SPACING.xl },
+  content: { ...LIST_CONTENT, paddingTop: SPACING.xs, gap: SPACING.xl },
 });
