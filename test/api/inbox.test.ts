@@ -137,7 +137,6 @@ describe('repeated mail', () => {
   it('ignores a redelivered message', async () => {
     const message = {
       messageId: '<1@seller.example>',
-      date: new Date(),
       attachments: [{ filename: 'invoice.xml', content: xml }],
     };
     const firstResult = await deliverMail(message);

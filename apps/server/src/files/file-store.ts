@@ -16,6 +16,20 @@ async function syncPath(targetPath: string): Promise<void> {
 }
 
 /**
+ * Returns false if the directory exists. Its parent must exist: recreating the root directory of
+ * an unmounted volume would put files where they disappear at the next mount.
+ */
+async function createDirectory(directoryPath: string): Promise<boolean> {
+  try {
+    await mkdir(directoryPath);
+    return true;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EEXIST') return false;
+    throw error;
+  }
+}
+
+/**
  * Stores each file at `<rootDirectory>/<userId>/<key>`, and data derived from it in the directory
  * `<key>.cache`. Callers pass only keys that they generated or found in the database.
  */
@@ -46,12 +60,10 @@ export class FileStore {
   async write(userId: string, key: string, content: FileContent): Promise<void> {
     const filePath = this.getPath(userId, key);
     const userDirectory = path.dirname(filePath);
-    // If the root is gone, as when a volume is unmounted, recreating it would strand the file.
-    await access(this.rootDirectory);
-    const createdDirectory = await mkdir(userDirectory, { recursive: true });
+    const isNewDirectory = await createDirectory(userDirectory);
     await writeFile(filePath, content, { flag: 'wx', mode: 0o600 });
     await Promise.all([syncPath(filePath), syncPath(userDirectory)]);
-    if (createdDirectory !== undefined) await syncPath(this.rootDirectory);
+    if (isNewDirectory) await syncPath(this.rootDirectory);
   }
 
   /** Returns cached data derived from a file. Concurrent calls share one `createContent` call. */
@@ -98,7 +110,7 @@ export class FileStore {
   ): Promise<void> {
     // Rejects if the file was deleted during rendering, so that no cache entry outlives it.
     await stat(this.getPath(userId, key));
-    await mkdir(path.dirname(cachePath), { recursive: true });
+    await createDirectory(path.dirname(cachePath));
     await writeFileAtomic(cachePath, content, { mode: 0o600 });
   }
 }

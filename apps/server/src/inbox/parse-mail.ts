@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { decodeHTML, decodeHTMLAttribute } from 'entities';
@@ -78,7 +79,8 @@ export async function parseMailFile(filePath: string): Promise<ParsedMail> {
   });
   const parts = await collectParts(email, 0);
   const attachmentHashes = parts.attachments.map(({ content }) => computeSha256(content));
-  const identity = [email.messageId, email.date, email.subject, parts.links, attachmentHashes];
+  // Without a Message-ID, a redelivery cannot be told from a deliberate second message.
+  const identity = [email.messageId ?? randomUUID(), parts.links, attachmentHashes];
   return {
     ...parts,
     fingerprint: computeSha256(JSON.stringify(identity)),

@@ -3,6 +3,9 @@ import { once } from 'node:events';
 
 import type { TaskRequest, TaskResponse } from './task-protocol';
 
+// Ends a worker that a pathological file sends out of control before it exhausts the machine.
+const HEAP_LIMIT_MB = 1536;
+
 /**
  * A child process that runs one task at a time. A worker thread would not do: terminating one
  * during inference makes onnxruntime abort the whole process, as does any crash in native code.
@@ -16,7 +19,7 @@ export class WorkerProcess {
   constructor(workerPath: string, workerOptions: object = {}) {
     this.#child = fork(workerPath, [JSON.stringify(workerOptions)], {
       env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
-      execArgv: [],
+      execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
       serialization: 'advanced',
     });
     for (const eventName of ['exit', 'error']) {
