@@ -1,3 +1,4 @@
+import { createPrintPdf } from '@shipiao/documents';
 import { EMPTY_INVOICE_FIELDS, getLowConfidenceFields } from '@shipiao/domain';
 import { describe, expect, test } from 'vitest';
 
@@ -10,6 +11,7 @@ import {
   renderTextPdf,
   renderXml,
 } from '../fixtures/files';
+import { renderDrawingsToPdf } from '../fixtures/rendering/pdf';
 import { drawSampleInvoice } from '../fixtures/templates';
 
 const samples = [1, 2, 3, 4].map((seed) => createSampleInvoice('digital_ordinary', { seed }));
@@ -81,6 +83,14 @@ describe('several invoices and pages', () => {
       });
     },
   );
+
+  test('An upright and a sideways invoice on one page are both read', async () => {
+    // A tall page is rotated to fit half a sheet.
+    const bytes = await renderDrawingsToPdf([drawing, { ...drawings[1], height: 297 }]);
+    const sources = [0, 1].map((pageIndex) => ({ type: 'pdf', bytes, pageIndex }));
+    const results = await recognizeFields(await createPrintPdf([{ slotCount: 2, sources }]));
+    expect(new Set(results)).toEqual(new Set([fields, samples[1].fields]));
+  });
 
   test('A sales list that repeats the number is a page of its invoice', async () => {
     const salesList = drawTextDocument('销售货物或者提供应税劳务、服务清单', quotedLines);

@@ -12,7 +12,7 @@ import type { OfdImage, OfdObject, OfdPath, OfdText } from './model';
 // Composite objects can reference each other, cyclically or with exponential growth.
 const MAX_NESTING_DEPTH = 16;
 /** Each character counts as an element. */
-const MAX_ELEMENT_COUNT = 100_000;
+const MAX_ELEMENT_COUNT = 50_000;
 
 interface ObjectContext {
   resources: Resources;
@@ -93,14 +93,24 @@ export function readObjects(containers: XmlElement[], resources: Resources): Ofd
   const objects: OfdObject[] = [];
   let elementCount = 0;
 
-  function visitElement(element: XmlElement, parent: ObjectContext, depth: number): void {
-    elementCount += 1;
-    if (depth > MAX_NESTING_DEPTH || elementCount > MAX_ELEMENT_COUNT) {
+  function countElements(count: number): void {
+    elementCount += count;
+    if (elementCount > MAX_ELEMENT_COUNT) {
       throw new DocumentError(
-        'corrupt_file',
-        `An OFD page has more than ${MAX_ELEMENT_COUNT} elements or ${MAX_NESTING_DEPTH} nesting levels.`,
+        'file_too_large',
+        `An OFD page has more than ${MAX_ELEMENT_COUNT} objects and characters.`,
       );
     }
+  }
+
+  function visitElement(element: XmlElement, parent: ObjectContext, depth: number): void {
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new DocumentError(
+        'corrupt_file',
+        `An OFD page has more than ${MAX_NESTING_DEPTH} nesting levels.`,
+      );
+    }
+    countElements(1);
     const ownMatrix = readObjectMatrix(element, getDefaultCtm(element));
     const matrix = multiplyMatrices(ownMatrix, parent.matrix);
     if (element.getAttribute('Visible') === 'false' || !matrix.every(isUsableNumber)) return;
@@ -109,7 +119,7 @@ export function readObjects(containers: XmlElement[], resources: Resources): Ofd
     const object = readObject(element, context);
     if (object) {
       objects.push(object);
-      if (object.type === 'text') elementCount += object.characters.length;
+      if (object.type === 'text') countElements(object.characters.length);
       return;
     }
     for (const child of getNestedElements(element, resources)) {

@@ -71,6 +71,12 @@ test('A composite object that contains itself is reported as corrupt', async () 
   expect(() => document.extractText(0)).toThrow('nesting levels');
 });
 
+test('A page with more than 50,000 characters is rejected', async () => {
+  await expect(extractGlyphs(`<TextCode>${'a'.repeat(50_001)}</TextCode>`)).rejects.toMatchObject({
+    code: 'file_too_large',
+  });
+});
+
 test('An encrypted OFD is reported as password-protected', async () => {
   const bytes = await createOfd({ files: { 'Encryptions.xml': '<Encryptions/>' } });
   await expect(openOfd(bytes)).rejects.toMatchObject({ code: 'password_protected' });

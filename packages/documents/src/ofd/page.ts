@@ -10,6 +10,7 @@ import type { Size } from '../geometry';
 
 const A4_SIZE: Size = { width: 210, height: 297 };
 const MIN_PAGE_SIDE = 1;
+const MAX_TEMPLATE_COUNT = 8;
 
 /** `areas` is in order of precedence. */
 function readPageSize(areas: (XmlElement | undefined)[]): Size {
@@ -25,27 +26,30 @@ function findTemplates(page: OfdPart, body: OfdBody, zOrder: string): OfdPart[] 
     .filter((template) => (template.getAttribute('ZOrder') ?? 'Background') === zOrder)
     .map((template) => template.getAttribute('TemplateID'));
   const templatePages = getChildren(body.commonData, 'TemplatePage');
-  return [...new Set(templateIds)]
+  return templateIds
+    .slice(0, MAX_TEMPLATE_COUNT)
     .map((id) => templatePages.find((template) => template.getAttribute('ID') === id))
     .map((template) => template && findPart(body.documentPart, template.getAttribute('BaseLoc')))
     .filter((part) => part !== undefined);
 }
 
-function readContent(part: OfdPart, body: OfdBody): OfdObject[] {
-  const pageResources = loadResources(part, getChildren(part.root, 'PageRes'));
-  return readObjects(
-    getChildren(part.root, 'Content'),
-    new Map([...body.resources, ...pageResources]),
+function findAppearances({ body, id }: PageReference): XmlElement[] {
+  const entry = readIndex(body, 'Annotations').find(
+    ({ element }) => element.getAttribute('PageID') === id,
   );
-}
-
-function readAnnotations({ body, id }: PageReference): OfdObject[] {
-  const appearances = readIndex(body, 'Annotations')
-    .filter(({ element }) => element.getAttribute('PageID') === id)
-    .flatMap(({ indexPart, location }) => getChildren(findPart(indexPart, location)?.root))
+  return getChildren(entry && findPart(entry.indexPart, entry.location)?.root)
     .filter((annotation) => annotation.getAttribute('Visible') !== 'false')
     .flatMap((annotation) => getChildren(annotation, 'Appearance'));
-  return readObjects(appearances, body.resources);
+}
+
+function readContent(parts: OfdPart[], reference: PageReference): OfdObject[] {
+  const pageResources = parts.flatMap((part) => [
+    ...loadResources(part, getChildren(part.root, 'PageRes')),
+  ]);
+  return readObjects(
+    [...parts.flatMap((part) => getChildren(part.root, 'Content')), ...findAppearances(reference)],
+    new Map([...reference.body.resources, ...pageResources]),
+  );
 }
 
 /** Reads a page with its templates and annotations. Signature seals are read separately. */
@@ -61,6 +65,6 @@ export function readPage(reference: PageReference): OfdPage {
   const areas = [page, ...parts].map((part) => findChild(part.root, 'Area'));
   return {
     ...readPageSize([...areas, findChild(body.commonData, 'PageArea')]),
-    objects: [...parts.flatMap((part) => readContent(part, body)), ...readAnnotations(reference)],
+    objects: readContent(parts, reference),
   };
 }

@@ -23,23 +23,26 @@ interface Placement {
   matrix: Matrix;
 }
 
-/** Centers a source of `size` points in `slot`. It is shrunk to fit but never enlarged. */
+/**
+ * Shrinks a source of `size` points to fit `slot`, but never enlarges it. It is aligned to the top
+ * because offices cut or fold sheets in half.
+ */
 export function computePlacement({ width, height }: Size, slot: Slot): Placement {
   const slotHeight = A4_SIZE.height / slot.count;
   const printableHeight = slotHeight - 2 * MARGIN;
   const centerX = A4_SIZE.width / 2;
-  const centerY = A4_SIZE.height - (slot.index + 0.5) * slotHeight;
+  const top = A4_SIZE.height - slot.index * slotHeight - MARGIN;
 
   const uprightScale = Math.min(1, PRINTABLE_WIDTH / width, printableHeight / height);
   const rotatedScale = Math.min(1, PRINTABLE_WIDTH / height, printableHeight / width);
   const isRotated = rotatedScale >= uprightScale * MIN_ROTATION_GAIN;
   const scale = isRotated ? rotatedScale : uprightScale;
-  const halfWidth = (width * scale) / 2;
-  const halfHeight = (height * scale) / 2;
+  const scaledWidth = width * scale;
+  const scaledHeight = height * scale;
   return {
     scale,
     matrix: isRotated
-      ? [0, scale, -scale, 0, centerX + halfHeight, centerY - halfWidth]
-      : [scale, 0, 0, scale, centerX - halfWidth, centerY - halfHeight],
+      ? [0, scale, -scale, 0, centerX + scaledHeight / 2, top - scaledWidth]
+      : [scale, 0, 0, scale, centerX - scaledWidth / 2, top - scaledHeight],
   };
 }

@@ -18,6 +18,8 @@ const INVOICE_WORD = /(?:发票|票据)(?![代号])|收据|[客车船]票|invoic
 export const NUMBER_LABEL = /(?:发票|票据)号码/;
 /** Tells a form from a letter or bill that only quotes an invoice's number. */
 const FORM_LABEL = /[大小]写|开票人/;
+/** Together these identify an invoice even if its title is an image. */
+const VAT_FORM_LABELS = [NUMBER_LABEL, /价税合计\(大写/, /开票人/];
 const UNMAPPED_CHARACTER = /[\p{Co}\p{Cc}\p{Cn}\ufffd]/gu;
 
 const MIN_CHARACTER_COUNT = 30;
@@ -67,6 +69,7 @@ function isUnreadable(page: TextPage): boolean {
 
 export function classifyPage(page: TextPage): PageCategory {
   if (isUnreadable(page)) return 'unreadable';
+  if (VAT_FORM_LABELS.every((label) => hasLabel(page, label))) return 'invoice';
 
   // At equal size the other title wins, as in "电子发票汇总单".
   const otherTitleHeight = getHeadingHeight(page, OTHER_DOCUMENT_TITLE);

@@ -1,7 +1,7 @@
 import { convertToFractions, type PageText, type Rect } from '@shipiao/documents';
 
 import { classifyPage, findInvoiceTitles, type PageCategory } from './classify-page';
-import { createUprightPage } from './text-lines';
+import { createUprightPages } from './text-lines';
 import {
   containsCenter,
   createRect,
@@ -106,15 +106,20 @@ function createSection(content: PageContent, region: PageRegion): PageSection {
   return { content, textPage, region, category: classifyPage(textPage) };
 }
 
-/** Splits a page on which several invoices were arranged for printing. */
-export function splitIntoSections(pageText: PageText, pageIndex: number): PageSection[] {
-  const { content, rotationDegrees } = createUprightPage(pageText);
-  const wholePage = createSection(content, { pageIndex, rotationDegrees, crop: null });
+function splitSection(wholePage: PageSection): PageSection[] {
+  const { content, textPage, region } = wholePage;
   const pageBounds = { x: 0, y: 0, width: content.width, height: content.height };
-  const cells = findInvoiceCells(pageBounds, content, wholePage.textPage);
+  const cells = findInvoiceCells(pageBounds, content, textPage);
   if (cells.length < 2) return [wholePage];
   return cells.map((cell) => {
     const crop = convertToFractions(cell, pageBounds);
-    return createSection(cropContent(content, cell), { pageIndex, rotationDegrees, crop });
+    return createSection(cropContent(content, cell), { ...region, crop });
   });
+}
+
+/** Splits a page on which several invoices were arranged for printing. */
+export function splitIntoSections(pageText: PageText, pageIndex: number): PageSection[] {
+  return createUprightPages(pageText).flatMap(({ content, rotationDegrees }) =>
+    splitSection(createSection(content, { pageIndex, rotationDegrees, crop: null })),
+  );
 }

@@ -11,6 +11,7 @@ import { getRight } from '../extraction/toolkit';
 import type { PageContent, TextLine } from '../page-content';
 
 const RIGHT_ANGLES = [0, 90, 180, 270];
+const MIN_INVOICE_GLYPH_COUNT = 100;
 /** Several times the text of the densest invoice. Bounds the time spent on one page. */
 const MAX_GLYPH_COUNT = 10_000;
 
@@ -18,11 +19,14 @@ const MAX_GLYPH_COUNT = 10_000;
 const POSITION_TOLERANCE = 0.12;
 const MAX_GLYPH_GAP = 0.5;
 
-function findTextAngle(glyphs: Glyph[]): number {
-  const counts = RIGHT_ANGLES.map(
-    (angle) => glyphs.filter((glyph) => glyph.angleDegrees === angle).length,
-  );
-  return RIGHT_ANGLES[counts.indexOf(Math.max(...counts))] ?? 0;
+/** Returns the angle of most text, and any other angle with enough text for an invoice. */
+function findTextAngles(glyphs: Glyph[]): number[] {
+  const countGlyphs = (angle: number): number =>
+    glyphs.filter((glyph) => glyph.angleDegrees === angle).length;
+  return RIGHT_ANGLES.map((angle) => ({ angle, count: countGlyphs(angle) }))
+    .sort((first, second) => second.count - first.count)
+    .filter(({ count }, rank) => rank === 0 || count >= MIN_INVOICE_GLYPH_COUNT)
+    .map(({ angle }) => angle);
 }
 
 function isWithinTolerance(first: number, second: number, fontSize: number): boolean {
@@ -76,17 +80,20 @@ interface UprightPage {
   rotationDegrees: number;
 }
 
-/** Rotates the page so that most text is upright, and drops the rest: seals and margin notes. */
-export function createUprightPage(page: PageText): UprightPage {
-  const glyphs = page.glyphs.slice(0, MAX_GLYPH_COUNT);
-  const textAngle = findTextAngle(glyphs);
+function createUprightPage(page: PageText, textAngle: number): UprightPage {
   const rotationDegrees = (360 - textAngle) % 360;
   const matrix = createPageRotationMatrix(page, rotationDegrees);
-  const uprightGlyphs = glyphs
+  const uprightGlyphs = page.glyphs
     .filter((glyph) => glyph.angleDegrees === textAngle && glyph.box.height > 0)
     .map((glyph) => ({ ...glyph, box: transformRect(glyph.box, matrix) }));
 
   const { width, height } = transformRect({ ...page, x: 0, y: 0 }, matrix);
   const lines = groupIntoLines(removeOverprints(uprightGlyphs));
   return { content: { width, height, lines, qrPayloads: [] }, rotationDegrees };
+}
+
+/** Returns an upright view per text direction. Slanted seals and sideways margin notes are dropped. */
+export function createUprightPages(page: PageText): UprightPage[] {
+  const glyphs = page.glyphs.slice(0, MAX_GLYPH_COUNT);
+  return findTextAngles(glyphs).map((angle) => createUprightPage({ ...page, glyphs }, angle));
 }

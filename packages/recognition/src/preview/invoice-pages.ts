@@ -17,6 +17,7 @@ import type { PageRegion, RecognizedInvoice } from '../recognized-invoice';
 const PREVIEW_SIDE = 1800;
 /** About 240 dpi across the printable width of A4. */
 const PRINT_SIDE = 1800;
+const MAX_IGNORED_SKEW_DEGREES = 3;
 
 type StoredInvoice = Pick<RecognizedInvoice, 'location' | 'fields'>;
 
@@ -56,6 +57,15 @@ export async function renderPreviewPage(
   );
 }
 
+/** Deskewing resamples the image, which can blur a small QR code until it no longer scans. */
+function ignoreSlightSkew(region: PageRegion): PageRegion {
+  const rightAngle = Math.round(region.rotationDegrees / 90) * 90;
+  const isSlight = Math.abs(region.rotationDegrees - rightAngle) <= MAX_IGNORED_SKEW_DEGREES;
+  return isSlight && region.crop === null
+    ? { ...region, rotationDegrees: rightAngle % 360 }
+    : region;
+}
+
 async function createPrintSource(source: PageSource, region: PageRegion): Promise<PrintSource> {
   if (source.getPdfPage && region.crop === null && region.rotationDegrees === 0) {
     return { type: 'pdf', ...(await source.getPdfPage(region.pageIndex)) };
@@ -69,7 +79,7 @@ export function loadPrintSource(bytes: Uint8Array, invoice: StoredInvoice): Prom
   return withPageSource(bytes, invoice, async (source) => {
     const sources: PrintSource[] = [];
     for (const region of invoice.location.pages) {
-      sources.push(await createPrintSource(source, region));
+      sources.push(await createPrintSource(source, ignoreSlightSkew(region)));
     }
     return sources;
   });

@@ -9,6 +9,8 @@ import { normalizeIdentifier, normalizeText, parseDate, parseYuan } from '@shipi
 
 const CHECK_CODE_SUFFIX_LENGTH = 6;
 const TAX_RATE_DECIMALS = 4;
+/** Longer than any remark that an issuing system accepts. */
+const MAX_VALUE_LENGTH = 500;
 
 /** Parses "0.13", "13%" or "13.00%". An exempt item has the rate 0. */
 function parseTaxRate(text: string): number | null {
@@ -26,7 +28,7 @@ export class RecordValues {
 
   constructor(namedValues: NamedValue[]) {
     for (const { name, value } of namedValues) {
-      const text = normalizeText(value.normalize('NFC'));
+      const text = normalizeText(value.normalize('NFC').trim().slice(0, MAX_VALUE_LENGTH));
       if (text === '') continue;
       const values = this.valuesByName.get(name) ?? [];
       values.push(text);

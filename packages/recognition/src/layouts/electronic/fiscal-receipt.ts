@@ -2,23 +2,30 @@ import { locateName } from './shared-locators';
 import {
   AMOUNT_FORMAT,
   AMOUNT_IN_WORDS_FORMAT,
+  applyWeight,
   createDigitsFormat,
   DATE_FORMAT,
   hasLabel,
   locateAfterLabel,
+  locateAnywhere,
+  locateFirst,
   TAX_ID_FORMAT,
   type Layout,
   type Locator,
   type ValueFormat,
 } from '../../extraction/toolkit';
+import { createHanNameFormat } from '../tickets/formats';
 
 /** The values are filled into a separate blank form and sit up to a row above their labels. */
-const MAX_ROW_OFFSET = 0.85;
+const MAX_ROW_OFFSET = 1;
 
 const CHECK_CODE_FORMAT: ValueFormat<string> = {
   pattern: /(?<![\dA-Za-z])[\dA-Za-z]{6}(?![\dA-Za-z])/,
   parse: ({ text }) => text,
 };
+
+/** In a photo, the issuer's seal hides its label and often the start of its name. */
+const NAME_BEFORE_REVIEWER_FORMAT = createHanNameFormat(/(\p{Script=Han}{5,})\s?复核人/u);
 
 function locateValue<Value>(label: RegExp, format: ValueFormat<Value>): Locator<Value> {
   return locateAfterLabel(label, format, { maxRowOffset: MAX_ROW_OFFSET });
@@ -45,9 +52,14 @@ export const FISCAL_RECEIPT_LAYOUT: Layout = {
     issueDate: [locateValue(/(?:开票|填制)日期/, DATE_FORMAT)],
     checkCodeLast6: [locateValue(/校验码/, CHECK_CODE_FORMAT)],
     totalAmount: [locateValue(/小写/, AMOUNT_FORMAT), locateValue(/大写/, AMOUNT_IN_WORDS_FORMAT)],
-    sellerName: [locateName(/收款单位(?:\(盖?章\))?|执收单位名称/, MAX_ROW_OFFSET)],
+    sellerName: [
+      locateFirst(
+        locateName(/收款单位(?:\(盖?章\))?|执收单位名称/, MAX_ROW_OFFSET),
+        applyWeight(0.6, locateAnywhere(NAME_BEFORE_REVIEWER_FORMAT)),
+      ),
+    ],
     buyerName: [locateName(/[交缴]款人(?!统)/, MAX_ROW_OFFSET)],
     buyerTaxId: [locateValue(/信用代码/, TAX_ID_FORMAT)],
   },
-  requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount'],
+  requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount', 'buyerName'],
 };
