@@ -144,7 +144,17 @@ test.each([
   ],
   ['boarding pass', ['登机牌', '航班 CF5831    座位号 12F', '目的地 青岛', '票号 8123456789012']],
   ['cinema ticket', ['星光影城', '2024-08-06 19:30', '座位号 7排5座', '票价: 45.00元', '检票口 3']],
-  ['parking stub', ['停车凭条', '入场时间: 2024-08-05 21:10', '车型: 小型', '收费: 5元']],
+  [
+    'parking stub',
+    [
+      '停车凭条',
+      '入场时间: 2024-08-05 21:10',
+      '车型: 小型',
+      '收费: 5元',
+      '收款员: 07',
+      '扫码开发票',
+    ],
+  ],
 ])('A %s is not an invoice', async (_description, rows) => {
   expect(await extractInvoice(createPage(rows))).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { CONFIDENCE_THRESHOLD } from '@shipiao/domain';
 import { expect, test } from 'vitest';
 
-import { createPage } from './text-page';
+import { createFakeRegionReader, createPage } from './text-page';
 import { extractInvoice } from '../../packages/recognition/src/extraction';
 
 const ROWS = {
@@ -75,6 +75,12 @@ test('A faded serial number is taken from the footer, with low confidence', asyn
   const { fields, confidence } = await extractTicket({ serial: '' });
   expect(fields.invoiceNumber).toBe('B052817');
   expect(confidence.invoiceNumber).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test('A garbled date is recognized again beside the departure time', async () => {
+  const page = createPage(Object.values({ ...ROWS, departure: '2c24年o3月u9日 14:25开' }));
+  const reader = createFakeRegionReader(createPage(Object.values(ROWS)));
+  expect((await extractInvoice(page, reader)).fields).toMatchObject(FIELDS);
 });
 
 test('A ticket sold on board may name no passenger', async () => {

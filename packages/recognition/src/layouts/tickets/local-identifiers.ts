@@ -38,7 +38,7 @@ function createIdentifierFormat(length: number, valuePattern: RegExp): ValueForm
     text.split(' ').find((piece) => piece.length === length);
   return {
     pattern: new RegExp(
-      String.raw`(?<![\d*.~-])[\dO](?: ?[\dA-Z](?<![A-Z] ?[A-Z])){${length - 4},${length}} ?[\dO](?![\d*~-]|\.\d)`,
+      String.raw`(?<![\d*~-]|\d\.|[A-Z]{3})[\dO](?: ?[\dA-Z](?<![A-Z] ?[A-Z])){${length - 4},${length}} ?[\dO](?![\d*~-]|\.\d)`,
     ),
     parse: ({ text }) => {
       const value = findWholePiece(text) ?? text.replaceAll(' ', '');

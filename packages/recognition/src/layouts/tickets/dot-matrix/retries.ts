@@ -1,12 +1,15 @@
 import type { Candidate } from '../../../extraction/toolkit';
 import type { RegionOptions } from '../../../page-content';
 
-/** The red channel hides the stamp. Narrowing gives the wide digits their usual proportions. */
+/**
+ * The red channel hides the stamp. Narrowing gives wide digits their usual proportions, and the
+ * sharp, widened variant suits the meters that print narrow, bold digits.
+ */
 export const DOT_MATRIX_RETRIES: readonly RegionOptions[] = [
   { channel: 'red', strokeFilter: 'dotMatrix', widthScale: 0.75 },
   { channel: 'red', strokeFilter: 'blur', normalizeContrast: true, widthScale: 0.8 },
+  { channel: 'red', normalizeContrast: true, widthScale: 1.3 },
   { channel: 'red', strokeFilter: 'dotMatrix', widthScale: 1 },
-  { channel: 'gray', strokeFilter: 'dotMatrix', widthScale: 0.7, inputHeight: 32 },
 ];
 
 /** For tickets that some issuers print in dots and others in small solid type. */

@@ -27,8 +27,7 @@ export const TAXI_LAYOUT: Layout = {
     { test: (page) => findWaitingTimeBox(page) !== undefined, weight: 1 },
     { test: /\d(?:km|公里)|Distance|Mileage/i, weight: 1 },
     { test: /电[召调]|叫车|卡号/, weight: 1 },
-    // A ride-hailing trip list has the same words, but is not an invoice.
-    { test: /行程单|行程人|[入出]口/, weight: -6 },
+    { test: /[入出]口|收费站/, weight: -4 },
   ],
   fields: {
     ...LOCAL_IDENTIFIER_FIELDS,

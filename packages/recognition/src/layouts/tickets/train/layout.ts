@@ -27,7 +27,7 @@ const PRICE_STEP = 50;
 /** A price always has a decimal, so "¥910元" is 91.0 with an unrecognized point. */
 const TRAIN_PRICE_FORMAT: ValueFormat<number> = {
   pattern:
-    /(?:¥\s?|(?<![\d.:\p{Script=Han}])(?=[\d. ]+元))(\d[\dO]{0,3}?)(?: ?([.,·]) ?([\dO])[0O]?元?| ?([\dO])元)/u,
+    /(?:[¥价]\s?|(?<![\d.:\p{Script=Han}])(?=[\d. ]+元))(\d[\dO]{0,3}?)(?: ?([.,·]) ?([\dO])[0O]?元?| ?([\dO])元)/u,
   parse: ({ groups: [yuan, , ...jiao] }) => Number(repairDigits(`${yuan}${jiao.join('')}0`)),
   getConfidence: (match) =>
     getDigitConfidence(match) * (match.groups[1] ? 1 : MISSING_POINT_CONFIDENCE_FACTOR),

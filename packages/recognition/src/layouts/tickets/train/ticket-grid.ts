@@ -2,6 +2,7 @@
 // from the departure date, which also keeps the text of neighboring tickets out.
 import {
   createRect,
+  createSearchLine,
   DATE_FORMAT,
   findCandidates,
   findLabels,
@@ -30,12 +31,22 @@ const REGIONS = {
 
 export type TicketRegionName = keyof typeof REGIONS;
 
+/** The date is printed to the left of the departure time, and is at most this many times as wide. */
+const DATE_TO_TIME_WIDTH_RATIO = 2.2;
+
+function createDateSearch(page: TextPage): Candidate<string> | undefined {
+  const timeBox = findLabels(page, /\d\d:\d\d开/)[0]?.box;
+  if (!timeBox) return undefined;
+  const width = DATE_TO_TIME_WIDTH_RATIO * timeBox.width;
+  return createSearchLine(page, { ...timeBox, x: timeBox.x - width, width }, DATE_FORMAT);
+}
+
 export const findDeparture = memoizeByPage((page): Candidate<string> | undefined => {
   const dates = findCandidates(page, DATE_FORMAT).filter(({ text }) => /[年月日]/.test(text));
   const landmarks = findLabels(page, /\d开|¥\d|\d元|限乘/);
-  return selectBest(dates, (box) =>
-    Math.min(page.width, ...landmarks.map((landmark) => getCenterDistance(box, landmark.box))),
-  );
+  const getLandmarkDistance = (box: Rect): number =>
+    Math.min(page.width, ...landmarks.map((landmark) => getCenterDistance(box, landmark.box)));
+  return selectBest(dates, getLandmarkDistance) ?? createDateSearch(page);
 });
 
 export function findTicketRegion(page: TextPage, name: TicketRegionName): Rect | null {
