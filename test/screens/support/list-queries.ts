@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-const INVOICE_ROW_LABEL = /^[^,]+, (?:-?¥|—)/;
+const INVOICE_ROW_LABEL = /^[^,]+, (?:-?¥[\d,.]+|—), /;
 const FOLDER_CARD_LABEL = /^[^,]+, (?:\d+ invoices?|Everything is filed)/;
 
 function getLabels(pattern: RegExp): string[] {

@@ -10,7 +10,7 @@ interface IconButtonProps {
   /** The accessible name. */
   label: string;
   onPress: () => unknown;
-  variant?: 'plain' | 'tinted' | 'filled';
+  variant?: 'plain' | 'filled';
   color?: ColorRole;
   disabled?: boolean;
 }
@@ -31,14 +31,14 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, variant !== 'plain' && styles[variant]]}
+      style={[styles.button, variant === 'filled' && styles.filled]}
     >
       <Icon name={icon} size={24} color={colors[variant === 'filled' ? 'onAccent' : color]} />
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, tones }) => ({
+const useStyles = createStyles(({ colors }) => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -46,6 +46,5 @@ const useStyles = createStyles(({ colors, tones }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.md,
   },
-  tinted: { backgroundColor: tones.accent.background },
   filled: { backgroundColor: colors.accent },
 }));

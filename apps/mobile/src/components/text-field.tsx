@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { DURATION_MS, SPACING, TYPOGRAPHY, createStyles, useTheme } from '@/theme';
+import { DURATION_MS, TYPOGRAPHY, createStyles, useTheme } from '@/theme';
 
 import { FieldFrame, INPUT_TEXT_STYLE, type FieldProps } from './field-frame';
 import { Text } from './text';
@@ -66,13 +66,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          isLarge && styles.large,
-          inputProps.multiline && styles.multiline,
-          inputProps.editable === false && styles.readOnly,
-          style,
-        ]}
+        style={[styles.input, isLarge && styles.large, style]}
       />
     </FieldFrame>
   );
@@ -86,6 +80,4 @@ const useStyles = createStyles(({ colors }) => ({
     fontWeight: TYPOGRAPHY.figure.fontWeight,
     fontVariant: ['tabular-nums'],
   },
-  multiline: { minHeight: 88, paddingVertical: SPACING.md, textAlignVertical: 'top' },
-  readOnly: { color: colors.textSecondary },
 }));

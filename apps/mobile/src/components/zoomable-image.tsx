@@ -5,7 +5,7 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { useMeasuredSize } from './use-measured-size';
 
-const MAX_SCALE = 6;
+const MAX_SCALE = 4;
 
 interface ZoomableImageProps {
   uri: string;

@@ -11,7 +11,6 @@ export const SHADOWS = {
 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 720;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
 /** Border width of a focused, selected or highlighted control. */
@@ -19,7 +18,7 @@ export const EMPHASIS_BORDER_WIDTH = 1.5;
 
 export const CONTENT_COLUMN = {
   width: '100%',
-  maxWidth: MAX_CONTENT_WIDTH,
+  maxWidth: 720,
   alignSelf: 'center',
 } as const satisfies ViewStyle;
 

@@ -1,7 +1,13 @@
-import { folderEndpoints, invoiceEndpoints, type Folder, type Invoice } from '@shipiao/domain';
+import {
+  folderEndpoints,
+  groupBy,
+  invoiceEndpoints,
+  type Folder,
+  type Invoice,
+} from '@shipiao/domain';
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
 
-import { getIds, groupBy } from '@/features/invoices/model/collections';
+import { getIds } from '@/features/invoices/model/collections';
 
 import type { InvoiceStore } from '@/features/sync/invoice-store';
 import type { ApiClient } from '@/services/api/api-client';

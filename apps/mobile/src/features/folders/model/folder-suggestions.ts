@@ -1,10 +1,9 @@
+import { groupBy, type Invoice } from '@shipiao/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getIds, groupBy } from '@/features/invoices/model/collections';
+import { getIds } from '@/features/invoices/model/collections';
 
 import { getDateSpan, type FolderSummary } from './folder-summary';
-
-import type { Invoice } from '@shipiao/domain';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_SCORE = 0.25;

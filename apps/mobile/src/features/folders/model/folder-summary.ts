@@ -1,13 +1,12 @@
 import {
   computeTotals,
   getReimbursementExclusionReason,
+  groupBy,
   type Folder,
   type Invoice,
   type InvoiceTotals,
   type InvoiceType,
 } from '@shipiao/domain';
-
-import { groupBy } from '@/features/invoices/model/collections';
 
 export interface FolderContents {
   invoices: readonly Invoice[];

@@ -1,12 +1,13 @@
 import {
   computeTotals,
   getBeijingDate,
+  groupBy,
   isRedInvoice,
   type Invoice,
   type InvoiceTotals,
 } from '@shipiao/domain';
 
-import { compareDescending, groupBy } from './collections';
+import { compareDescending } from './collections';
 
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
