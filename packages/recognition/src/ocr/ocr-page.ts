@@ -10,7 +10,7 @@ import {
   type OrientedBox,
 } from './oriented-box';
 import { decodeQrCodes } from './qr-decoder';
-import { createRegionReader } from './region-reader';
+import { createRegionReader, type AreaPredicate } from './region-reader';
 import { alignDetection, detectText, getDetectionScale, type Detection } from './text-detector';
 
 import type { OcrModels } from './models';
@@ -40,6 +40,8 @@ export interface OcrPage extends RegionReader {
   /** Recognizes elements of `boxes`, each at most once, and leaves out those without text. */
   recognizeBoxes(boxes: readonly Rect[]): Promise<TextLine[]>;
   decodeQrCodes(): Promise<string[]>;
+  /** Returns a page that sees only the text and QR codes in an area of the image. */
+  restrictTo(isInArea: AreaPredicate): OcrPage;
   /** Opens a page for each other reading direction among the lines that proved illegible. */
   openRotatedPages(): Promise<OcrPage[]>;
 }
@@ -60,20 +62,21 @@ const FIRST_PASS_OPTIONS: RegionOptions = {
   widthScale: FIRST_PASS_HEIGHT_RATIO,
 };
 
-function createPage(scan: Scan, angle: number): OcrPage {
+function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => true): OcrPage {
   const { models, image, detectionScale } = scan;
   const frame = fitBox(getCorners(scan.region), angle);
   const entries = new Map<Rect, { detection: Detection; lineBox: OrientedBox; line?: TextLine }>();
   for (const detection of scan.detections) {
     const lineBox = alignDetection(detection, angle);
-    if (lineBox) entries.set(toLocalRect(frame, lineBox), { detection, lineBox });
+    if (lineBox && isInArea(lineBox.center))
+      entries.set(toLocalRect(frame, lineBox), { detection, lineBox });
   }
   const boxes = [...entries.keys()].sort((first, second) => first.y - second.y);
   const heights = boxes.map(({ height }) => height).sort((first, second) => first - second);
   const lineHeight = heights[Math.floor(heights.length / 2)] ?? 0;
   const getLineBox = (box: Rect): OrientedBox =>
     entries.get(box)?.lineBox ?? toImageBox(frame, box);
-  const geometry = { frame, lineBoxes: boxes.map(getLineBox), lineHeight };
+  const geometry = { frame, lineBoxes: boxes.map(getLineBox), lineHeight, isInArea };
 
   async function recognizeFirstPass(box: Rect): Promise<TextLine> {
     const trimmedBox = { ...getLineBox(box), height: box.height * FIRST_PASS_HEIGHT_RATIO };
@@ -101,6 +104,7 @@ function createPage(scan: Scan, angle: number): OcrPage {
       return lines;
     },
     decodeQrCodes: () => decodeQrCodes(image, geometry),
+    restrictTo: (isInSmallerArea) => createPage(scan, angle, isInSmallerArea),
     openRotatedPages() {
       const explainedDetections = [...entries.values()]
         .filter(({ line }) => !line || isLegible(line))
@@ -118,13 +122,9 @@ async function openRotatedPages(
   const { models, image } = scan;
   const isUnexplained = ({ box }: Detection): boolean =>
     explainedDetections.every((explained) => measurePointDistance(explained.box, box.center) > 0);
+  const unexplainedDetections = scan.detections.filter(isUnexplained);
   const pages: OcrPage[] = [];
-  for (const angle of await findOtherAngles(
-    models,
-    image,
-    scan.detections.filter(isUnexplained),
-    pageAngle,
-  )) {
+  for (const angle of await findOtherAngles(models, image, unexplainedDetections, pageAngle)) {
     // The detector merges closely spaced lines that run vertically, so it runs again upright.
     const region = fitBox(getCorners(scan.region), angle);
     const detectionScale = getDetectionScale(region, scan.detectionScale);

@@ -41,7 +41,10 @@ function measureTexture({ data, width, height }: RasterImage, center: Point, siz
   return Math.min(horizontalSum, verticalSum) / SAMPLES_PER_AXIS ** 2;
 }
 
-function createTextureGrid(image: RasterImage, { frame, lineHeight }: PageGeometry): CellGrid {
+function createTextureGrid(
+  image: RasterImage,
+  { frame, lineHeight, isInArea }: PageGeometry,
+): CellGrid {
   const minCellSize = Math.sqrt((frame.width * frame.height) / MAX_CELL_COUNT);
   const cellSize = Math.max(lineHeight / CELLS_PER_LINE_HEIGHT, minCellSize);
   const width = Math.ceil(frame.width / cellSize);
@@ -49,7 +52,8 @@ function createTextureGrid(image: RasterImage, { frame, lineHeight }: PageGeomet
   const values = new Float32Array(width * height).map((_, index) => {
     const x = ((index % width) + 0.5) * cellSize;
     const y = (Math.floor(index / width) + 0.5) * cellSize;
-    return measureTexture(image, toImagePoint(frame, { x, y }), cellSize);
+    const center = toImagePoint(frame, { x, y });
+    return isInArea(center) ? measureTexture(image, center, cellSize) : 0;
   });
   return { cellSize, width, height, values };
 }

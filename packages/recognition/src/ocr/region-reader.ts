@@ -4,7 +4,9 @@ import { alignDetection, detectText } from './text-detector';
 
 import type { OcrModels } from './models';
 import type { RecognizedLine, RegionReader } from '../page-content';
-import type { RasterImage, Rect } from '@shipiao/documents';
+import type { Point, RasterImage, Rect } from '@shipiao/documents';
+
+export type AreaPredicate = (imagePoint: Point) => boolean;
 
 /** A page's position in its image, with the boxes of its lines in image coordinates. */
 export interface PageGeometry {
@@ -12,6 +14,7 @@ export interface PageGeometry {
   lineBoxes: OrientedBox[];
   /** The median height of `lineBoxes`. */
   lineHeight: number;
+  isInArea: AreaPredicate;
 }
 
 /** A typical line's height in the detector's input when a region is detected again. */
@@ -43,7 +46,7 @@ function followLineSlope({ frame, lineBoxes }: PageGeometry, rect: Rect): Orient
 async function recognizeRegion(
   models: OcrModels,
   image: RasterImage,
-  { frame, lineHeight }: PageGeometry,
+  { frame, lineHeight, isInArea }: PageGeometry,
   rect: Rect,
   options?: RegionOptions,
 ): Promise<RecognizedLine[]> {
@@ -54,7 +57,8 @@ async function recognizeRegion(
   const lines: RecognizedLine[] = [];
   for (const detection of await detectText(models.detector, image, region, scale, options)) {
     const box = alignDetection(detection, frame.angle);
-    if (box) lines.push(await recognizeBox(models, image, frame, box, options));
+    if (!box || !isInArea(box.center)) continue;
+    lines.push(await recognizeBox(models, image, frame, box, options));
   }
   return lines.filter(({ text }) => text.trim() !== '');
 }

@@ -5,14 +5,23 @@ import { toPhotoInvoice, type FramedInvoice, type PhotoInvoice } from './photo-i
 import { findSheetParts, recognizeSheet } from './recognize-sheet';
 import { getTextBounds, openPhoto, zoomToText } from './zoom';
 import { MIN_IMAGE_SIDE } from '../ocr/image-sampler';
+import { isLegible } from '../ocr/line-recognizer';
 
 import type { OcrEngine } from '../ocr';
 import type { RasterImage } from '@shipiao/documents';
+
+const MIN_LEGIBLE_FRACTION = 0.8;
 
 async function extractFramedInvoice(firstPass: FirstPass): Promise<FramedInvoice | null> {
   const { page } = firstPass;
   const invoice = await extractFromPage(firstPass);
   return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page) };
+}
+
+/** A legible page that never mentions an invoice or ticket gains nothing from a second attempt. */
+function isOtherDocument({ lines }: FirstPass): boolean {
+  const isMostlyLegible = lines.filter(isLegible).length >= MIN_LEGIBLE_FRACTION * lines.length;
+  return isMostlyLegible && !lines.some(({ text }) => text.includes('票'));
 }
 
 async function recognizeSingleInvoice(
@@ -21,7 +30,8 @@ async function recognizeSingleInvoice(
   firstPass: FirstPass,
 ): Promise<FramedInvoice | null> {
   const invoice = await extractFramedInvoice(firstPass);
-  if (!needsSecondAttempt(invoice) || firstPass.lines.length === 0) return invoice;
+  if (!needsSecondAttempt(invoice)) return invoice;
+  if (invoice === null && isOtherDocument(firstPass)) return null;
   const page = await zoomToText(engine, image, firstPass.page);
   return mergeAttempts(invoice, await extractFramedInvoice(await runFirstPass(page)));
 }

@@ -1,23 +1,27 @@
+import { CONFIDENCE_THRESHOLD, type InvoiceFields } from '@shipiao/domain';
+
 import { extractFromPage, needsSecondAttempt } from './extract-from-page';
 import { runFirstPass, type FirstPass } from './first-pass';
 import { mergeAttempts } from './merge-attempts';
 import { splitSheet, type SheetPart } from './split-sheet';
 import { getTextBounds } from './zoom';
-import { getBottom, getCenterY } from '../extraction/rects';
+import { getCenterY } from '../extraction/rects';
 import { fitBox, getCorners, measurePointDistance, toLocalRect } from '../ocr/oriented-box';
 
 import type { OcrEngine, OcrPage } from '../ocr';
 import type { FramedInvoice } from './photo-invoice';
-import type { RasterImage, Rect } from '@shipiao/documents';
-import type { InvoiceFields } from '@shipiao/domain';
+import type { Point, RasterImage, Rect } from '@shipiao/documents';
 
 // In line heights. Titles and totals under stamps are illegible at first, so a part's bounds may
 // end several rows before its receipt does.
 const HORIZONTAL_MARGIN = 2;
 const VERTICAL_MARGIN = 5;
 const CROP_MARGIN = 1;
-/** Of the line count of the largest part of the same type. */
-const MIN_WHOLE_LINE_FRACTION = 0.7;
+
+// A part without a total is a faded invoice if it has this fraction of the lines of another part of
+// its type or, if there is none, this many lines.
+const MIN_WHOLE_LINE_FRACTION = 0.6;
+const MIN_WHOLE_LINE_COUNT = 18;
 
 /** Returns the invoices that the first pass found, in every reading direction. */
 export async function findSheetParts(firstPass: FirstPass): Promise<SheetPart[]> {
@@ -27,10 +31,12 @@ export async function findSheetParts(firstPass: FirstPass): Promise<SheetPart[]>
     rotatedParts.push(...(await splitSheet(await runFirstPass(rotatedPage))));
   }
   // Digits on an upside-down receipt are also legible in the page's direction.
-  const lines = firstPass.lines.filter(({ box }) =>
-    rotatedParts.every(
-      ({ bounds }) => measurePointDistance(bounds, page.getLineBox(box).center) > 0,
-    ),
+  const isInRotatedPart = (box: Rect): boolean =>
+    rotatedParts.some(
+      ({ bounds }) => measurePointDistance(bounds, page.getLineBox(box).center) < 0,
+    );
+  const lines = firstPass.lines.filter(
+    ({ box, text }) => /\p{Script=Han}/u.test(text) || !isInRotatedPart(box),
   );
   return [...(await splitSheet({ ...firstPass, lines })), ...rotatedParts];
 }
@@ -50,53 +56,50 @@ async function recognizePart(
   const { bounds } = part;
   const width = bounds.width + 2 * HORIZONTAL_MARGIN * part.page.lineHeight;
   const height = bounds.height + 2 * VERTICAL_MARGIN * part.page.lineHeight;
-  const surroundings = await engine.openPage(image, { region: { ...bounds, width, height } });
-  const isNearestToPart = (box: Rect): boolean => {
-    const { center } = surroundings.getLineBox(box);
-    const distance = measurePointDistance(bounds, center);
-    return parts.every((other) => distance <= measurePointDistance(other.bounds, center));
-  };
-  return extractCroppedInvoice({
-    ...surroundings,
-    boxes: surroundings.boxes.filter(isNearestToPart),
-  });
+  const isNearestToPart = (point: Point): boolean =>
+    parts.every(
+      (other) => measurePointDistance(bounds, point) <= measurePointDistance(other.bounds, point),
+    );
+  const page = await engine.openPage(image, { region: { ...bounds, width, height } });
+  const invoice = await extractCroppedInvoice(page.restrictTo(isNearestToPart));
+  if (!needsSecondAttempt(invoice)) return invoice;
+
+  // The boxes detected on the whole sheet are an independent second attempt.
+  const sheetPage = part.page.restrictTo((point) => measurePointDistance(bounds, point) < 0);
+  return mergeAttempts(invoice, await extractCroppedInvoice(sheetPage));
 }
 
-/** Extracts a part from the lines of the first pass over the whole sheet. */
-async function extractPart(part: SheetPart): Promise<FramedInvoice | null> {
-  const isInPart = (box: Rect): boolean =>
-    measurePointDistance(part.bounds, part.page.getLineBox(box).center) < 0;
-  return extractCroppedInvoice({ ...part.page, boxes: part.page.boxes.filter(isInPart) });
-}
-
-/** The visible edge of a neighbor shows its header or its values, but not both, and few lines. */
+/** The visible edge of a neighbor has few lines, and its header or its values but not both. */
 function isWholeInvoice(
-  { fields }: FramedInvoice,
+  { fields, confidence }: FramedInvoice,
   part: SheetPart,
   parts: readonly SheetPart[],
 ): boolean {
-  const identifier = fields.invoiceNumber ?? fields.invoiceCode;
-  if (identifier !== null && (fields.totalAmount ?? fields.issueDate) !== null) return true;
+  const hasIdentifier = (fields.invoiceNumber ?? fields.invoiceCode) !== null;
+  const hasConfidentType = (confidence.type ?? 0) >= CONFIDENCE_THRESHOLD;
+  if (fields.totalAmount !== null) return hasIdentifier || hasConfidentType;
+
   const siblings = parts.filter((other) => other !== part && other.fields.type === fields.type);
-  const hasValues = fields.totalAmount !== null && fields.issueDate !== null;
-  return (
-    (hasValues || siblings.length > 0) &&
-    siblings.every(({ boxes }) => part.boxes.length >= MIN_WHOLE_LINE_FRACTION * boxes.length)
-  );
+  if (siblings.length === 0) return hasIdentifier && part.boxes.length >= MIN_WHOLE_LINE_COUNT;
+  return siblings.some(({ boxes }) => part.boxes.length >= MIN_WHOLE_LINE_FRACTION * boxes.length);
 }
 
-/** True for one half of a wide form whose other half has the number, and for a detached stub. */
-function isFragmentOf(
-  fields: InvoiceFields,
-  other: InvoiceFields,
-  isOtherEarlier: boolean,
-): boolean {
-  if (fields.type !== other.type || other.invoiceNumber === null) return false;
-  if (fields.invoiceNumber !== null)
-    return isOtherEarlier && fields.invoiceNumber === other.invoiceNumber;
-  return (
-    fields.issueDate === null && (other.totalAmount ?? fields.totalAmount) === fields.totalAmount
-  );
+/** True for a detached stub, and for the half of a wide form that lacks the number. */
+function isFragmentOf(fields: InvoiceFields, whole: InvoiceFields): boolean {
+  if (fields.type !== whole.type || whole.invoiceNumber === null) return false;
+  if (fields.invoiceNumber !== null) return fields.invoiceNumber === whole.invoiceNumber;
+  const hasOtherTotal = whole.totalAmount !== null && whole.totalAmount !== fields.totalAmount;
+  return fields.issueDate === null && whole.issueDate !== null && !hasOtherTotal;
+}
+
+function removeFragments(invoices: readonly FramedInvoice[]): FramedInvoice[] {
+  const remaining = new Set(invoices);
+  for (const invoice of invoices) {
+    const others = [...remaining].filter((other) => other !== invoice);
+    if (others.some(({ fields }) => isFragmentOf(invoice.fields, fields)))
+      remaining.delete(invoice);
+  }
+  return [...remaining];
 }
 
 /** Orders parts as a person reads the sheet: by row, then from left to right. */
@@ -107,12 +110,8 @@ function sortByPosition(parts: readonly SheetPart[]): SheetPart[] {
     part,
     rect: toLocalRect(frame, fitBox(getCorners(part.bounds), frame.angle)),
   }));
-  const getRowTop = (rect: Rect): number =>
-    Math.min(
-      ...positions
-        .filter((other) => getBottom(other.rect) >= getCenterY(rect))
-        .map((other) => other.rect.y),
-    );
+  const getRowTop = ({ y }: Rect): number =>
+    Math.min(...positions.filter(({ rect }) => getCenterY(rect) > y).map(({ rect }) => rect.y));
   return positions
     .toSorted(
       (first, second) =>
@@ -129,14 +128,8 @@ export async function recognizeSheet(
 ): Promise<FramedInvoice[]> {
   const invoices: FramedInvoice[] = [];
   for (const part of sortByPosition(parts)) {
-    let invoice = await recognizePart(engine, image, part, parts);
-    if (needsSecondAttempt(invoice)) invoice = mergeAttempts(invoice, await extractPart(part));
+    const invoice = await recognizePart(engine, image, part, parts);
     if (invoice && isWholeInvoice(invoice, part, parts)) invoices.push(invoice);
   }
-  return invoices.filter(
-    (invoice, index) =>
-      !invoices.some((other, otherIndex) =>
-        isFragmentOf(invoice.fields, other.fields, otherIndex < index),
-      ),
-  );
+  return removeFragments(invoices);
 }

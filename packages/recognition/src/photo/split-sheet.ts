@@ -91,7 +91,8 @@ async function attachesStrayText(
   { larger, smaller, distance }: Link,
 ): Promise<boolean> {
   const isStray = distance > MAX_STRAY_DISTANCE && smaller.boxes.length < MIN_INVOICE_LINE_COUNT;
-  return isStray && Boolean((await getFields(firstPass, larger))?.invoiceNumber);
+  const fields = isStray ? await getFields(firstPass, larger) : null;
+  return Boolean(fields?.invoiceNumber ?? fields?.invoiceCode);
 }
 
 /**
