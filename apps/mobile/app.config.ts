@@ -101,8 +101,8 @@ const config: ExpoConfig = {
       {
         action: 'VIEW',
         category: ['DEFAULT'],
-        // A filter with MIME types and no scheme matches content: and file: URIs.
-        data: ANDROID_MIME_TYPES.map((mimeType) => ({ mimeType })),
+        // The scheme is explicit: expo-dev-client adds its own, which would replace the default.
+        data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
       },
     ],
   },

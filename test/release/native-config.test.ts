@@ -26,15 +26,15 @@ describe('Android', () => {
     return config._internal.modResults.android.manifest.manifest;
   }
 
-  function getMimeTypes(action) {
+  function getFilterValues(action, attribute) {
     const [mainActivity] = getManifest().application[0].activity;
     return mainActivity['intent-filter']
       .filter((filter) => filter.action[0].$['android:name'] === `android.intent.action.${action}`)
-      .flatMap((filter) => filter.data.map((data) => data.$['android:mimeType']));
+      .flatMap((filter) => filter.data.map((data) => data.$[`android:${attribute}`]));
   }
 
   it.each(['SEND', 'SEND_MULTIPLE', 'VIEW'])('%s accepts every invoice format', (action) => {
-    expect(getMimeTypes(action)).toEqual(
+    expect(getFilterValues(action, 'mimeType')).toEqual(
       expect.arrayContaining([
         'application/pdf',
         'application/ofd',
@@ -44,6 +44,10 @@ describe('Android', () => {
         'image/*',
       ]),
     );
+  });
+
+  it('"Open with" accepts content URIs', () => {
+    expect(getFilterValues('VIEW', 'scheme')).toContain('content');
   });
 
   it('removes the microphone permission that the camera libraries declare', () => {
