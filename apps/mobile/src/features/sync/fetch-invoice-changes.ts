@@ -18,8 +18,7 @@ function applyChanges(
   if (changes.size === 0) return invoicesById;
   const result = new Map(invoicesById);
   for (const [invoiceId, invoice] of changes) {
-    // Field boxes are half of an invoice's size and only Review needs them, so it loads its own.
-    if (invoice) result.set(invoiceId, { ...invoice, fieldBoxes: {} });
+    if (invoice) result.set(invoiceId, invoice);
     else result.delete(invoiceId);
   }
   return result;
@@ -32,7 +31,9 @@ async function fetchAllPages(
   const changes = new Map<string, Invoice | null>();
   let since = previousSnapshot?.cursor;
   for (;;) {
-    const page = await api.request(invoiceEndpoints.listChanges, { querystring: { since } });
+    // Field boxes are half of an invoice's size and only Review needs them, so it loads its own.
+    const querystring = { since, omit: 'fieldBoxes' } as const;
+    const page = await api.request(invoiceEndpoints.listChanges, { querystring });
     for (const invoice of page.invoices) changes.set(invoice.id, invoice);
     for (const invoiceId of page.deletedIds) changes.set(invoiceId, null);
     since = page.cursor;

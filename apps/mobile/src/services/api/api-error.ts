@@ -2,8 +2,7 @@ import type { ErrorCode, ErrorResponse } from '@shipiao/domain';
 
 export type ApiErrorCode = ErrorCode | 'network_error' | 'download_failed';
 
-interface ApiErrorDetails extends Pick<ErrorResponse, 'fields' | 'invoiceId'> {
-  status?: number;
+interface ApiErrorDetails extends Pick<ErrorResponse, 'invoiceId'> {
   retryAfterMs?: number;
 }
 
@@ -11,17 +10,12 @@ interface ApiErrorDetails extends Pick<ErrorResponse, 'fields' | 'invoiceId'> {
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
-  /** Null if no response arrived. */
-  readonly status: number | null;
-  readonly fields: ErrorResponse['fields'];
   readonly invoiceId: ErrorResponse['invoiceId'];
   readonly retryAfterMs: number | undefined;
 
   constructor(code: ApiErrorCode, details: ApiErrorDetails = {}) {
     super(`API call failed with code=${code}`);
     this.code = code;
-    this.status = details.status ?? null;
-    this.fields = details.fields;
     this.invoiceId = details.invoiceId;
     this.retryAfterMs = details.retryAfterMs;
   }

@@ -36,11 +36,11 @@ function convertToApiError(error: unknown): ApiError {
   const retryAfterSeconds = Number(headers['retry-after']);
   const retryAfterMs = retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : undefined;
   const body = errorResponseSchema.safeParse(data).data;
-  if (body) return new ApiError(body.code as ErrorCode, { ...body, status, retryAfterMs });
+  if (body) return new ApiError(body.code as ErrorCode, { ...body, retryAfterMs });
 
   // A response without our error body comes from a reverse proxy.
   const code = status === HttpStatusCode.PayloadTooLarge ? 'file_too_large' : 'service_unavailable';
-  return new ApiError(code, { status, retryAfterMs });
+  return new ApiError(code, { retryAfterMs });
 }
 
 function parseResponse<Output>(schema: z.ZodType<Output>, data: unknown): Output {
