@@ -1,5 +1,7 @@
 import { invoiceEndpoints } from '@shipiao/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SYNC_INTERVAL_MS } from '@/features/sync/sync-interval';
 import { ApiError } from '@/services/api/api-error';
@@ -22,8 +24,14 @@ async function openReview(overrides = {}, otherInvoices = []) {
   return { app, backend, invoice, folder, getUpdates };
 }
 
+function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation((selector) => selector({ isVisible, height: 0 }));
+}
+
+afterEach(() => setKeyboardVisible(false));
+
 describe('saving', () => {
-  test('a clean draft is saved with one tap', async () => {
+  it('a clean draft is saved with one tap', async () => {
     const { getUpdates } = await openReview();
 
     await pressControl('Save');
@@ -32,7 +40,7 @@ describe('saving', () => {
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
-  test('only edited fields are sent, normalized', async () => {
+  it('only edited fields are sent, normalized', async () => {
     const { getUpdates } = await openReview();
 
     await enterText('Total', '¥1,234.5');
@@ -44,7 +52,7 @@ describe('saving', () => {
     ]);
   });
 
-  test('every invalid field shows its rule and nothing is sent', async () => {
+  it('every invalid field shows its rule and nothing is sent', async () => {
     const { getUpdates } = await openReview();
 
     await enterText('Invoice number', '1234567');
@@ -56,7 +64,7 @@ describe('saving', () => {
     expect(getUpdates()).toEqual([]);
   });
 
-  test('an error on the total clears when the tax is corrected', async () => {
+  it('an error on the total clears when the tax is corrected', async () => {
     await openReview({ amountExclTax: 10_000, taxAmount: 1_250 });
     await pressControl('Save');
     expect(screen.getByText(/must equal the total/)).toBeOnTheScreen();
@@ -66,7 +74,7 @@ describe('saving', () => {
     expect(screen.queryByText(/must equal the total/)).toBeNull();
   });
 
-  test('typed input survives a failed save', async () => {
+  it('typed input survives a failed save', async () => {
     const { backend, invoice } = await openReview();
     backend.rejectNextRequest(invoiceEndpoints.update, new ApiError('network_error'));
     await enterText('Seller', '上海云杉餐饮');
@@ -77,7 +85,7 @@ describe('saving', () => {
     expect(backend.getInvoice(invoice.id).sellerName).toBe('上海云杉餐饮');
   });
 
-  test("another device's change updates only the fields that are not being edited", async () => {
+  it("another device's change updates only the fields that are not being edited", async () => {
     const { backend, invoice } = await openReview();
     await enterText('Total', '200');
 
@@ -88,7 +96,7 @@ describe('saving', () => {
     expect(screen.getByLabelText('Seller')).toHaveDisplayValue('上海云杉餐饮');
   });
 
-  test('edits to a red invoice are stored on its draft', async () => {
+  it('edits to a red invoice are stored on its draft', async () => {
     const { getUpdates } = await openReview({ totalAmount: -11_300 });
 
     await enterText('Total', '-120');
@@ -97,7 +105,7 @@ describe('saving', () => {
     expect(getUpdates()).toEqual([{ totalAmount: -12_000, confirmedFields: [] }]);
   });
 
-  test('offline, Save and Verify are disabled with the reason', async () => {
+  it('offline, Save and Verify are disabled with the reason', async () => {
     await openReview({ status: 'saved' });
 
     setOnline(false);
@@ -112,7 +120,7 @@ describe('saving', () => {
 describe('warnings', () => {
   const ocrConfidence = { invoiceNumber: 0.5, totalAmount: 0.84, invoiceCode: 0.85 };
 
-  test('fields below the confidence threshold are highlighted', async () => {
+  it('fields below the confidence threshold are highlighted', async () => {
     await openReview({ ocrConfidence });
 
     expect(screen.getByText('2 fields to check')).toBeOnTheScreen();
@@ -122,7 +130,7 @@ describe('warnings', () => {
     ]);
   });
 
-  test('editing a field clears its warning', async () => {
+  it('editing a field clears its warning', async () => {
     await openReview({ ocrConfidence });
 
     await enterText('Total', '118');
@@ -130,7 +138,7 @@ describe('warnings', () => {
     expect(screen.getByText('1 field to check')).toBeOnTheScreen();
   });
 
-  test('a confirmation is saved, and remaining warnings do not block saving', async () => {
+  it('a confirmation is saved, and remaining warnings do not block saving', async () => {
     const { getUpdates } = await openReview({ ocrConfidence });
 
     await pressControl('Confirm Invoice number');
@@ -139,7 +147,7 @@ describe('warnings', () => {
     expect(getUpdates()).toEqual([{ status: 'saved', confirmedFields: ['invoiceNumber'] }]);
   });
 
-  test('a wrong tax ID check character is highlighted and still saves', async () => {
+  it('a wrong tax ID check character is highlighted and still saves', async () => {
     const { getUpdates } = await openReview();
 
     await enterText('Buyer tax ID', '91330106ma2aaaaa1o');
@@ -149,7 +157,22 @@ describe('warnings', () => {
     expect(getUpdates()).toMatchObject([{ buyerTaxId: '91330106MA2AAAAA1O' }]);
   });
 
-  test('a duplicate links to its original', async () => {
+  it('Next above the keyboard focuses the highlighted fields in turn', async () => {
+    const focusedLabels = [];
+    TextInput.prototype.focus.mockImplementation(function () {
+      focusedLabels.push(this.props['aria-label']);
+    });
+    setKeyboardVisible(true);
+    await openReview({ ocrConfidence });
+
+    await pressControl('Next');
+    await pressControl('Next');
+    await pressControl('Next');
+
+    expect(focusedLabels).toEqual(['Total', 'Invoice number', 'Total']);
+  });
+
+  it('a duplicate links to its original', async () => {
     const original = createInvoice();
     const { app } = await openReview({ duplicateOfId: original.id }, [original]);
 
@@ -160,7 +183,7 @@ describe('warnings', () => {
 });
 
 describe('fields', () => {
-  test('the sum line follows the typed amounts', async () => {
+  it('the sum line follows the typed amounts', async () => {
     await openReview({ amountExclTax: 10_000, taxAmount: 1_300 });
     expect(screen.getByText('¥100.00 + ¥13.00 = ¥113.00')).toBeOnTheScreen();
 
@@ -169,7 +192,7 @@ describe('fields', () => {
     expect(screen.getByText('Off by ¥0.50')).toBeOnTheScreen();
   });
 
-  test('a field that a type hides keeps its value', async () => {
+  it('a field that a type hides keeps its value', async () => {
     await openReview();
 
     await pressControl('Change type');
@@ -181,7 +204,21 @@ describe('fields', () => {
     expect(screen.getByLabelText('Invoice code')).toHaveDisplayValue('0110 0250 0104');
   });
 
-  test('the collapsed Trip group marks an invoice as passenger transport', async () => {
+  it("correcting a ticket's total also corrects a fare that was read from the same price", async () => {
+    const { getUpdates } = await openReview({
+      type: 'train',
+      totalAmount: 10_000,
+      fareAmount: 10_000,
+    });
+
+    await enterText('Total', '');
+    await enterText('Total', '109');
+    await pressControl('Save');
+
+    expect(getUpdates()).toMatchObject([{ totalAmount: 10_900, fareAmount: 10_900 }]);
+  });
+
+  it('the collapsed Trip group marks an invoice as passenger transport', async () => {
     const { getUpdates } = await openReview();
 
     await pressControl('Trip');
@@ -194,13 +231,13 @@ describe('fields', () => {
 });
 
 describe('actions', () => {
-  test('opening a mailed invoice clears its New mark', async () => {
+  it('opening a mailed invoice clears its New mark', async () => {
     const { getUpdates } = await openReview({ status: 'saved', isNew: true });
 
     expect(getUpdates()).toEqual([{ isNew: false }]);
   });
 
-  test('closing with edits asks first', async () => {
+  it('closing with edits asks first', async () => {
     const { app, invoice } = await openReview();
     await enterText('Total', '200');
 
@@ -213,7 +250,7 @@ describe('actions', () => {
     expect(app.getPathname()).toBe('/invoices');
   });
 
-  test('the Folder row moves the invoice', async () => {
+  it('the Folder row moves the invoice', async () => {
     const { backend, invoice, folder } = await openReview();
 
     await pressControl('Folder, Unfiled');
@@ -222,7 +259,7 @@ describe('actions', () => {
     expect(backend.getInvoice(invoice.id).folderId).toBe(folder.id);
   });
 
-  test('a confirmed deletion closes the screen even with edits', async () => {
+  it('a confirmed deletion closes the screen even with edits', async () => {
     const { backend } = await openReview();
     await enterText('Total', '200');
 

@@ -1,4 +1,4 @@
-import { KEY_FIELD_NAMES } from '@shipiao/domain';
+import { isVerifiable, KEY_FIELD_NAMES } from '@shipiao/domain';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -38,6 +38,7 @@ export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): Re
   const isSaved = invoice.status === 'saved';
   const needsReview = !isSaved && !staysDraft;
   const canSave = needsReview || hasEdits || confirmedFields.length > 0 || batch !== undefined;
+  const isVerifyBlocked = !batch && (needsReview || (isSaved && hasEdits)) && isVerifiable(invoice);
   const isFormVisible =
     isManualEntry || KEY_FIELD_NAMES.some((name) => name !== 'type' && invoice[name] !== null);
   const serverAction = {
@@ -100,6 +101,7 @@ export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): Re
           <ReviewFooter
             batch={batch}
             verifiableInvoice={isSaved && !hasEdits ? invoice : undefined}
+            note={isVerifyBlocked ? t('saveToVerify') : undefined}
             isDone={actions.hasSaved && !canSave}
             onSave={isFormVisible && canSave ? actions.submitForm : undefined}
             onSkip={() => void actions.skipStep()}

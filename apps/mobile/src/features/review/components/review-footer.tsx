@@ -18,6 +18,8 @@ interface ReviewFooterProps {
   batch: ReviewBatch | undefined;
   /** Omitted while the invoice is unsaved or has edits, which disables Verify. */
   verifiableInvoice?: Invoice;
+  /** Shown while online. */
+  note?: string;
   /** Replaces Save with Done. */
   isDone?: boolean;
   /** Omitted while there is nothing to save. */
@@ -28,6 +30,7 @@ interface ReviewFooterProps {
 export function ReviewFooter({
   batch,
   verifiableInvoice,
+  note,
   isDone,
   onSave,
   onSkip,
@@ -39,7 +42,7 @@ export function ReviewFooter({
   const batchSaveLabel = t(batch?.hasNextStep ? 'batch.saveAndNext' : 'batch.saveAndFinish');
 
   return (
-    <Footer note={isOnline ? undefined : tCommon('needsConnection')}>
+    <Footer note={isOnline ? note : tCommon('needsConnection')}>
       {verifiableInvoice && !batch ? (
         <VerifyButton invoice={verifiableInvoice} disabled={false} style={styles.secondary} />
       ) : (

@@ -6,12 +6,12 @@ import {
   type InvoiceType,
 } from '@shipiao/domain';
 
-export const FLAG_FIELD_NAMES = ['isPassengerTransport', 'isInternational', 'isRefundFee'] as const;
+const FLAG_FIELD_NAMES = ['isPassengerTransport', 'isInternational', 'isRefundFee'] as const;
 
 export type FlagFieldName = (typeof FLAG_FIELD_NAMES)[number];
 export type DateFieldName = 'issueDate' | 'travelDate';
 export type TextFieldName = Exclude<InvoiceFieldName, 'type' | FlagFieldName | DateFieldName>;
-export type FieldGroupName = 'key' | 'amounts' | 'parties' | 'trip';
+type FieldGroupName = 'key' | 'amounts' | 'parties' | 'trip';
 
 export interface FieldGroup {
   name: FieldGroupName;

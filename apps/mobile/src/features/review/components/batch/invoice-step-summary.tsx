@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { RowLabel } from '@/components/row-label';
+import { MARK_APPEARANCE } from '@/features/invoices/appearance';
 import { TypeTile } from '@/features/invoices/components/type-tile';
 import { invoiceTranslations } from '@/features/invoices/translations';
 import { useCachedImage } from '@/features/sync/hooks/use-server-files';
@@ -34,7 +35,7 @@ export function InvoiceStepSummary({ invoice }: { invoice: Invoice }): ReactElem
         {invoice.status === 'saved' ? (
           <Badge tone="success" icon="checkmark" label={t('batch.savedMark')} />
         ) : (
-          <Badge tone="neutral" icon="create-outline" label={tInvoice('marks.draft')} />
+          <Badge {...MARK_APPEARANCE.draft} label={tInvoice('marks.draft')} />
         )}
       </View>
     </>

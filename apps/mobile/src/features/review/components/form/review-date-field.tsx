@@ -1,5 +1,4 @@
 import { getBeijingDate } from '@shipiao/domain';
-import { useController } from 'react-hook-form';
 
 import { DateField } from '@/components/date-field';
 import { IconButton } from '@/components/icon-button';
@@ -7,6 +6,7 @@ import { commonTranslations, useTranslations } from '@/i18n';
 
 import { ConfirmFieldButton } from './confirm-field-button';
 import { useFieldTexts } from '../../hooks/use-field-texts';
+import { useFieldValue } from '../../hooks/use-field-value';
 import { useReviewContext } from '../../hooks/use-review-context';
 import { isTicketType, type DateFieldName } from '../../model/field-groups';
 import { reviewTranslations } from '../../translations';
@@ -16,9 +16,9 @@ import type { ReactElement } from 'react';
 export function ReviewDateField({ name }: { name: DateFieldName }): ReactElement {
   const t = useTranslations(reviewTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const { form, fields, invoice, setActiveField, confirmField } = useReviewContext();
+  const { fields, invoice, setActiveField, confirmField } = useReviewContext();
   const texts = useFieldTexts(name);
-  const { value, onChange: setValue } = useController({ control: form.control, name }).field;
+  const [value, setValue] = useFieldValue(name);
   const isIssueDate = name === 'issueDate';
   const isUndatedTicket = isIssueDate && invoice.issueDate === null && isTicketType(fields.type);
 

@@ -1,5 +1,4 @@
 import { isRedInvoice } from '@shipiao/domain';
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/text';
@@ -9,6 +8,7 @@ import { SPACING } from '@/theme';
 import { ConfirmFieldButton } from './confirm-field-button';
 import { getTextInputProps } from './text-input-props';
 import { useFieldTexts } from '../../hooks/use-field-texts';
+import { useFieldValue } from '../../hooks/use-field-value';
 import { useReviewContext } from '../../hooks/use-review-context';
 import {
   formatLengthCounter,
@@ -20,9 +20,9 @@ import type { TextFieldName } from '../../model/field-groups';
 import type { ReactElement } from 'react';
 
 export function ReviewTextField({ name }: { name: TextFieldName }): ReactElement {
-  const { form, fields, invoice, setActiveField, registerInput } = useReviewContext();
+  const { fields, invoice, setActiveField, registerInput } = useReviewContext();
   const texts = useFieldTexts(name);
-  const { value, onChange: setValue } = useController({ control: form.control, name }).field;
+  const [value, setValue] = useFieldValue(name);
   const isGrouped = name === 'invoiceCode' || name === 'invoiceNumber';
 
   const unit = name === 'taxRate' && (
