@@ -15,7 +15,7 @@ function stubRedirect(params) {
   });
 }
 
-test("Apple receives the nonce's hash and the server's callback", async () => {
+it("Apple receives the nonce's hash and the server's callback", async () => {
   stubRedirect({ id_token: 'token', code: 'code' });
 
   const credential = await requestAppleCredential(SETTINGS);
@@ -31,19 +31,19 @@ test("Apple receives the nonce's hash and the server's callback", async () => {
   });
 });
 
-test('a redirect with another state is rejected', async () => {
+it('a redirect with another state is rejected', async () => {
   stubRedirect({ id_token: 'token', state: 'other' });
 
   await expect(requestAppleCredential(SETTINGS)).rejects.toThrow('state_mismatch');
 });
 
-test("Cancel on Apple's page is not an error", async () => {
+it("Cancel on Apple's page is not an error", async () => {
   stubRedirect({ error: 'user_cancelled_authorize' });
 
   await expect(requestAppleCredential(SETTINGS)).resolves.toBeNull();
 });
 
-test('closing the browser is not an error', async () => {
+it('closing the browser is not an error', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
 
   await expect(requestAppleCredential(SETTINGS)).resolves.toBeNull();

@@ -3,7 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { clearSharedPayloads, getResolvedSharedPayloadsAsync } from 'expo-sharing';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
 import { Linking } from 'react-native';
 
 import { ApiError } from '@/services/api/api-error';
@@ -59,7 +63,7 @@ function getRecognitionBodies() {
 }
 
 describe('capture', () => {
-  test('a photo is recognized into the target folder and opens in Review', async () => {
+  it('a photo is recognized into the target folder and opens in Review', async () => {
     const folder = backend.putFolder(createFolder());
     await renderApp({ backend, url: `/capture?folderId=${folder.id}` });
 
@@ -69,7 +73,7 @@ describe('capture', () => {
     expect(backend.getInvoices()).toMatchObject([{ source: 'camera', folderId: folder.id }]);
   });
 
-  test('a full batch disables the shutter and says why', async () => {
+  it('a full batch disables the shutter and says why', async () => {
     await renderApp({ backend, url: '/capture' });
     await pressControl('Batch', 'radio');
 
@@ -80,7 +84,7 @@ describe('capture', () => {
     expect(screen.getByText(/Tap Done/)).toBeOnTheScreen();
   });
 
-  test('a retake replaces the photo at its position', async () => {
+  it('a retake replaces the photo at its position', async () => {
     await renderApp({ backend, url: '/capture' });
     await pressControl('Batch', 'radio');
     await chooseGalleryPhotos(2);
@@ -93,7 +97,7 @@ describe('capture', () => {
     expect(getRecognitionBodies()).toMatchObject([{ source: 'camera' }, { source: 'gallery' }]);
   });
 
-  test('closing with photos in the tray asks first', async () => {
+  it('closing with photos in the tray asks first', async () => {
     await renderApp({ backend, url: '/capture' });
     await pressControl('Batch', 'radio');
     await pressControl('Take photo');
@@ -103,7 +107,7 @@ describe('capture', () => {
     expect(screen.getByText('Discard 1 photo?')).toBeOnTheScreen();
   });
 
-  test('a denied camera links to Settings', async () => {
+  it('a denied camera links to Settings', async () => {
     setCameraState('denied');
     await renderApp({ backend, url: '/capture' });
 
@@ -112,7 +116,7 @@ describe('capture', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  test('a camera that fails to start falls back to the system camera', async () => {
+  it('a camera that fails to start falls back to the system camera', async () => {
     setCameraState('broken');
     launchCameraAsync.mockResolvedValueOnce(createPickerResult(1));
     await renderApp({ backend, url: '/capture' });
@@ -122,7 +126,7 @@ describe('capture', () => {
     expect(backend.getInvoices()).toMatchObject([{ source: 'camera' }]);
   });
 
-  test('retaking a photo from which nothing was read deletes its draft', async () => {
+  it('retaking a photo from which nothing was read deletes its draft', async () => {
     const emptyFields = {
       invoiceCode: null,
       invoiceNumber: null,
@@ -140,7 +144,7 @@ describe('capture', () => {
 });
 
 describe('batch review', () => {
-  test('steps through the invoices of one file and reports the result', async () => {
+  it('steps through the invoices of one file and reports the result', async () => {
     backend.handle(invoiceEndpoints.recognize, () => ({
       invoices: [1, 2, 3].map(() => backend.putInvoice(createInvoice({ status: 'draft' }))),
     }));
@@ -154,7 +158,7 @@ describe('batch review', () => {
     expect(await screen.findByText('2 saved, 1 left as a draft')).toBeOnTheScreen();
   });
 
-  test('the chosen folder carries forward', async () => {
+  it('the chosen folder carries forward', async () => {
     const folder = backend.putFolder(createFolder());
     await importFiles(createAsset(), createAsset());
 
@@ -171,7 +175,7 @@ describe('batch review', () => {
 });
 
 describe('incoming shares', () => {
-  test('acceptance 7: a shared PDF opens as a draft with a previewable original', async () => {
+  it('acceptance 7: a shared PDF opens as a draft with a previewable original', async () => {
     const draft = createInvoice({ status: 'draft', originalFormat: 'pdf', originalFileKey: 'key' });
     backend.handle(invoiceEndpoints.recognize, () => ({ invoices: [backend.putInvoice(draft)] }));
     stubSharedPdf();
@@ -184,7 +188,7 @@ describe('incoming shares', () => {
     expect((await screen.findByLabelText('Original')).props.source.uri).toMatch(/^file:.*\.pdf$/);
   });
 
-  test('acceptance 7: a file shared again is rejected and leads to the first import', async () => {
+  it('acceptance 7: a file shared again is rejected and leads to the first import', async () => {
     const { id: invoiceId } = backend.putInvoice(createInvoice());
     backend.rejectNextRequest(
       invoiceEndpoints.recognize,
@@ -202,13 +206,22 @@ describe('incoming shares', () => {
     expect(screen.queryByText('Already imported')).toBeNull();
   });
 
-  test('a file opened with the app is uploaded under its name', async () => {
+  it('a file opened with the app is uploaded under its name', async () => {
     await renderApp({ backend, launchUrl: createDeviceFile('车票 1.ofd') });
 
     expect(backend.uploadedFiles).toMatchObject([{ name: '车票 1.ofd' }]);
   });
 
-  test('a file shared while signed out is imported after sign-in', async () => {
+  it('a shared link is explained and never requested', async () => {
+    getSharedPayloads.mockReturnValueOnce([{ shareType: 'url', value: 'https://example.com' }]);
+
+    await renderApp({ backend, launchUrl: SHARE_URL });
+
+    expect(await screen.findByText(/^No file was shared/)).toBeOnTheScreen();
+    expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+  });
+
+  it('a file shared while signed out is imported after sign-in', async () => {
     stubSharedPdf();
     await renderApp({ backend, launchUrl: SHARE_URL, isSignedIn: false });
     expect(screen.getByText(/1 shared file will be imported/)).toBeOnTheScreen();
@@ -221,7 +234,7 @@ describe('incoming shares', () => {
 });
 
 describe('upload queue', () => {
-  test('a photo taken offline waits and is sent after reconnecting', async () => {
+  it('a photo taken offline waits and is sent after reconnecting', async () => {
     await renderApp({ backend, url: '/capture' });
     setOnline(false);
 
@@ -233,14 +246,35 @@ describe('upload queue', () => {
     expect(await screen.findByText('¥113.00')).toBeOnTheScreen();
   });
 
-  test('an oversized file fails alone, without being uploaded', async () => {
+  it('a HEIC photo is converted to JPEG and a PNG is sent unchanged', async () => {
+    await importFiles(
+      { ...createAsset('receipt.heic'), mimeType: 'image/heic' },
+      { ...createAsset('screenshot.png'), mimeType: 'image/png' },
+    );
+
+    expect(backend.uploadedFiles).toMatchObject([
+      { name: 'receipt.jpg' },
+      { name: 'screenshot.png' },
+    ]);
+  });
+
+  it('no copy of a file stays on the device after it is recognized', async () => {
+    const asset = createAsset();
+
+    await importFiles(asset);
+
+    expect(new File(asset.uri).exists).toBe(false);
+    expect(new File(backend.uploadedFiles[0].uri).exists).toBe(false);
+  });
+
+  it('an oversized file fails alone, without being uploaded', async () => {
     await importFiles(createAsset('scan.pdf', new Uint8Array(MAX_UPLOAD_BYTES + 1)), createAsset());
 
     expect(screen.getByText(/20 MB/)).toBeOnTheScreen();
     expect(backend.uploadedFiles).toMatchObject([{ name: 'invoice.ofd' }]);
   });
 
-  test('a file that is no invoice can be added anyway', async () => {
+  it('a file that is no invoice can be added anyway', async () => {
     backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('no_invoice'));
     await importFiles(createAsset());
 
@@ -252,7 +286,7 @@ describe('upload queue', () => {
     });
   });
 
-  test('a busy server is not asked again before Retry-After', async () => {
+  it('a busy server is not asked again before Retry-After', async () => {
     backend.rejectNextRequest(
       invoiceEndpoints.recognize,
       new ApiError('server_busy', { retryAfterMs: 8_000 }),
@@ -266,7 +300,7 @@ describe('upload queue', () => {
     expect(backend.getInvoices()).toHaveLength(1);
   });
 
-  test('a file whose upload expired on the server is sent again', async () => {
+  it('a file whose upload expired on the server is sent again', async () => {
     backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('internal_error'));
     await importFiles(createAsset());
     backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('not_found'));
@@ -276,7 +310,7 @@ describe('upload queue', () => {
     expect(backend.getInvoices()).toMatchObject([{ imageFileKey: 'upload-2' }]);
   });
 
-  test('a file that could not be stored can be retried', async () => {
+  it('a file that could not be stored can be retried', async () => {
     jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'));
     await importFiles(createAsset());
 
@@ -285,7 +319,21 @@ describe('upload queue', () => {
     expect(backend.getInvoices()).toHaveLength(1);
   });
 
-  test('after an expired session, an item is sent for its own user only', async () => {
+  it('signing out warns before it deletes an unsent item', async () => {
+    backend.isReachable = false;
+    (await importFiles(createAsset())).unmount();
+    await renderApp({ backend, url: '/settings' });
+
+    await pressControl('Sign out');
+    expect(screen.getByText(/^1 photo or file has not been uploaded/)).toBeOnTheScreen();
+    await pressControl('Sign out');
+
+    backend.isReachable = true;
+    await pressControl('Sign in with Apple');
+    expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
+  });
+
+  it('after an expired session, an item is sent for its own user only', async () => {
     backend.rejectNextRequest(invoiceEndpoints.recognize, new ApiError('unauthorized'));
     (await importFiles(createAsset())).unmount();
     const otherBackend = createInMemoryBackend({ user: createUser({ id: 'other-user' }) });

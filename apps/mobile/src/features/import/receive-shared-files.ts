@@ -5,7 +5,11 @@ import {
   getSharedPayloads,
 } from 'expo-sharing';
 
+import { showToast } from '@/components/toast';
 import { startUploadBatch } from '@/features/uploads/start-upload-batch';
+import { getTranslator } from '@/i18n';
+
+import { importTranslations } from './translations';
 
 import type { IncomingFile } from '@/features/uploads/upload-item';
 
@@ -14,12 +18,16 @@ const FILE_URL_PATTERN = /^(?:file|content):/;
 
 async function readShareSheetFiles(): Promise<IncomingFile[]> {
   // Resolving a shared link would make the phone request it.
-  if (getSharedPayloads().some(({ shareType }) => shareType === 'url')) return [];
-
-  const payloads = await getResolvedSharedPayloadsAsync();
-  return payloads.flatMap(({ contentUri: uri, originalName, contentMimeType: mimeType }) =>
-    uri ? [{ uri, name: originalName ?? new File(uri).name, mimeType, source: 'share' }] : [],
+  const hasLink = getSharedPayloads().some(({ shareType }) => shareType === 'url');
+  const payloads = hasLink ? [] : await getResolvedSharedPayloadsAsync();
+  const files = payloads.flatMap<IncomingFile>(
+    ({ contentUri: uri, originalName, contentMimeType: mimeType }) =>
+      uri ? { uri, name: originalName ?? new File(uri).name, mimeType, source: 'share' } : [],
   );
+  if (files.length === 0) {
+    showToast({ tone: 'danger', message: getTranslator(importTranslations)('noSharedFile') });
+  }
+  return files;
 }
 
 async function readOpenedFile(uri: string): Promise<IncomingFile[]> {

@@ -8,6 +8,7 @@ export const importTranslations = defineTranslations('import', {
       'PDF, OFD, XML, ZIP or images, up to {{megabytes}} MB each. Originals are archived unchanged.',
     chooseFiles: 'Choose files',
     targetFolder: 'Into {{name}}',
+    noSharedFile: 'No file was shared. Download the invoice first, then share its file.',
     otherApps: 'From other apps',
     sources: {
       mail: { title: 'Mail', steps: 'Open the attachment, tap Share, then choose Shipiao.' },
@@ -29,6 +30,7 @@ export const importTranslations = defineTranslations('import', {
     formats: '支持 PDF、OFD、XML、ZIP 和图片，单个文件不超过 {{megabytes}} MB，原件原样归档。',
     chooseFiles: '选择文件',
     targetFolder: '存入“{{name}}”',
+    noSharedFile: '分享的内容中没有文件，请先下载发票，再分享发票文件。',
     otherApps: '从其他应用导入',
     sources: {
       mail: { title: '邮件', steps: '打开附件，点“分享”，选择拾票。' },

@@ -1,8 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import { getUploadWidth } from './photo-size';
-
-const JPEG_QUALITY = 0.85;
+import { getUploadWidth, UPLOAD_JPEG_QUALITY } from './photo-size';
 
 /** Converts an image, including HEIC, to an upright JPEG of upload size and returns its URI. */
 export async function compressPhoto(uri: string): Promise<string> {
@@ -16,7 +14,7 @@ export async function compressPhoto(uri: string): Promise<string> {
       image = await context.resize({ width }).renderAsync();
       fullSizeImage.release();
     }
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: UPLOAD_JPEG_QUALITY })).uri;
   } finally {
     // A decoded photo holds about 50 MB of native memory until it is released.
     image?.release();

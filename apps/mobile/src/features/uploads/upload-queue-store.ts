@@ -51,6 +51,15 @@ export function updateUploadItem(itemId: string, changes: Partial<UploadItem>): 
   }));
 }
 
+/** Gives `userId` the files that were shared while no one was signed in. */
+export function assignUnownedItems(userId: string): void {
+  const { items } = useUploadQueueStore.getState();
+  if (items.every((item) => item.userId !== null)) return;
+  useUploadQueueStore.setState({
+    items: items.map((item) => ({ ...item, userId: item.userId ?? userId })),
+  });
+}
+
 export async function removeUploadItem(itemId: string): Promise<void> {
   useUploadQueueStore.setState(({ items }) => ({
     items: items.filter((item) => item.id !== itemId),

@@ -5,7 +5,7 @@ import { uploadStorage } from '@/storage/file-storage';
 
 import { getRetryDelayMs } from './retry-delay';
 import { sendUploadItem, type RecognitionResult } from './send-upload-item';
-import { updateUploadItem, useUploadQueueStore } from './upload-queue-store';
+import { assignUnownedItems, updateUploadItem, useUploadQueueStore } from './upload-queue-store';
 
 import type { UploadItem, UploadState } from './upload-item';
 import type { ApiClient } from '@/services/api/api-client';
@@ -67,6 +67,7 @@ export class UploadWorker {
 
   /** Starts at most one attempt. Its state change calls this method again for the next one. */
   private scheduleAttempts(): void {
+    assignUnownedItems(this.options.userId);
     const { items } = useUploadQueueStore.getState();
     for (const itemId of this.attempts.keys()) {
       if (!items.some((item) => item.id === itemId)) this.abortAttempt(itemId);
@@ -75,19 +76,17 @@ export class UploadWorker {
 
     const nextItem = items.find(
       ({ id, state, userId }) =>
-        state.status === 'queued' &&
-        (userId === this.options.userId || userId === null) &&
-        !this.attempts.has(id),
+        state.status === 'queued' && userId === this.options.userId && !this.attempts.has(id),
     );
     if (nextItem) void this.runAttempt(nextItem);
   }
 
   private async runAttempt(item: UploadItem): Promise<void> {
-    const { api, userId, onRecognized } = this.options;
+    const { api, onRecognized } = this.options;
     const controller = new AbortController();
     const { signal } = controller;
     const onStateChange = (state: UploadState): void => {
-      if (!signal.aborted) updateUploadItem(item.id, { state, userId });
+      if (!signal.aborted) updateUploadItem(item.id, { state });
     };
 
     this.attempts.set(item.id, controller);

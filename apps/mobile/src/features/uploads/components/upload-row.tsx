@@ -5,7 +5,7 @@ import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { createStyles, SPACING, useTheme } from '@/theme';
+import { createStyles, SPACING, useLayout, useTheme } from '@/theme';
 
 import { UploadFailureActions } from './upload-failure-actions';
 import { UploadProgressBar } from './upload-progress-bar';
@@ -18,6 +18,7 @@ import type { ReactElement } from 'react';
 export function UploadRow({ item }: { item: UploadItem }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const { title, label, tone, icon } = useUploadDescription(item);
   const { state } = item;
   const hasFailed = state.status === 'failed';
@@ -29,8 +30,8 @@ export function UploadRow({ item }: { item: UploadItem }): ReactElement {
   };
 
   return (
-    <Card style={styles.card} {...pressProps}>
-      <View style={styles.summary}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]} {...pressProps}>
+      <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
         <UploadThumbnail item={item} />
         <View style={styles.text}>
           <Text variant="bodyMedium" numberOfLines={1} ellipsizeMode="middle">
@@ -65,7 +66,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,
   },
+  narrowCard: { paddingHorizontal: SPACING.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  narrowSummary: { gap: SPACING.sm },
   text: { flex: 1, gap: SPACING.xs },
   status: { flexDirection: 'row', gap: SPACING.xs },
   reason: { flex: 1 },
