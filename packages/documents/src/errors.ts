@@ -1,4 +1,4 @@
-export type DocumentErrorCode =
+type DocumentErrorCode =
   | 'empty_file'
   | 'unsupported_format'
   | 'corrupt_file'

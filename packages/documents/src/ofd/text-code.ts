@@ -24,7 +24,7 @@ function getDefaultAdvance(character: string, { emWidth, isMonospaced }: FontMet
 }
 
 /** Expands DeltaX or DeltaY, in which "g 3 1.5" means three steps of 1.5, to `maxCount` steps. */
-export function expandDeltas(text: string | null, maxCount: number): number[] {
+function expandDeltas(text: string | null, maxCount: number): number[] {
   const tokens = splitTokens(text).values();
   const deltas: number[] = [];
   for (const token of tokens) {
