@@ -32,26 +32,20 @@ export interface RegionOptions {
   /** Maps the region's darkest ink to black and its paper to white. */
   normalizeContrast?: boolean;
   /**
-   * Joins broken strokes: `blur` smooths them and `thicken` also dilates the ink. `dotMatrix` blurs
-   * more, normalizes contrast and darkens the result, which turns slashed zeros into plain ones.
+   * Joins broken strokes. `blur` smooths them; `dotMatrix` blurs more, normalizes contrast and
+   * darkens the result, which turns slashed zeros into plain ones.
    */
-  strokeFilter?: 'blur' | 'thicken' | 'dotMatrix';
+  strokeFilter?: 'blur' | 'dotMatrix';
   /** The line's height in the recognizer's input. 32 takes a third less time than the default 48. */
   inputHeight?: 32 | 48;
   /** Horizontal stretch of the line. About 1.4 separates repeated digits. */
   widthScale?: number;
 }
 
-/** A recognized line with the model output behind it. Its methods run no inference. */
+/** A recognized line with the model output behind it. */
 export interface RecognizedLine extends TextLine {
-  /** Decodes the line again, allowing only the characters in `alphabet`. */
+  /** Decodes the line again, allowing only the characters in `alphabet`. Runs no inference. */
   decodeWithAlphabet(alphabet: string): TextLine;
-  /**
-   * Returns the natural log of the probability that the line contains `text`, ignoring spaces and
-   * character width. Only differences between texts of equal length are meaningful, unless
-   * `isWholeLine` requires the line to contain nothing else.
-   */
-  scoreText(text: string, options?: { isWholeLine?: boolean }): number;
 }
 
 /** Recognizes parts of a photographed page again. Boxes are in `PageContent` coordinates. */

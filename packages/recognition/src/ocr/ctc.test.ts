@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createVocabulary, decodeGreedy } from './ctc';
+import { createVocabulary, decodeGreedy, decodeWithAlphabet } from './ctc';
 
 const vocabulary = createVocabulary(['0', '8']);
 
@@ -23,4 +23,11 @@ test('a symbol is positioned at the middle of its steps', () => {
 
 test('a symbol has the highest probability of its steps', () => {
   expect(decodePath('88', [0.375, 0.75])).toMatchObject([{ confidence: 0.75 }]);
+});
+
+test('an alphabet replaces a symbol with its most probable member, at that probability', () => {
+  const probabilities = Float32Array.from([0.125, 0.25, 0.625, 0, 1, 0, 0, 0]);
+  expect(decodeWithAlphabet({ probabilities, vocabulary }, '0')).toMatchObject([
+    { text: '0', confidence: 0.25 },
+  ]);
 });

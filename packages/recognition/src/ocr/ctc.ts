@@ -25,8 +25,6 @@ interface Prediction {
 
 const BLANK = '';
 const SPACE = ' ';
-/** Keeps the score of a text finite when the model rules out one of its characters. */
-const MIN_PROBABILITY = 1e-7;
 
 /** PP-OCR's classes are the CTC blank, the dictionary's entries and a space. */
 export function createVocabulary(dictionaryEntries: readonly string[]): Vocabulary {
@@ -116,35 +114,4 @@ export function decodeWithAlphabet(output: CtcOutput, alphabet: string): Decoded
     return best;
   });
   return collapsePredictions(predictions);
-}
-
-/**
- * Returns the log probability of `text` by the CTC forward algorithm. Unless `isWholeLine`, the
- * text may start and end at any step, and the best such span counts.
- */
-export function scoreText(output: CtcOutput, text: string, isWholeLine: boolean): number {
-  const { vocabulary } = output;
-  const separatorClasses = getSeparatorClasses(vocabulary);
-  const states = [BLANK, ...[...text.replaceAll(SPACE, '')].flatMap((symbol) => [symbol, BLANK])];
-  const stateClasses = states.map((symbol) =>
-    symbol === BLANK ? separatorClasses : getClasses(vocabulary, symbol),
-  );
-  let forward: number[] = states.map((_, stateIndex) => (stateIndex === 0 ? 1 : 0));
-  let probability = 0;
-  for (const step of splitSteps(output)) {
-    const previous = forward;
-    // Every path that is not already emitting the first symbol may start the text here.
-    if (!isWholeLine) previous[0] = Math.max(0, 1 - (previous[1] ?? 0));
-    forward = stateClasses.map((classes, index) => {
-      const canSkipBlank = states[index] !== states[index - 2];
-      const incoming =
-        (previous[index] ?? 0) +
-        (previous[index - 1] ?? 0) +
-        (canSkipBlank ? (previous[index - 2] ?? 0) : 0);
-      return incoming * Math.max(sumProbabilities(step, classes), MIN_PROBABILITY);
-    });
-    const endProbability = (forward.at(-1) ?? 0) + (forward.at(-2) ?? 0);
-    probability = isWholeLine ? endProbability : Math.max(probability, endProbability);
-  }
-  return Math.log(Math.max(probability, Number.MIN_VALUE));
 }

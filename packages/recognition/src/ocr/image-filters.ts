@@ -59,24 +59,19 @@ function selectChannel(
   return getPlane(image, PLANE_INDEXES[channel]);
 }
 
-/** Replaces each pixel with the mean or the minimum of its 3 x 3 neighborhood, in place. */
-function filterPlane(
-  plane: Float32Array,
-  { width, height }: Size,
-  operation: 'mean' | 'minimum',
-): void {
-  const isMean = operation === 'mean';
-  const filterRun = (start: number, step: number, length: number): void => {
+/** Replaces each pixel with the mean of its 3 x 3 neighborhood, in place. */
+function blurPlane(plane: Float32Array, { width, height }: Size): void {
+  const blurRun = (start: number, step: number, length: number): void => {
     let previous = plane[start] ?? 0;
     for (let index = start + step; index < start + (length - 1) * step; index += step) {
       const current = plane[index] ?? 0;
       const next = plane[index + step] ?? 0;
-      plane[index] = isMean ? (previous + current + next) / 3 : Math.min(previous, current, next);
+      plane[index] = (previous + current + next) / 3;
       previous = current;
     }
   };
-  for (let row = 0; row < height; row++) filterRun(row * width, 1, width);
-  for (let column = 0; column < width; column++) filterRun(column, width, height);
+  for (let row = 0; row < height; row++) blurRun(row * width, 1, width);
+  for (let column = 0; column < width; column++) blurRun(column, width, height);
 }
 
 /** Applies a gamma of 2, which restores the weight of strokes that blurring made gray. */
@@ -99,8 +94,7 @@ export function applyFilters(image: PlanarImage, options: RegionOptions): void {
   const planes = Object.values(PLANE_INDEXES).map((index) => getPlane(image, index));
   const selectedPlane = channel && selectChannel(image, channel);
   for (const plane of selectedPlane ? [selectedPlane] : planes) {
-    if (strokeFilter === 'thicken') filterPlane(plane, image, 'minimum');
-    for (let count = 0; count < blurCount; count++) filterPlane(plane, image, 'mean');
+    for (let count = 0; count < blurCount; count++) blurPlane(plane, image);
   }
   if (selectedPlane) for (const plane of planes) plane.set(selectedPlane);
   if (normalizeContrast || isDotMatrix) stretchContrast(image, REGION_LEVELS);

@@ -1,4 +1,4 @@
-import { decodeGreedy, decodeWithAlphabet, scoreText, type DecodedSymbol } from './ctc';
+import { decodeGreedy, decodeWithAlphabet, type DecodedSymbol } from './ctc';
 import { applyFilters } from './image-filters';
 import { sampleBox } from './image-sampler';
 import { toLocalRect, type OrientedBox } from './oriented-box';
@@ -68,6 +68,5 @@ export async function recognizeBox(
   return {
     ...createTextLine(decodeGreedy(output), rect),
     decodeWithAlphabet: (alphabet) => createTextLine(decodeWithAlphabet(output, alphabet), rect),
-    scoreText: (text, { isWholeLine = false } = {}) => scoreText(output, text, isWholeLine),
   };
 }

@@ -3,7 +3,7 @@ import { toImageBox, toLocalRect, type OrientedBox } from './oriented-box';
 import { alignDetection, detectText } from './text-detector';
 
 import type { OcrModels } from './models';
-import type { RecognizedLine, RegionReader } from '../page-content';
+import type { RecognizedLine, RegionOptions, RegionReader } from '../page-content';
 import type { Point, RasterImage, Rect } from '@shipiao/documents';
 
 export type AreaPredicate = (imagePoint: Point) => boolean;
