@@ -1,5 +1,6 @@
+import { groupBy } from '@shipiao/domain';
+
 import { createInvoiceBaseName, EXPORT_TITLES } from './file-names';
-import { groupBy } from '../collections';
 import { listOriginalFiles } from '../invoices/invoice-files';
 import { getCertificateFileKeys } from '../verification/record-repository';
 

@@ -72,9 +72,9 @@ export function createFormPage(document: ReimbursementDocument): Content {
     { text: '费用报销单', style: 'title' },
     {
       columns: [
-        { text: `报销单号：${document.reimbursementNumber}`, width: 'auto' },
-        { text: `填报日期：${document.date}`, alignment: 'center' },
-        { text: `附单据 ${document.invoices.length} 张`, width: 'auto' },
+        { text: `报销单号：${document.reimbursementNumber}`, width: '45%' },
+        { text: `填报日期：${document.date}` },
+        { text: `附单据 ${document.invoices.length} 张`, alignment: 'right' },
       ],
       style: 'caption',
     },

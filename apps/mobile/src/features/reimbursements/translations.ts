@@ -58,7 +58,7 @@ export const reimbursementTranslations = defineTranslations('reimbursements', {
       message: 'The claim and the amounts of its invoices can’t be changed or deleted afterwards.',
     },
     confirmDelete: {
-      title: 'Delete {{title}}?',
+      title: 'Delete “{{title}}”?',
       message: 'Its invoices are kept, and can be claimed again.',
     },
     confirmReset: {

@@ -1,13 +1,12 @@
+import { groupBy, type Exclusion, type Invoice } from '@shipiao/domain';
 import { router } from 'expo-router';
 
 import { Sheet } from '@/components/sheet';
-import { groupBy } from '@/features/invoices/model/collections';
 import { useTranslations } from '@/i18n';
 
 import { ExclusionGroup } from './exclusion-group';
 import { exportTranslations, type ExclusionReason } from '../translations';
 
-import type { Exclusion, Invoice } from '@shipiao/domain';
 import type { ReactNode } from 'react';
 
 interface ExclusionSheetProps {

@@ -1,6 +1,7 @@
+import { groupBy, type Invoice } from '@shipiao/domain';
+
 import { useFolders } from '@/features/folders/hooks/use-folders';
 import { folderTranslations } from '@/features/folders/translations';
-import { groupBy } from '@/features/invoices/model/collections';
 import { useInvoices } from '@/features/sync/hooks/use-invoices';
 import { useTranslations } from '@/i18n';
 
@@ -8,7 +9,6 @@ import { filterByInvoiceSet, type InvoiceSet } from '../invoice-set-store';
 import { exportTranslations } from '../translations';
 
 import type { IconName } from '@/components/icon';
-import type { Invoice } from '@shipiao/domain';
 
 export const ALL_INVOICES_SCOPE_ID = 'all';
 
