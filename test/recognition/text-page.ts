@@ -69,11 +69,7 @@ function createRecognizedLine(characters: TextCharacter[], box: Rect): Recognize
     characters,
     box,
   };
-  return {
-    ...line,
-    decodeWithAlphabet: () => line,
-    scoreText: (text) => (line.text.includes(text) ? 0 : -Infinity),
-  };
+  return { ...line, decodeWithAlphabet: () => line };
 }
 
 /** Creates a reader that returns the text of `page`, and records the boxes it was asked for. */

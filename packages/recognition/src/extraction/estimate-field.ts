@@ -17,7 +17,7 @@ const AGREEMENT_ODDS_FACTOR = 10;
 const DISSENT_ODDS = 0.5;
 
 /** Everything that is known about one field. */
-export interface FieldEvidence {
+interface FieldEvidence {
   isExact: boolean;
   candidates: readonly Candidate[];
   /** Values from QR payloads. */

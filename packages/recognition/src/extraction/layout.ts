@@ -47,12 +47,12 @@ export interface CrossCheckContext {
 }
 
 /** A value computed from other fields. It is never trusted unless a candidate agrees. */
-export interface Derivation extends Estimate {
+interface Derivation extends Estimate {
   field: string;
 }
 
 /** Multiplies the odds of a value: above 1 confirms it, below 1 makes it implausible. */
-export interface OddsAdjustment {
+interface OddsAdjustment {
   field: string;
   value: FieldValue;
   oddsFactor: number;

@@ -11,7 +11,7 @@ const SEARCH_REGION_WIDTH = 14;
 const MAX_SINGLE_LINE_HEIGHT = 1.6;
 const UNCONFIRMED_WEIGHT = 0.84;
 
-export function createCandidate<Value>(
+function createCandidate<Value>(
   page: TextPage,
   match: TextMatch,
   format: ValueFormat<Value>,

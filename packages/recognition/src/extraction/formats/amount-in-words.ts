@@ -33,7 +33,8 @@ const NUMERAL_BY_LOOKALIKE = new Map(
 );
 
 const NUMERAL_CLASS = `[${NUMERALS}${[...NUMERAL_BY_LOOKALIKE.keys()].join('')}]`;
-const NUMERAL_RUN = `(?=${NUMERAL_CLASS}*[${DIGITS}拾佰仟])(?=.\\p{Script=Han}?${NUMERAL_CLASS})${NUMERAL_CLASS}+`;
+// Lookalikes also occur in ordinary words, so a run needs one true numeral and a second character.
+const NUMERAL_RUN = `(?=${NUMERAL_CLASS}{0,8}[${DIGITS}拾佰仟])(?=.\\p{Script=Han}?${NUMERAL_CLASS})${NUMERAL_CLASS}+`;
 // The match spans a misrecognized numeral, since the text after it may be a valid amount by itself.
 const MISRECOGNIZED_NUMERAL = String.raw`(?<![整正分])(?!${NUMERAL_CLASS})\p{Script=Han}(?=[${NUMERALS}])`;
 const AMOUNT_GRAMMAR = new RegExp(`^(?:(.+)圆)?零?(?:([${DIGITS}])角)?(?:零?([${DIGITS}])分)?整?$`);
@@ -48,7 +49,7 @@ function normalizeNumerals(text: string): string {
     numerals
       .join('')
       // 任 stands for 仟 after a digit and for 伍 elsewhere.
-      .replace(/(?<=[壹贰叁肆伍陆柒捌玖])伍/g, '仟')
+      .replace(/([壹贰叁肆伍陆柒捌玖])伍/g, '$1仟')
       // Only 圆 fits between the integer and 整 or the tenths.
       .replace(/(?<=.)[^零壹贰叁肆伍陆柒捌玖拾佰仟万亿圆角分](?<!圆.)(?=整|.角)/, '圆')
   );

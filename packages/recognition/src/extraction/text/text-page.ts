@@ -83,14 +83,24 @@ function findMatches(rows: IndexedText[], pattern: RegExp): TextMatch[] {
   );
 }
 
+// Layouts share most patterns, and every layout's markers run on every page.
+const matchCaches = new WeakMap<IndexedText[], Map<RegExp, TextMatch[]>>();
+
+function findCachedMatches(rows: IndexedText[], pattern: RegExp): TextMatch[] {
+  const cache = matchCaches.get(rows) ?? new Map<RegExp, TextMatch[]>();
+  const matches = cache.get(pattern) ?? findMatches(rows, pattern);
+  matchCaches.set(rows, cache.set(pattern, matches));
+  return [...matches];
+}
+
 /** Finds `pattern` in the rows with their separators, from top to bottom. */
 export function findText(page: TextPage, pattern: RegExp): TextMatch[] {
-  return findMatches(page.rows, pattern);
+  return findCachedMatches(page.rows, pattern);
 }
 
 /** Finds `pattern` in the rows without separators, so /名称/ also matches "名    称". */
 export function findLabels(page: TextPage, pattern: RegExp): TextMatch[] {
-  return findMatches(page.compactRows, pattern);
+  return findCachedMatches(page.compactRows, pattern);
 }
 
 export function hasLabel(page: TextPage, pattern: RegExp): boolean {

@@ -1,5 +1,6 @@
 import { hasCurrencySign, VAT_AMOUNT_FORMAT } from './amount-format';
 import { findTotalRow } from './form-sections';
+import { restoreMinusSign } from './red-invoice';
 import {
   AMOUNT_IN_WORDS_FORMAT,
   createRect,
@@ -26,6 +27,7 @@ const MAX_DRIFT = 1.1;
 const MAX_SUBTOTAL_DISTANCE = 2.5;
 const MAX_NET_OFFSET_FROM_LABEL = 2;
 const FIGURES_REGION_WIDTH = 8;
+const NET_REGION_MARGIN = 6;
 const WORDS_REGION_WIDTH = 18;
 
 const findAmounts = memoizeByPage((page) => findCandidates(page, VAT_AMOUNT_FORMAT));
@@ -137,8 +139,26 @@ const locateTotalInWords: Locator<number> = (page) => {
   return [words, searchRegion].filter((candidate) => candidate !== undefined);
 };
 
+const locateNetAmount: Locator<number> = (page) => {
+  const { net } = findSubtotals(page);
+  const total = findTotal(page)?.box;
+  if (net.length > 0 || !total) return net;
+  const region = createRect({
+    left: total.x - NET_REGION_MARGIN * page.lineHeight,
+    right: getRight(total),
+    top: getCenterY(total) - MAX_SUBTOTAL_DISTANCE * page.lineHeight,
+    bottom: total.y,
+  });
+  return [createSearchRegion(page, region, VAT_AMOUNT_FORMAT)];
+};
+
+/** Every amount on these forms can be checked against another, so none is trusted alone. */
+export function createAmountLocators(...locators: Locator<number>[]): Locator<number>[] {
+  return locators.map((locate) => requireConfirmation(restoreMinusSign(locate)));
+}
+
 export const AMOUNT_LOCATORS: FieldLocators = {
-  totalAmount: [requireConfirmation(locateTotalInFigures), requireConfirmation(locateTotalInWords)],
-  amountExclTax: [requireConfirmation((page) => findSubtotals(page).net)],
-  taxAmount: [requireConfirmation((page) => findSubtotals(page).tax)],
+  totalAmount: createAmountLocators(locateTotalInFigures, locateTotalInWords),
+  amountExclTax: createAmountLocators(locateNetAmount),
+  taxAmount: createAmountLocators((page) => findSubtotals(page).tax),
 };

@@ -1,16 +1,9 @@
 import { parseInvoiceCode } from './invoice-code';
 import { checkExemptTax, checkTaxRate } from './tax-rate';
-import { checkPlausibility, checkSum, hasLabel, type CrossCheck } from '../../extraction/toolkit';
+import { checkPlausibility, checkSum, type CrossCheck } from '../../extraction/toolkit';
 
 const MAX_FORM_AGE_YEARS = 5;
 const MAX_TAX_SHARE = 0.2;
-const RED_INVOICE_LABEL = /销项负数|\(负数\)|被红冲|对应正数/;
-
-/** OCR easily loses a minus sign, which would turn a reversal into an expense. */
-export const checkRedInvoiceSign = checkPlausibility(
-  'totalAmount',
-  (amount, { pages }) => amount < 0 || !pages.some((page) => hasLabel(page, RED_INVOICE_LABEL)),
-);
 
 const checkDateAgainstCode = checkPlausibility('issueDate', (date, { getEstimates }) => {
   const structure = parseInvoiceCode(getEstimates('invoiceCode')[0]?.value ?? '');
@@ -58,5 +51,4 @@ export const AMOUNT_CHECKS: CrossCheck[] = [
   checkShareOfTotal('amountExclTax', 1 - MAX_TAX_SHARE, 1),
   checkExemptTax,
   checkTaxRate,
-  checkRedInvoiceSign,
 ];

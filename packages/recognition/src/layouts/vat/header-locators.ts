@@ -1,3 +1,5 @@
+import { isDigitalInvoiceNumber } from '@shipiao/domain';
+
 import {
   findHeader,
   isInHeader,
@@ -12,7 +14,6 @@ import {
   DATE_FORMAT,
   findText,
   getDigitConfidence,
-  isExactMatch,
   locateAfterLabel,
   locateFirst,
   locateInRegion,
@@ -24,9 +25,7 @@ import {
 
 import type { RegionOptions } from '../../page-content';
 
-const DIGITAL_NUMBER_LENGTH = 20;
 const CHECK_CODE_LENGTH = 20;
-const RESTORED_ZEROS_CONFIDENCE = 0.3;
 const UNLABELED_WEIGHT = 0.9;
 // Values are printed on a preprinted form and drift from their labels by up to a row.
 const DRIFT_TOLERANCE = { maxRowOffset: 1.2 };
@@ -61,19 +60,13 @@ const PREPRINTED_NUMBER_FORMAT: ValueFormat<string> = {
   parse: ({ groups: [digits] }) => digits ?? null,
 };
 
-/** OCR drops digits from the run of zeros in most of these numbers. Restoring them is a guess. */
+/** OCR drops digits from the run of zeros in most of these numbers, so the pattern is loose. */
 const DIGITAL_NUMBER_FORMAT: ValueFormat<string> = {
   pattern: /(?<!\d)\d(?: ?\d){15,21}(?!\d)/,
-  parse: (match) => {
-    const digits = match.text.replaceAll(' ', '');
-    const missingZeros = '0'.repeat(Math.max(0, DIGITAL_NUMBER_LENGTH - digits.length));
-    const number = isExactMatch(match) ? digits : digits.replace('000', `000${missingZeros}`);
-    return number.length === DIGITAL_NUMBER_LENGTH ? number : null;
+  parse: ({ text }) => {
+    const digits = text.replaceAll(' ', '');
+    return isDigitalInvoiceNumber(digits) ? digits : null;
   },
-  getConfidence: (match) =>
-    match.characters.length === DIGITAL_NUMBER_LENGTH
-      ? getDigitConfidence(match)
-      : RESTORED_ZEROS_CONFIDENCE,
 };
 
 const CHECK_CODE_FORMAT: ValueFormat<string> = {
@@ -111,7 +104,7 @@ export const locateInvoiceCode = memoizeByPage(
   ),
 );
 
-/** A code whose first digits the QR code covers also has 8 digits, but it is at the left. */
+/** A code whose first digits are under the QR code also has 8 digits, and is left out. */
 const locateReprintedNumber: Locator<string> = (page) => {
   const codes = locateInvoiceCode(page).flatMap(({ value }) => value ?? []);
   return locateUnlabeled(NUMBER_FORMAT)(page).filter(

@@ -1,6 +1,7 @@
 import { KEY_FIELD_NAMES } from '@shipiao/domain';
 
-import { checkRedInvoiceSign, CODE_CHECKS } from './cross-checks';
+import { createAmountLocators } from './amount-locators';
+import { CODE_CHECKS } from './cross-checks';
 import { ISSUE_DATE_LABEL, TAX_ID_LABEL } from './form-sections';
 import { CODE_FORMAT, locateCheckCode, NUMBER_FORMAT } from './header-locators';
 import { parseInvoiceCode } from './invoice-code';
@@ -67,16 +68,16 @@ export const ROLL_LAYOUT: Layout = {
         requireConfirmation(locateAnywhere(DATE_FORMAT)),
       ),
     ],
-    totalAmount: [
-      requireConfirmation(locateAfterLabel(/小写\)?:?/, AMOUNT_FORMAT, DRIFT_TOLERANCE)),
-      requireConfirmation(locateAnywhere(AMOUNT_IN_WORDS_FORMAT)),
-    ],
+    totalAmount: createAmountLocators(
+      locateAfterLabel(/小写\)?:?/, AMOUNT_FORMAT, DRIFT_TOLERANCE),
+      locateAnywhere(AMOUNT_IN_WORDS_FORMAT),
+    ),
     checkCodeLast6: [locateCheckCode],
     sellerName: [locateAfterLabel(SELLER_LABEL, PARTY_NAME_FORMAT, DRIFT_TOLERANCE)],
     sellerTaxId: [locateTaxId('seller')],
     buyerName: [locateAfterLabel(BUYER_LABEL, PARTY_NAME_FORMAT, DRIFT_TOLERANCE)],
     buyerTaxId: [locateTaxId('buyer')],
   },
-  crossChecks: [...CODE_CHECKS, checkRedInvoiceSign],
+  crossChecks: CODE_CHECKS,
   requiredFields: [...KEY_FIELD_NAMES, 'checkCodeLast6', 'sellerName', 'sellerTaxId'],
 };
