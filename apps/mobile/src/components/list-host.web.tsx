@@ -1,10 +1,21 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, type PropsWithChildren, type ReactNode } from 'react';
+import { Suspense, type PropsWithChildren, type ReactNode } from 'react';
+
+// React suspends on a promise that is rendered as a child.
+const PENDING_FOREVER = new Promise<never>(() => undefined);
 
 /**
- * On web a covered screen has `display: none`, where FlashList would measure every row as 0 high,
- * mount hundreds of them and stick the wrong header. A hidden Activity suspends its measuring.
+ * On web a covered screen has `display: none`, where FlashList would measure every row as 0 high
+ * and stick the wrong header. Suspending it keeps its state and stops it from measuring. A hidden
+ * Activity would not do: it disposes the list, which then crashes if its data shrinks.
  */
 export function ListHost({ children }: PropsWithChildren): ReactNode {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+  const isFocused = useIsFocused();
+
+  return (
+    <Suspense>
+      {isFocused ? null : PENDING_FOREVER}
+      {children}
+    </Suspense>
+  );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useFolders } from '@/features/folders/hooks/use-folders';
 
@@ -32,14 +32,13 @@ export function useInvoiceFilter(
   const { folders } = useFolders();
   const [query, setQuery] = useState('');
   const [storedFilter, setStoredFilter] = useState({ ...EMPTY_FILTER, ...initialFilter });
-  // Keeps typing responsive while a long list renders.
-  const deferredQuery = useDeferredValue(query);
 
   // The React Compiler would merge these steps and repeat all of them when `query` changes.
   const filter = useMemo(() => omitDeletedFolders(storedFilter, folders), [storedFilter, folders]);
   const sorted = useMemo(() => sortInvoices(invoices), [invoices]);
   const filtered = useMemo(() => filterInvoices(sorted, filter), [sorted, filter]);
-  const matches = useMemo(() => searchInvoices(filtered, deferredQuery), [filtered, deferredQuery]);
+  // Not deferred: FlashList mutates its layout while rendering, so a render must not be discarded.
+  const matches = useMemo(() => searchInvoices(filtered, query), [filtered, query]);
 
   return {
     query,
