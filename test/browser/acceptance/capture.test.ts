@@ -117,6 +117,8 @@ it('acceptance 7: a PDF becomes a draft with its preview, and a repeat is reject
 it('acceptance 12: a photo taken offline waits, and is processed after reconnecting', async () => {
   const { page } = await openAsNewUser('/invoices');
   await getButton(page, 'Scan').click();
+  // A phone has its fonts on disk, but the page is still downloading them.
+  await page.waitForFunction(() => document.fonts.status === 'loaded');
   await page.context().setOffline(true);
 
   await takePhoto(page);
