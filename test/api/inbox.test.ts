@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
 import { inboxEndpoints, MAX_MAIL_BYTES } from '@shipiao/domain';
+import { ApiError } from '@shipiao/server/http/api-error';
 import { downloadLink } from '@shipiao/server/inbox/links';
 import fastify from 'fastify';
 import iconv from 'iconv-lite';
 import nodemailer from 'nodemailer';
 import sharp from 'sharp';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createSampleInvoice, renderPdf } from '../fixtures';
 import { createZip, renderOfd, renderXml } from '../fixtures/files';
@@ -19,7 +20,11 @@ const linkAddressFilter = {
   allowPrivateIPAddress: true,
   filter: (_address, { host }) => host === 'localhost',
 };
-const getServer = useTestServer({ linkAddressFilter, verificationSource: null });
+const getServer = useTestServer({
+  linkAddressFilter,
+  verificationSource: null,
+  env: { LOG_LEVEL: 'silent' },
+});
 
 const sample = createSampleInvoice('digital_ordinary');
 const { invoiceNumber } = sample.fields;
@@ -104,6 +109,15 @@ describe('attachments', () => {
     expect(messages).toMatchObject([
       { invoiceCount: 1, skippedParts: [{ fileName: 'bad.pdf', errorCode: 'corrupt_file' }] },
     ]);
+  });
+
+  it('retries a message instead of skipping a part during an outage', async () => {
+    const outage = new ApiError('service_unavailable', 'The file store is unavailable');
+    vi.spyOn(getServer().context.recognitionPool, 'run').mockRejectedValueOnce(outage);
+
+    const { messages } = await deliverFiles({ 'invoice.xml': xml });
+
+    expect(messages).toMatchObject([{ result: 'imported', skippedParts: [] }]);
   });
 
   it('decodes a GBK file name', async () => {

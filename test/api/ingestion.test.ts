@@ -1,4 +1,4 @@
-import { folderEndpoints, invoiceEndpoints } from '@shipiao/domain';
+import { folderEndpoints, invoiceEndpoints, verificationEndpoints } from '@shipiao/domain';
 import { listOriginalFiles } from '@shipiao/server/invoices/invoice-files';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -57,6 +57,17 @@ describe('recognizing an upload', () => {
   ])('answers 422 %s and creates nothing', async (code, content) => {
     await expect(client.importFile(content)).rejects.toMatchObject({ status: 422, code });
     expect(await client.listInvoices()).toEqual([]);
+  });
+
+  it('does not turn a stored certificate into an invoice', async () => {
+    const [{ id }] = await client.importFile(xml);
+    await client.updateInvoice(id, { status: 'saved' });
+    await getServer().waitForJobs();
+    const result = await client.request(verificationEndpoints.getResult, { params: { id } });
+
+    await expect(
+      client.recognizeFile(result.certificateFileKey, { allowUnrecognized: true }),
+    ).rejects.toMatchObject({ code: 'no_invoice' });
   });
 
   it('creates an empty draft for a file without an invoice if allowUnrecognized is set', async () => {

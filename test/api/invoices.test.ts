@@ -140,6 +140,16 @@ describe('sync', () => {
     });
   });
 
+  it('omits the field boxes on request', async () => {
+    const fieldBoxes = { totalAmount: { pageIndex: 0, x: 0, y: 0, width: 1, height: 1 } };
+    const [invoice] = await addInvoices({ fieldBoxes });
+
+    const querystring = { omit: 'fieldBoxes' };
+    const page = await client.request(invoiceEndpoints.listChanges, { querystring });
+
+    expect(page.invoices).toEqual([{ ...invoice, fieldBoxes: {} }]);
+  });
+
   it('pages through a write that is larger than a page', async () => {
     const invoices = await addInvoices(...Array(1100).fill({}));
     expect(await client.listInvoices()).toEqual(invoices);

@@ -6,8 +6,8 @@ import { enqueueJob } from '@shipiao/server/jobs/job';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { seedInvoices } from '../support/database-seed';
 import { terminateConnections } from '../support/database';
+import { seedInvoices } from '../support/database-seed';
 import { listStoredPaths } from '../support/test-server-files';
 import { useTestServer } from '../support/test-server-hooks';
 

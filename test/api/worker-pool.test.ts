@@ -43,6 +43,12 @@ describe('WorkerPool', () => {
     expect(await task).not.toBe(firstProcessId);
   });
 
+  it('reports a failed file read as an outage', async () => {
+    await expect(createPool().run('readFile', 'missing-file')).rejects.toMatchObject({
+      code: 'service_unavailable',
+    });
+  });
+
   it('gives up on a task that crashes two workers', async () => {
     await expect(createPool().run('crashProcess')).rejects.toThrow('crashed two workers');
   });

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { register } from 'tsx/esm/api';
 
 register();
@@ -7,5 +9,6 @@ serveTasks({
   getProcessId: () => process.pid,
   blockEventLoop: (durationMs) =>
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, durationMs),
+  readFile,
   crashProcess: () => process.kill(process.pid, 'SIGKILL'),
 });

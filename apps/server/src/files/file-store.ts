@@ -90,12 +90,18 @@ export class FileStore {
   }
 
   async delete(userId: string, key: string): Promise<void> {
-    await rm(this.getPath(userId, key), { force: true });
-    await rm(this.#getCacheDirectory(userId, key), { force: true, recursive: true });
+    await this.#removePath(this.getPath(userId, key));
+    await this.#removePath(this.#getCacheDirectory(userId, key));
   }
 
   async deleteUserDirectory(userId: string): Promise<void> {
-    await rm(path.join(this.rootDirectory, userId), { force: true, recursive: true });
+    await this.#removePath(path.join(this.rootDirectory, userId));
+  }
+
+  async #removePath(targetPath: string): Promise<void> {
+    // While the root directory is missing, a missing path does not mean that it was deleted.
+    await access(this.rootDirectory);
+    await rm(targetPath, { force: true, recursive: true });
   }
 
   #getCacheDirectory(userId: string, key: string): string {

@@ -1,8 +1,11 @@
 import fastifySwagger from '@fastify/swagger';
 import { errorResponseSchema } from '@shipiao/domain';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import type { App } from './app';
+
+const BINARY_RESPONSE = { 200: { content: { '*/*': { schema: z.file() } } } };
 
 /** Generates the OpenAPI document from the schemas of the routes registered afterwards. */
 export async function registerOpenApi(app: App): Promise<void> {
@@ -18,7 +21,10 @@ export async function registerOpenApi(app: App): Promise<void> {
         schema: {
           ...input.schema,
           security: input.route.config?.isPublic ? [] : [{ session: [] }],
-          response: Object.assign({ default: errorResponseSchema }, input.schema.response),
+          response: Object.assign(
+            { default: errorResponseSchema },
+            input.schema.response ?? BINARY_RESPONSE,
+          ),
         },
       }),
   });

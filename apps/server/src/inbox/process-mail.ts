@@ -8,6 +8,7 @@ import { ApiError } from '../http/api-error';
 import { storeInvoices } from '../ingestion/store-invoices';
 import { editInvoice } from '../invoices/edit-invoice';
 import { enqueueJob, type Job } from '../jobs/job';
+import { isOutage } from '../outage';
 
 import type { ParsedMail } from './parse-mail';
 import type { ServerContext } from '../context';
@@ -67,7 +68,7 @@ async function parseMail(context: ServerContext, filePath: string): Promise<Pars
   try {
     return await context.documentPool.run('parseMailFile', filePath);
   } catch (error) {
-    if (error instanceof ApiError && error.code !== 'server_busy') return null;
+    if (error instanceof ApiError && !isOutage(error)) return null;
     throw error;
   }
 }

@@ -33,11 +33,8 @@ function createSkippedResult(
 
 /** Returns the code to log for a part. Rethrows a temporary error, so that the job is retried. */
 function getPartErrorCode({ log }: ServerContext, error: unknown): ErrorCode {
-  if (error instanceof ApiError || error instanceof DocumentError) {
-    if (error.code === 'server_busy') throw error;
-    return error.code;
-  }
   if (isOutage(error)) throw error;
+  if (error instanceof ApiError || error instanceof DocumentError) return error.code;
   log.error({ err: error }, 'Recognition of a mail part failed');
   return 'internal_error';
 }

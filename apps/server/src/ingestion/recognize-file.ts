@@ -1,11 +1,11 @@
+import { groupBy, type ErrorCode } from '@shipiao/domain';
+
 import { createDuplicateFileError, findLinksByHash, type FileLink } from './file-links';
-import { groupBy } from '../collections';
 import { saveUpload } from '../files/save-upload';
 import { computeSha256 } from '../sha256';
 
 import type { ServerContext } from '../context';
 import type { UserScope } from '../database/user-transaction';
-import type { ErrorCode } from '@shipiao/domain';
 import type { RecognizedInvoice } from '@shipiao/recognition';
 
 type StoredFile = Pick<FileLink, 'fileKey' | 'sha256'>;

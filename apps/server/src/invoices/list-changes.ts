@@ -1,14 +1,17 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 
 import { deletedInvoices, invoices, type InvoiceRow } from './tables';
 import { ApiError } from '../http/api-error';
 
 import type { UserScope } from '../database/user-transaction';
+import type { EndpointRequest, FieldBoxes, invoiceEndpoints } from '@shipiao/domain';
 
 // Serializing a page blocks the event loop, so larger pages would delay other requests.
 const PAGE_SIZE = 500;
 
 const CURSOR_PATTERN = /^(\d{1,15})(?:_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}))?$/;
+
+type ChangeQuery = EndpointRequest<typeof invoiceEndpoints.listChanges>['querystring'];
 
 interface Cursor {
   revision: number;
@@ -38,13 +41,15 @@ function findChangedRows(
   { db, userId }: UserScope,
   start: Cursor,
   endRevision: number,
+  omit: ChangeQuery['omit'],
 ): Promise<InvoiceRow[]> {
+  const fieldBoxes = omit === 'fieldBoxes' ? sql<FieldBoxes>`'{}'::json` : invoices.fieldBoxes;
   const isAfterStart =
     start.invoiceId === undefined
       ? gt(invoices.revision, start.revision)
       : sql`(${invoices.revision}, ${invoices.id}) > (${start.revision}, ${start.invoiceId})`;
   return db
-    .select()
+    .select({ ...getTableColumns(invoices), fieldBoxes })
     .from(invoices)
     .where(and(eq(invoices.userId, userId), isAfterStart, lte(invoices.revision, endRevision)))
     .orderBy(invoices.revision, invoices.id)
@@ -76,13 +81,13 @@ async function findDeletedIds(
 export async function listInvoiceChanges(
   scope: UserScope,
   userRevision: number,
-  since?: string,
+  { since, omit }: ChangeQuery,
 ): Promise<InvoiceChanges> {
   const finalCursor = String(userRevision);
   if (since === finalCursor) return { rows: [], deletedIds: [], cursor: since, hasMore: false };
 
   const start = since ? parseCursor(since, userRevision) : { revision: 0 };
-  const rows = await findChangedRows(scope, start, userRevision);
+  const rows = await findChangedRows(scope, start, userRevision, omit);
   const boundaryRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   const endRevision = boundaryRow?.revision ?? userRevision;
   return {

@@ -1,9 +1,8 @@
-import { getInitialVerifyStatus, selectOriginal } from '@shipiao/domain';
+import { getInitialVerifyStatus, groupBy, selectOriginal } from '@shipiao/domain';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { updateInvoices } from './invoice-repository';
 import { invoices, type InvoiceRow } from './tables';
-import { groupBy } from '../collections';
 import { isAnyOf } from '../database/conditions';
 import { releaseUnclaimableInvoices } from '../reimbursements/invoice-hooks';
 import { reimbursements } from '../reimbursements/tables';

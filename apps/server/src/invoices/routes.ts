@@ -31,7 +31,7 @@ export function registerInvoiceRoutes(app: App, context: ServerContext): void {
     serializerCompiler: () => (page) => JSON.stringify(page),
     handler: async ({ user, query }) => {
       const scope = { db, userId: user.id };
-      const { rows, ...page } = await listInvoiceChanges(scope, user.revision, query.since);
+      const { rows, ...page } = await listInvoiceChanges(scope, user.revision, query);
       return { ...page, invoices: rows.map(toInvoice) };
     },
   });

@@ -1,8 +1,8 @@
+import { groupBy } from '@shipiao/domain';
 import { inArray, lt } from 'drizzle-orm';
 
 import { enqueueJob, type Job } from './job';
 import { usedIdentityTokens } from '../accounts/tables';
-import { groupBy } from '../collections';
 import { DAY_MS } from '../durations';
 import { deleteFileContentJob } from '../files/stored-files';
 import { files } from '../files/tables';

@@ -18,6 +18,8 @@ function createPool(settings: Settings, workerCount: number, threadCount: number
   return new WorkerPool({
     workerPath: RECOGNITION_WORKER_PATH,
     workerCount,
+    // Several busy workers can occupy every core for minutes.
+    hasLowPriority: workerCount > 1,
     workerOptions: { threadCount, modelDirectory: settings.ocrModelDir },
     maxQueueLength: Math.max(workerCount * QUEUE_LENGTH_PER_WORKER, MIN_QUEUE_LENGTH),
     timeoutMs: TIMEOUT_MS,

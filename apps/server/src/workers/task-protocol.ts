@@ -18,6 +18,10 @@ async function runTask(tasks: TaskMap, { name, args }: TaskRequest): Promise<Tas
     return { result: await task(...(args as never[])) };
   } catch (error) {
     if (!(error instanceof Error)) return { unexpectedError: new Error(String(error)) };
+    // A failed read of the file store is an outage, and says nothing about the file.
+    if ('syscall' in error) {
+      return { errorCode: 'service_unavailable', message: 'The file store is unavailable' };
+    }
     return 'code' in error && isErrorCode(error.code)
       ? { errorCode: error.code, message: error.message }
       : { unexpectedError: error };

@@ -11,6 +11,8 @@ interface WorkerPoolOptions {
   workerCount: number;
   /** Passed to each worker as JSON. */
   workerOptions?: object;
+  /** Lets the API and PostgreSQL preempt the workers. */
+  hasLowPriority?: boolean;
   /** Tasks beyond this many waiting ones are rejected with `server_busy`. */
   maxQueueLength: number;
   /** Limits a task's running time. Time spent in the queue does not count. */
@@ -75,6 +77,7 @@ export class WorkerPool<Tasks extends TaskMap> {
 
     if (idleWorker) this.#workers.delete(idleWorker);
     const worker = new WorkerProcess(this.options.workerPath, this.options.workerOptions);
+    if (this.options.hasLowPriority) worker.lowerPriority();
     this.#workers.add(worker);
     return worker;
   }

@@ -1,10 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { getPriority, setPriority } from 'node:os';
 
 import type { TaskRequest, TaskResponse } from './task-protocol';
 
 // Ends a worker that a pathological file sends out of control before it exhausts the machine.
 const HEAP_LIMIT_MB = 1536;
+const LOW_PRIORITY_NICE = 5;
 
 /**
  * A child process that runs one task at a time. A worker thread would not do: terminating one
@@ -40,6 +42,11 @@ export class WorkerProcess {
   runTask(request: TaskRequest): Promise<TaskResponse | null> {
     this.#child.send(request);
     return this.#receiveMessage();
+  }
+
+  /** Call right after construction: on Linux, only threads created later inherit the priority. */
+  lowerPriority(): void {
+    if (this.pid !== undefined) setPriority(this.pid, Math.max(getPriority(), LOW_PRIORITY_NICE));
   }
 
   kill(): void {

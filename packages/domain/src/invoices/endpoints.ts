@@ -38,7 +38,11 @@ export const invoiceEndpoints = {
     url: '/invoices',
     schema: {
       summary: 'List invoices changed or deleted since a cursor',
-      querystring: z.object({ since: z.string().max(100).optional() }),
+      querystring: z.object({
+        since: z.string().max(100).optional(),
+        /** Returns empty `fieldBoxes`, which halves the size of a page. */
+        omit: z.literal('fieldBoxes').optional(),
+      }),
       response: {
         200: z.object({
           invoices: z.array(invoiceSchema),

@@ -28,6 +28,11 @@ export function createTypedValueSchema<Value>(
 }
 
 const typedIdentifierSchema = createTypedValueSchema(normalizeIdentifier, 'required');
+// Fiscal receipts print lower-case letters in their check codes, so the case is kept.
+const typedCheckCodeSchema = createTypedValueSchema(
+  (text) => normalizeText(text.normalize('NFKC')).replaceAll(' ', ''),
+  'required',
+);
 const typedTextSchema = createTypedValueSchema(normalizeText, 'required');
 const typedDateSchema = createTypedValueSchema(parseDate, 'invalid_date');
 
@@ -36,7 +41,7 @@ export const typedInvoiceFieldsSchema = invoiceFieldsSchema.extend({
   invoiceCode: typedIdentifierSchema,
   invoiceNumber: typedIdentifierSchema,
   issueDate: typedDateSchema,
-  checkCodeLast6: typedIdentifierSchema,
+  checkCodeLast6: typedCheckCodeSchema,
   sellerName: typedTextSchema,
   sellerTaxId: typedIdentifierSchema,
   buyerName: typedTextSchema,
