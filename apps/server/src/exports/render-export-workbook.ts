@@ -7,7 +7,7 @@ import { renderWorkbook } from './workbook';
 import type { DocumentInvoice } from '../pdf/document-invoice';
 import type { ExportContent, ExportExclusionReason, InvoicePartition } from '@shipiao/domain';
 
-export type ExportSelection = InvoicePartition<DocumentInvoice, ExportExclusionReason>;
+type ExportSelection = InvoicePartition<DocumentInvoice, ExportExclusionReason>;
 
 /** Renders a deduction table followed by its exclusions, or the exclusions of an archive. */
 export function renderExportWorkbook(
