@@ -8,7 +8,7 @@ import type { PageContent, TextLine } from '../page-content';
 
 /** With every key field above this confidence, the QR code has nothing to add. */
 const SETTLED_CONFIDENCE = 0.995;
-/** Below this confidence of a key field, its text was probably detected badly. */
+/** A key field below this was probably detected badly. Above it, the print itself is the cause. */
 const SECOND_ATTEMPT_CONFIDENCE = 0.6;
 
 export function createPageContent({ frame }: OcrPage, lines: TextLine[]): PageContent {

@@ -10,12 +10,14 @@ import { isLegible } from '../ocr/line-recognizer';
 import type { OcrEngine } from '../ocr';
 import type { RasterImage } from '@shipiao/documents';
 
+/** In line heights. Keeps QR codes and stamps beside the text in the preview. */
+const CROP_MARGIN = 5;
 const MIN_LEGIBLE_FRACTION = 0.8;
 
 async function extractFramedInvoice(firstPass: FirstPass): Promise<FramedInvoice | null> {
   const { page } = firstPass;
   const invoice = await extractFromPage(firstPass);
-  return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page) };
+  return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page, CROP_MARGIN) };
 }
 
 /** A legible page that never mentions an invoice or ticket gains nothing from a second attempt. */

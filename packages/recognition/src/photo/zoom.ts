@@ -7,16 +7,17 @@ import type { RasterImage, Rect } from '@shipiao/documents';
 // Heights of a typical line's box, in detector pixels.
 /** Below this height the detector starts to miss and to merge lines. */
 const MIN_DETECTED_LINE_HEIGHT = 15;
+const MIN_DETECTED_TITLE_HEIGHT = 30;
 const ZOOMED_LINE_HEIGHT = 26;
-/** In line heights. Covers QR codes, stamps and text that was too small to be detected. */
-const TEXT_MARGIN = 5;
+
+/** Fewer boxes may be only the title and number of an invoice whose other text is too small. */
+const MIN_BOX_COUNT = 16;
+/** In line heights. Covers text that was too small or too faint to be detected. */
+const ZOOM_MARGIN = 7;
 const MIN_ZOOM_FACTOR = 1.2;
 
-/** Returns the part of `page` that contains text. */
-export function getTextBounds(
-  { frame, boxes, lineHeight }: OcrPage,
-  marginLines: number = TEXT_MARGIN,
-): Rect {
+/** Returns the part of `page` that contains text, with a margin in line heights. */
+export function getTextBounds({ frame, boxes, lineHeight }: OcrPage, marginLines: number): Rect {
   if (boxes.length === 0) return { x: 0, y: 0, width: frame.width, height: frame.height };
   const bounds = getBoundingRect(boxes);
   const margin = marginLines * lineHeight;
@@ -31,20 +32,24 @@ export function getTextBounds(
 /** Detects the text of `page` again: upright, without its surroundings and, if it is small, larger. */
 export function zoomToText(engine: OcrEngine, image: RasterImage, page: OcrPage): Promise<OcrPage> {
   return engine.openPage(image, {
-    region: toImageBox(page.frame, getTextBounds(page)),
+    region: toImageBox(page.frame, getTextBounds(page, ZOOM_MARGIN)),
     minDetectionScale: ZOOMED_LINE_HEIGHT / page.lineHeight,
   });
 }
 
+function hasSmallText({ boxes, lineHeight, detectionScale }: OcrPage): boolean {
+  const minHeight =
+    boxes.length < MIN_BOX_COUNT ? MIN_DETECTED_TITLE_HEIGHT : MIN_DETECTED_LINE_HEIGHT;
+  return lineHeight * detectionScale < minHeight;
+}
+
 /** Opens a photo at a resolution that suits the size of its text. */
 export async function openPhoto(engine: OcrEngine, image: RasterImage): Promise<OcrPage> {
-  const hasSmallText = (page: OcrPage): boolean =>
-    page.lineHeight * page.detectionScale < MIN_DETECTED_LINE_HEIGHT;
   const page = await engine.openPage(image);
   if (!hasSmallText(page)) return page;
   // The boxes found so far may be only the largest lines, so they do not bound the text yet.
   const enlargedPage = await engine.openPage(image, { minDetectionScale: Infinity });
-  const { width, height } = getTextBounds(enlargedPage);
+  const { width, height } = getTextBounds(enlargedPage, ZOOM_MARGIN);
   const canZoom = image.width * image.height > MIN_ZOOM_FACTOR ** 2 * width * height;
   return hasSmallText(enlargedPage) && canZoom
     ? zoomToText(engine, image, enlargedPage)
