@@ -8,6 +8,12 @@ import { useTranslations } from '@/i18n';
 
 import { discardTranslations } from './discard-translations';
 
+interface DiscardOptions {
+  title?: string;
+  /** Runs after the user has agreed, and before the screen closes. */
+  onDiscard?: () => Promise<void>;
+}
+
 interface DiscardGuard {
   /** Resolves with true if there is nothing to lose or the user agrees to lose it. */
   confirmDiscard: () => Promise<boolean>;
@@ -16,7 +22,10 @@ interface DiscardGuard {
 }
 
 /** Asks before the screen is closed by a button, the back gesture or Android's back key. */
-export function useDiscardGuard(hasUnsavedInput: boolean, title?: string): DiscardGuard {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  { title, onDiscard }: DiscardOptions = {},
+): DiscardGuard {
   const t = useTranslations(discardTranslations);
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -24,12 +33,14 @@ export function useDiscardGuard(hasUnsavedInput: boolean, title?: string): Disca
   async function confirmDiscard(): Promise<boolean> {
     if (!hasUnsavedInput) return true;
     Keyboard.dismiss();
-    return requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: title ?? t('title'),
       confirmLabel: t('discard'),
       cancelLabel: t('keep'),
       isDestructive: true,
     });
+    if (isConfirmed) await onDiscard?.();
+    return isConfirmed;
   }
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {

@@ -16,7 +16,7 @@ const HALF_SCORE_SPAN_DAYS = 14;
 
 export type SuggestionInput = Pick<Invoice, 'id' | 'sellerName' | 'issueDate' | 'travelDate'>;
 
-export interface FolderSuggestion {
+interface FolderSuggestion {
   summary: FolderSummary;
   /** The stronger of the two signals. */
   reason: 'seller' | 'date';

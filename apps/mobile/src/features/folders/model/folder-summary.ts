@@ -30,7 +30,7 @@ export interface TypeShare {
   totalAmount: number;
 }
 
-export interface DateSpan {
+interface DateSpan {
   from: string;
   to: string;
 }
