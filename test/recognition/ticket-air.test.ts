@@ -67,6 +67,11 @@ test('A total that differs from the sum of the charges has low confidence', asyn
   expect(confidence.totalAmount).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 
+test('The fare alone does not replace an illegible total', async () => {
+  const { fields } = await extractItinerary({ fund: '-', fuel: '-', total: '-' });
+  expect(fields.totalAmount).toBeNull();
+});
+
 test('The destination is the end of the last leg', async () => {
   expect((await extractItinerary({}, [['大连', 28, 60]])).fields.destination).toBe('大连');
 });

@@ -48,6 +48,21 @@ test('A general invoice has its total in the 合计 row and not in an item row',
   });
 });
 
+test('A general invoice that borrows the labels of a VAT invoice is not one', async () => {
+  const { fields } = await extractLocalInvoice('通用机打发票', [
+    '开票日期: 2024年08月06日    行业分类: 服务业',
+    '购买方名称: 星澜设计有限公司    纳税人识别号: 91330106MA2H7K4R6X',
+    '项目    规格型号    单价    金额',
+    '价税合计(大写)  叁佰元整    (小写) ¥300.00',
+    '销售方名称: 青禾文印有限公司',
+  ]);
+  expect(fields).toMatchObject({
+    ...IDENTIFIERS,
+    totalAmount: 30_000,
+    sellerName: '青禾文印有限公司',
+  });
+});
+
 test('A toll receipt may print its amount as a bare integer', async () => {
   const { fields } = await extractLocalInvoice('车辆通行费发票', [
     '入口: 城东    出口: 机场',

@@ -137,6 +137,14 @@ describe('fare and total', () => {
     expect((await extractFields({ rows })).totalAmount).toBe(3150);
   });
 
+  test('A total on paper behind the receipt is ignored', async () => {
+    const page = createReceipt();
+    page.lines.push(createTextLine('合计 820.00', { column: 40, row: 15 }));
+    const { fields, confidence } = await extractInvoice(page, createFakeRegionReader(page));
+    expect(fields.totalAmount).toBe(3150);
+    expect(confidence.totalAmount).toBeGreaterThan(CONFIDENCE_THRESHOLD);
+  });
+
   test('A card balance is not a total', async () => {
     const rows = { 原额: '50.00元', 余额: '18.50元' };
     expect((await extractFields({ rows })).totalAmount).toBe(3150);

@@ -62,6 +62,12 @@ test('The layout used until 2015 has the stations under the date', async () => {
   expect((await extractInvoice(page)).fields).toMatchObject(FIELDS);
 });
 
+test('Stations and names may start with a character that is also a unit', async () => {
+  const route = '  开封                 G7431      日照';
+  const { fields } = await extractTicket({ route, passenger: '3401021988****4417 车明' });
+  expect(fields).toMatchObject({ origin: '开封', destination: '日照', passengerName: '车明' });
+});
+
 test('A serial number keeps the prefix that the footer leaves out', async () => {
   expect((await extractTicket({ serial: 'Z46B052817' })).fields.invoiceNumber).toBe('Z46B052817');
 });

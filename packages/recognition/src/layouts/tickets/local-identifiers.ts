@@ -33,13 +33,17 @@ const WEIGHTS = { certain: 1, likely: 0.99, possible: 0.9, guessed: 0.7, unlikel
 /** A value assembled from separately detected pieces may repeat or lack a digit at the joint. */
 const JOINED_CONFIDENCE_FACTOR = 0.8;
 
+// Rejects a part of an amount, a print run ("00000001-02000000") or a masked or lettered number.
+const RUN_START = String.raw`(?<![\d*~-]|\d\.|[A-Z]{3})`;
+const RUN_END = String.raw`(?![\d*~-]|\.\d)`;
+
 function createIdentifierFormat(length: number, valuePattern: RegExp): ValueFormat<string> {
   const findWholePiece = (text: string): string | undefined =>
     text.split(' ').find((piece) => piece.length === length);
+  // Accepts two characters too few or too many, single letters, and spaces between detected pieces.
+  const digitRun = String.raw`[\dO](?: ?[\dA-Z](?<![A-Z] ?[A-Z])){${length - 4},${length}} ?[\dO]`;
   return {
-    pattern: new RegExp(
-      String.raw`(?<![\d*~-]|\d\.|[A-Z]{3})[\dO](?: ?[\dA-Z](?<![A-Z] ?[A-Z])){${length - 4},${length}} ?[\dO](?![\d*~-]|\.\d)`,
-    ),
+    pattern: new RegExp(`${RUN_START}${digitRun}${RUN_END}`),
     parse: ({ text }) => {
       const value = findWholePiece(text) ?? text.replaceAll(' ', '');
       return [value, repairDigits(value)].find((variant) => valuePattern.test(variant)) ?? null;

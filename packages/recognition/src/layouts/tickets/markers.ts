@@ -1,5 +1,4 @@
 import { hasLocalCode, hasLocalCodeAndNumber } from './local-identifiers';
-
 import { hasLabel, type Marker } from '../../extraction/toolkit';
 
 const INVOICE_WORDING = /发票[代号]码|发票[联专]|[用打车额]发票|手[写开]无效|税务局/;
@@ -14,6 +13,7 @@ export const LOCAL_INVOICE_MARKERS: Marker[] = [
   { test: /发票/, weight: 1 },
   { test: /发票[代号]码/, weight: 1 },
   { test: /机打发票|手[写开]无效|发票联|发票专用章/, weight: 1 },
+  { test: /通用机打|行业分类/, weight: 7 },
   { test: /增值税.{0,4}(?:专用|普通)|规格型号|货物或应税|销售方|合计金额\(?[大小]写/, weight: -7 },
   // Till slips and parking stubs use the same words, but have no code or number.
   { test: (page) => !hasLocalCode(page) && !hasLabel(page, INVOICE_WORDING), weight: -3 },

@@ -2,6 +2,7 @@
 // across the preprinted cells, so they are identified by their order and their two-letter tax codes.
 import { parseYuan } from '@shipiao/domain';
 
+import { isInFormRegion } from './form-grid';
 import {
   findCandidates,
   findLabels,
@@ -15,7 +16,6 @@ import {
   type TextPage,
   type ValueFormat,
 } from '../../../extraction/toolkit';
-import { isInFormRegion } from './form-grid';
 
 const DIGIT = String.raw`[\dOoQUZIl]`;
 const REPAIRED_CONFIDENCE_FACTOR = 0.8;

@@ -9,6 +9,7 @@ import {
   getCenterX,
   getCenterY,
   memoizeByPage,
+  requireConfirmation,
   type Locator,
   type TextPage,
   type ValueFormat,
@@ -60,7 +61,7 @@ const REGIONS = {
   issueDate: { left: 172, top: 85, right: 228, bottom: 100 },
 };
 
-export type FormRegionName = keyof typeof REGIONS;
+type FormRegionName = keyof typeof REGIONS;
 
 /** A label farther than this from its position on the form is on other paper. In millimeters. */
 const MAX_LANDMARK_ERROR = 8;
@@ -131,8 +132,10 @@ export function locateInForm<Value>(
     const candidates = findCandidates(page, format)
       .filter(({ box }) => isInFormRegion(page, name, box))
       .sort((first, second) => first.box.y - second.box.y);
-    return candidates.length > 0
-      ? candidates
-      : [createSearchRegion(page, getPageRect(transforms, name), format)];
+    if (candidates.length > 0) return candidates;
+
+    // A value that the first pass missed is faded or struck through by a rule.
+    const search = createSearchRegion(page, getPageRect(transforms, name), format);
+    return requireConfirmation(() => [search])(page);
   };
 }

@@ -1,8 +1,7 @@
 import { CHARGE_FORMAT, locateFuelSurcharge, locateOtherTax } from './charges';
+import { AIR_CROSS_CHECKS } from './cross-checks';
 import { locateInForm } from './form-grid';
 import {
-  checkPlausibility,
-  checkSum,
   createDigitsFormat,
   DATE_FORMAT,
   getDigitConfidence,
@@ -24,7 +23,6 @@ import type { RegionOptions } from '../../../page-content';
 const TICKET_NUMBER_LENGTH = 13;
 /** Airlines outside the national booking system print 10 digits, but so does a clipped number. */
 const SHORT_NUMBER_CONFIDENCE_FACTOR = 0.5;
-const MS_PER_YEAR = 366 * 24 * 60 * 60 * 1000;
 
 const TICKET_NUMBER_FORMAT: ValueFormat<string> = {
   pattern: /\d{3}[- ]?\d{6,11}/,
@@ -113,13 +111,7 @@ export const PAPER_AIR_LAYOUT: Layout = {
     secondTax: [locateOtherTax(1)],
     thirdTax: [locateOtherTax(2)],
   },
-  crossChecks: [
-    checkSum('totalAmount', ['fareAmount'], ['fuelSurcharge', 'firstTax', 'secondTax', 'thirdTax']),
-    checkPlausibility('issueDate', (date, { getEstimates }) => {
-      const flightDate = getEstimates('travelDate')[0]?.value ?? date;
-      return Math.abs(Date.parse(date) - Date.parse(flightDate)) < MS_PER_YEAR;
-    }),
-  ],
+  crossChecks: AIR_CROSS_CHECKS,
   requiredFields: ['invoiceNumber', 'issueDate', 'totalAmount', 'fareAmount', 'passengerName'],
   constants: { isPassengerTransport: true },
   retryOptions: {

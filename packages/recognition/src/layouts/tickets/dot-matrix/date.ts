@@ -7,17 +7,22 @@ import {
   type ValueFormat,
 } from '../../../extraction/toolkit';
 
-const MARK = String.raw`[^\d\t日印:]{1,3}`;
+/** Excludes 印, which follows the month in the printer's imprint. */
+const SEPARATOR = String.raw`[^\d\t日印:]{1,3}`;
 // A dot-matrix 年 is often recognized as 3, 4, 8 or 9, and 月 as 8 or 9.
-const SEPARATOR = String.raw`${MARK}| ?[3489日] ?|`;
-const SHORT_SEPARATOR = String.raw`(?: ?[-·.*/年月]){1,4} ?`;
+const MISREAD_SEPARATOR = String.raw`${SEPARATOR}| ?[3489日] ?|`;
+const PUNCTUATION = String.raw`(?: ?[-·.*/年月]){1,4} ?`;
 
 // Each alternative captures the century, year, separator, month, separator and day.
 const DATE_PATTERNS = [
-  String.raw`(2[0689日OD])(${DIGIT}{2})(${MARK})(${DIGIT}{2})(${MARK})(${DIGIT}{2})(?!\d\d(?!:))`,
-  String.raw`(2[089])(\d\d)(${SHORT_SEPARATOR})(\d\d?)(${SHORT_SEPARATOR})(\d\d?)(?!\d\d)`,
-  String.raw`(?<!\d\d)(2[089日])(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(?!\d\d)`,
-  String.raw`(?<!\d|\d[·.:-])()([12]\d)(${SHORT_SEPARATOR})(${DIGIT}{2})(${SHORT_SEPARATOR})(${DIGIT}{2})(?![·.:]?\d(?!\d:))`,
+  // "2026年03月01日"
+  String.raw`(2[0689日OD])(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(?!\d\d(?!:))`,
+  // "2026·3·1"
+  String.raw`(2[089])(\d\d)(${PUNCTUATION})(\d\d?)(${PUNCTUATION})(\d\d?)(?!\d\d)`,
+  // "20264038018" and "20260301"
+  String.raw`(?<!\d\d)(2[089日])(${DIGIT}{2})(${MISREAD_SEPARATOR})(${DIGIT}{2})(${MISREAD_SEPARATOR})(${DIGIT}{2})(?!\d\d)`,
+  // "26-03-01", but not a part of the time range "11·05-11·25"
+  String.raw`(?<!\d|\d[·.:-])()([12]\d)(${PUNCTUATION})(${DIGIT}{2})(${PUNCTUATION})(${DIGIT}{2})(?![·.:]?\d(?!\d:))`,
 ];
 
 const UNPADDED_CONFIDENCE_FACTOR = 0.8;

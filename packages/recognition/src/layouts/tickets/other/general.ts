@@ -59,8 +59,10 @@ export const GENERAL_PRINTED_LAYOUT: Layout = {
       (page) => locateTotalInFigures(page).map(discountUnfiltered),
       locateAnywhere(AMOUNT_IN_WORDS_FORMAT),
     ],
-    buyerName: [locateName(/(?:付款(?:户名|单位(?:名称)?|方名称)|客户名称)(?:\(个人\))?/)],
-    sellerName: [locateName(/收款(?:单位|方)(?:名称|(?=:))/)],
+    buyerName: [
+      locateName(/(?:付款(?:户名|单位(?:名称)?|方名称)|(?:客户|购买?方)名称)(?:\(个人\))?/),
+    ],
+    sellerName: [locateName(/(?:收款单位|收款方|销售?方)(?:名称|(?=:))/)],
     isRefundFee: [locateFlag(/退票费/)],
   },
   crossChecks: LOCAL_IDENTIFIER_CHECKS,

@@ -1,9 +1,8 @@
 import { createCellSearches, findInCell, findMeterValues, WEIGHTS } from './cell-search';
 import { FARE_FORMAT, METER_AMOUNT_FORMAT } from './meter-amount';
-import { findWaitingTimeBox, predictCell, type MeterCell } from './meter-grid';
+import { findMeterLabels, findWaitingTimeBox, predictCell, type MeterCell } from './meter-grid';
 import {
   findCandidates,
-  hasLabel,
   memoizeByPage,
   type Candidate,
   type Locator,
@@ -29,6 +28,8 @@ const SAME_ROW: [number, number] = [-0.3, 0.3];
 const FARE_TO_TOTAL_ROW_COUNT = 3;
 /** Rounding lowers a total by less than this, in fen. */
 const MAX_ROUNDING = 100;
+/** In fen. A higher amount beside a surcharge label is a misaligned fare or total. */
+const MAX_SURCHARGE = 1000;
 
 const findFares = memoizeByPage((page) =>
   findMeterValues(page, FARE_FORMAT).filter(({ value }) => value !== null),
@@ -49,7 +50,7 @@ function guessCellBelow({ x, y, width, height }: Rect, rowCount: number): MeterC
 }
 
 function hasTotalLabel(page: TextPage): boolean {
-  return hasLabel(page, TOTAL_LABEL) || hasLabel(page, SURCHARGE_ROWS);
+  return [TOTAL_LABEL, SURCHARGE_ROWS].some((label) => findMeterLabels(page, label).length > 0);
 }
 
 /** Ignores position: meters print a currency sign before the fare, but not before a unit price. */
@@ -76,9 +77,9 @@ const locateMeteredFare = memoizeByPage((page): Candidate<number>[] => {
       { ...byOrder, weight: WEIGHTS.unlikely },
     ];
   }
-  if (byOrder && (!cell || isWithinRows(byOrder.box, cell.box, EXPECTED_FARE_ROWS))) {
-    return [byOrder];
-  }
+  if (byOrder && cell && isWithinRows(byOrder.box, cell.box, EXPECTED_FARE_ROWS)) return [byOrder];
+  // If the fare's label is illegible, the label of a separate total may be too.
+  if (byOrder && !cell) return [{ ...byOrder, weight: WEIGHTS.possible }];
   if (byLabel && cell.isCalibrated) return [{ ...byLabel, weight: WEIGHTS.likely }];
 
   // An amount too far below the label is a surcharge or the total, and the fare is illegible.
@@ -124,7 +125,8 @@ export function locateSurcharge(label: RegExp): Locator<number> {
     const cell = predictCell(page, label, AMOUNT_ASPECT_RATIO / 2);
     const [fare] = locateMeteredFare(page);
     const amounts = findCandidates(page, METER_AMOUNT_FORMAT).filter(
-      ({ box }) => !fare || !isWithinRows(box, fare.box, SAME_ROW),
+      ({ box, value }) =>
+        Number(value) <= MAX_SURCHARGE && !(fare && isWithinRows(box, fare.box, SAME_ROW)),
     );
     const surcharge = cell && findInCell(amounts, cell.box);
     return surcharge ? [surcharge] : [];

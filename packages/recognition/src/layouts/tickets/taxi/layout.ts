@@ -1,8 +1,13 @@
-import { TAXI_CROSS_CHECKS } from './cross-checks';
 import { locateFare, locateFee, locateSurcharge, locateTotal } from './charge-locators';
+import { TAXI_CROSS_CHECKS } from './cross-checks';
 import { locateDate } from './date-locator';
 import { DISTANCE_LABEL, findWaitingTimeBox, WAITING_LABEL } from './meter-grid';
-import { locateAfterLabel, type Layout } from '../../../extraction/toolkit';
+import {
+  hasLabel,
+  locateAfterLabel,
+  type Layout,
+  type TextPage,
+} from '../../../extraction/toolkit';
 import { DOT_MATRIX_RETRIES } from '../dot-matrix/retries';
 import { COMPANY_NAME_FORMAT } from '../formats';
 import {
@@ -11,6 +16,13 @@ import {
   LOCAL_IDENTIFIER_RETRIES,
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
+
+/** Tells a taxi receipt from a coach ticket, which also says 车号, 工号 and 上车. */
+function hasMeterText(page: TextPage): boolean {
+  return (
+    hasLabel(page, /租|程|[候侯]|下车|单价|km|Taxi/i) || findWaitingTimeBox(page) !== undefined
+  );
+}
 
 export const TAXI_LAYOUT: Layout = {
   name: 'taxi',
@@ -27,6 +39,7 @@ export const TAXI_LAYOUT: Layout = {
     { test: (page) => findWaitingTimeBox(page) !== undefined, weight: 1 },
     { test: /\d(?:km|公里)|Distance|Mileage/i, weight: 1 },
     { test: /电[召调]|叫车|卡号/, weight: 1 },
+    { test: (page) => !hasMeterText(page), weight: -3 },
     { test: /[入出]口|收费站/, weight: -4 },
   ],
   fields: {

@@ -1,9 +1,9 @@
-import { DIGIT, repairDotMatrixDigits, REPAIRED_CONFIDENCE_FACTOR } from '../dot-matrix/digits';
 import {
   getCharacterConfidence,
   type TextMatch,
   type ValueFormat,
 } from '../../../extraction/toolkit';
+import { DIGIT, repairDotMatrixDigits, REPAIRED_CONFIDENCE_FACTOR } from '../dot-matrix/digits';
 
 // Some meters print # for ¥. 羊 and 半 are misrecognitions of it.
 const CURRENCY_SIGN = String.raw`[¥#羊半]\s?`;
@@ -24,7 +24,7 @@ const AMOUNT_PATTERNS = [
 ];
 
 const MISSING_POINT_CONFIDENCE_FACTOR = 0.6;
-const FRACTIONAL_JIAO_CONFIDENCE_FACTOR = 0.3;
+const NONZERO_FEN_CONFIDENCE_FACTOR = 0.3;
 
 interface MeterAmount {
   fen: number;
@@ -41,7 +41,7 @@ function interpretDigits(yuan: string, fraction: string): MeterAmount {
   // Meters count in steps of 0.10 yuan, so a final 6, 8 or 9 is a slashed zero.
   return /[689]$/.test(digits)
     ? { fen: Number(digits.slice(0, -1)) * 10, confidenceFactor: REPAIRED_CONFIDENCE_FACTOR }
-    : { fen: Number(digits), confidenceFactor: FRACTIONAL_JIAO_CONFIDENCE_FACTOR };
+    : { fen: Number(digits), confidenceFactor: NONZERO_FEN_CONFIDENCE_FACTOR };
 }
 
 function interpretMatch({ groups }: TextMatch): MeterAmount {

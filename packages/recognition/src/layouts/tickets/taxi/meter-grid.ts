@@ -1,16 +1,21 @@
 // A taximeter prints a right-aligned column of values on a roll with preprinted labels. The paper
 // feed is imprecise, so the whole column may be more than a row above or below its labels. Values
 // with an unmistakable shape reveal that offset, which then gives the cell of every other label.
-import { TICKET_DATE_FORMAT } from '../dot-matrix/date';
 import {
+  containsCenter,
+  createRect,
   findCandidates,
   findLabels,
   findText,
+  getBottom,
+  getBoundingRect,
   getCenterY,
   getRight,
   memoizeByPage,
+  type TextMatch,
   type TextPage,
 } from '../../../extraction/toolkit';
+import { TICKET_DATE_FORMAT } from '../dot-matrix/date';
 import { findNearestRow, isWithinRows } from '../positions';
 
 import type { Rect } from '@shipiao/documents';
@@ -27,7 +32,11 @@ const LOOSE_DURATION_PATTERN = /(?<![\d.·¥-])[089][089] ?[:.·*18]? ?\d\d ?[:.
 export const DISTANCE_PATTERN = /(?:(\d{1,3}) ?[.·] ?(\d\d?)|\d*) ?(?:[kK][mMnH]|公里|(?<=\d)公)/;
 const TIME_RANGE_PATTERN = /\d\d?[:·.]\d\d ?- ?\d\d?[:·.]\d\d/;
 
-/** In label heights. */
+const DISTINCTIVE_LABELS = [/[车证]号|[上下]车/, DISTANCE_LABEL, WAITING_LABEL];
+const MIN_DISTINCTIVE_LABEL_COUNT = 3;
+
+// In label heights.
+const COLUMN_MARGINS = { left: 3, top: 8, right: 6, bottom: 16 };
 const MAX_PRINT_OFFSET = 2.6;
 /** In value heights. */
 const CELL_PADDING = 0.3;
@@ -46,8 +55,29 @@ export interface MeterCell {
   isCalibrated: boolean;
 }
 
+/** The part of the photo with the receipt's labels. Paper behind it may also say 金额 or 合计. */
+const findLabelColumn = memoizeByPage((page): Rect | null => {
+  const boxes = DISTINCTIVE_LABELS.flatMap((label) => findLabels(page, label)).map(
+    ({ box }) => box,
+  );
+  if (boxes.length < MIN_DISTINCTIVE_LABEL_COUNT) return null;
+  const bounds = getBoundingRect(boxes);
+  const height = Math.max(...boxes.map((box) => box.height));
+  return createRect({
+    left: bounds.x - COLUMN_MARGINS.left * height,
+    top: bounds.y - COLUMN_MARGINS.top * height,
+    right: getRight(bounds) + COLUMN_MARGINS.right * height,
+    bottom: getBottom(bounds) + COLUMN_MARGINS.bottom * height,
+  });
+});
+
+export function findMeterLabels(page: TextPage, label: RegExp): TextMatch[] {
+  const column = findLabelColumn(page);
+  return findLabels(page, label).filter(({ box }) => !column || containsCenter(column, box));
+}
+
 function findAnchor(page: TextPage, label: RegExp, values: { box: Rect }[]): Anchor | undefined {
-  const [anchor] = findLabels(page, label).flatMap(({ box }) => {
+  const [anchor] = findMeterLabels(page, label).flatMap(({ box }) => {
     const nearbyValues = values.filter(
       (value) =>
         value.box.x > box.x && isWithinRows(value.box, box, [-MAX_PRINT_OFFSET, MAX_PRINT_OFFSET]),
@@ -93,7 +123,7 @@ function assumeAnchor(page: TextPage, labelBox: Rect): Anchor {
 
 /** Predicts where the value of `label` is printed. `aspectRatio` is the cell's width per height. */
 export function predictCell(page: TextPage, label: RegExp, aspectRatio: number): MeterCell | null {
-  const labelBox = findLabels(page, label)[0]?.box;
+  const labelBox = findMeterLabels(page, label)[0]?.box;
   if (!labelBox) return null;
 
   const anchor = findNearestRow(findAnchors(page), labelBox);

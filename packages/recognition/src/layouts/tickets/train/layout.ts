@@ -1,14 +1,19 @@
+import {
+  LATIN_NAME_FORMAT,
+  NAME_AFTER_ID_FORMAT,
+  NAME_ROW_FORMAT,
+  STATION_FORMAT,
+  TRAIN_PRICE_FORMAT,
+} from './formats';
 import { checkSerialAgainstFooter, SERIAL_FORMAT } from './serial';
 import { findDeparture, findTicketRegion, type TicketRegionName } from './ticket-grid';
 import {
   applyWeight,
   checkPlausibility,
-  getDigitConfidence,
   locateAnywhere,
   locateFirst,
   locateFlag,
   locateInRegion,
-  repairDigits,
   type Layout,
   type Locator,
   type ValueFormat,
@@ -20,42 +25,8 @@ import { NOT_ELECTRONIC_MARKER } from '../markers';
 
 import type { RegionOptions } from '../../../page-content';
 
-const MISSING_POINT_CONFIDENCE_FACTOR = 0.7;
 /** Fares and refund fees are multiples of half a yuan. In fen. */
 const PRICE_STEP = 50;
-
-/** A price always has a decimal, so "¥910元" is 91.0 with an unrecognized point. */
-const TRAIN_PRICE_FORMAT: ValueFormat<number> = {
-  pattern:
-    /(?:[¥价]\s?|(?<![\d.:\p{Script=Han}])(?=[\d. ]+元))(\d[\dO]{0,3}?)(?: ?([.,·]) ?([\dO])[0O]?元?| ?([\dO])元)/u,
-  parse: ({ groups: [yuan, , ...jiao] }) => Number(repairDigits(`${yuan}${jiao.join('')}0`)),
-  getConfidence: (match) =>
-    getDigitConfidence(match) * (match.groups[1] ? 1 : MISSING_POINT_CONFIDENCE_FACTOR),
-};
-
-const HAN = String.raw`\p{Script=Han}`;
-const OTHER_TEXT = String.raw`(?!${HAN}*(?:[票候检售座卧室厅限乘仅报费]|和谐|事由)|[站次开车号年月日元](?!${HAN}{2}))`;
-
-/** The characters of a two-character station are set far apart. */
-const STATION_FORMAT = createHanNameFormat(
-  new RegExp(
-    String.raw`(?<=^|\P{Script=Han}|次)${OTHER_TEXT}(?!次)(?:(?!.\s?站)(${HAN}{2,7}?|${HAN}[\s\p{P}]{0,3}${HAN})|${HAN}(?=\s?站))(?:\s?站|(?!${HAN}))`,
-    'u',
-  ),
-);
-
-const NAME_AFTER_ID_FORMAT = createHanNameFormat(
-  new RegExp(String.raw`(?:\* ?\d{2,3}|\d{11})[\dXx]\s?${OTHER_TEXT}([${HAN}·]{1,12})`, 'u'),
-);
-/** Follows a masked passport number. */
-const LATIN_NAME_FORMAT: ValueFormat<string> = {
-  pattern: /\*\w{0,4}\s([A-Z]{2,}(?:[ /][A-Z]+)*)/,
-  parse: ({ groups: [name] }) => name ?? null,
-};
-/** Until 2015 the name was printed on its own row, above the ID number. */
-const NAME_ROW_FORMAT = createHanNameFormat(
-  new RegExp(String.raw`^${OTHER_TEXT}(${HAN}{2,4})(?![^\t])`, 'u'),
-);
 
 /** The red channel hides the serial number and the pattern of red tickets. */
 const BLACK_PRINT_RETRIES: readonly RegionOptions[] = [
