@@ -71,6 +71,18 @@ it('closing with photos in the tray asks first', async () => {
   expect(screen.getByText('Discard 1 photo?')).toBeOnTheScreen();
 });
 
+it('photos discarded from the tray are not uploaded', async () => {
+  await renderApp({ backend, url: '/capture' });
+  await pressControl('Batch', 'radio');
+  await pressControl('Take photo');
+
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
+  expect(backend.getInvoices()).toEqual([]);
+});
+
 it('a denied camera links to Settings', async () => {
   setCameraState('denied');
   await renderApp({ backend, url: '/capture' });

@@ -187,6 +187,17 @@ it.each(['/files', '/invoices/recognize'])(
   },
 );
 
+it('a photo in the batch tray survives a restart', async () => {
+  const { client, page } = await openAsNewUser('/capture');
+  await page.getByRole('radio', { name: 'Batch' }).click();
+  await takePhoto(page);
+  await expectVisible(page.getByText('1 / 20'));
+
+  await page.goto('/invoices');
+
+  await expect.poll(() => client.listInvoices()).toHaveLength(1);
+});
+
 it('a queued file survives a restart', async () => {
   const { client, page } = await openAsNewUser('/import');
   await page.route('**/files', (route) => route.abort());

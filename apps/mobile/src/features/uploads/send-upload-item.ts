@@ -20,13 +20,13 @@ async function uploadFile(
   item: UploadItem,
   { api, signal, onStateChange }: Attempt,
 ): Promise<string> {
-  onStateChange({ status: 'uploading', progress: 0 });
   const uri = await uploadStorage.getUri(item.id);
   if (uri === null) throw new Error(`Queued file is missing: itemId=${item.id}`);
   if ((await uploadStorage.getByteCount(item.id)) > MAX_UPLOAD_BYTES) {
     throw new ApiError('file_too_large');
   }
 
+  onStateChange({ status: 'uploading', progress: 0 });
   const fileKey = await api.uploadFile(
     { uri, name: item.fileName },
     { signal, onProgress: (progress) => onStateChange({ status: 'uploading', progress }) },

@@ -15,6 +15,8 @@ type BatchFields = Pick<UploadItem, 'batchId' | 'folderId' | 'userId'>;
 
 interface BatchOptions {
   folderId?: string | null;
+  /** The queue position of the files. By default they are appended. */
+  beforeItemId?: string;
   /** Called once every file is in the queue, so the sources may be deleted. */
   onStored?: () => void;
 }
@@ -36,11 +38,15 @@ async function prepareFile(file: IncomingFile): Promise<IncomingFile> {
   }
 }
 
-async function enqueueFile(file: IncomingFile, batchFields: BatchFields): Promise<void> {
+async function enqueueFile(
+  file: IncomingFile,
+  batchFields: BatchFields,
+  beforeItemId?: string,
+): Promise<void> {
   const { uri, name } = await prepareFile(file);
   const id = randomUUID();
   await uploadStorage.copyFrom(uri, id);
-  addUploadItem({
+  const item: UploadItem = {
     ...batchFields,
     id,
     source: file.source,
@@ -50,7 +56,8 @@ async function enqueueFile(file: IncomingFile, batchFields: BatchFields): Promis
     fileKey: null,
     allowUnrecognized: false,
     state: { status: 'queued' },
-  });
+  };
+  addUploadItem(item, beforeItemId);
   deleteTemporaryFile(uri);
   deleteTemporaryFile(file.uri);
 }
@@ -58,38 +65,52 @@ async function enqueueFile(file: IncomingFile, batchFields: BatchFields): Promis
 async function enqueueFiles(
   files: IncomingFile[],
   batchFields: BatchFields,
-  onStored: BatchOptions['onStored'],
+  options: BatchOptions,
 ): Promise<void> {
   const failedFiles: IncomingFile[] = [];
   // One file at a time, because each photo is decoded at full size.
   for (const file of files) {
-    await enqueueFile(file, batchFields).catch(() => failedFiles.push(file));
+    await enqueueFile(file, batchFields, options.beforeItemId).catch(() => failedFiles.push(file));
   }
-  if (failedFiles.length === 0) return onStored?.();
+  if (failedFiles.length === 0) return options.onStored?.();
 
   showToast({
     tone: 'danger',
     message: getTranslator(uploadTranslations)('notStored', { count: failedFiles.length }),
     action: {
       label: getTranslator(commonTranslations)('retry'),
-      onPress: () => enqueueFiles(failedFiles, batchFields, onStored),
+      onPress: () => enqueueFiles(failedFiles, batchFields, options),
     },
   });
 }
 
-/** Copies `files` to disk and queues them. Returns the batch id at once, so Review can open. */
-export function startUploadBatch(
+/** Copies `files` to disk and queues them. A failure is shown to the user, never thrown. */
+export async function addFilesToBatch(
+  batchId: string,
   files: IncomingFile[] | Promise<IncomingFile[]>,
-  { folderId = null, onStored }: BatchOptions = {},
-): string {
-  const batchId = randomUUID();
+  options: BatchOptions = {},
+): Promise<void> {
   const userId = useSessionStore.getState().session?.user.id ?? null;
   setBatchPending(batchId, true);
-  void Promise.resolve(files)
-    .then((resolvedFiles) => enqueueFiles(resolvedFiles, { batchId, folderId, userId }, onStored))
-    .catch(() =>
-      showToast({ tone: 'danger', message: getTranslator(uploadTranslations)('fileUnreadable') }),
-    )
-    .finally(() => setBatchPending(batchId, false));
+  try {
+    await enqueueFiles(
+      await files,
+      { batchId, userId, folderId: options.folderId ?? null },
+      options,
+    );
+  } catch {
+    showToast({ tone: 'danger', message: getTranslator(uploadTranslations)('fileUnreadable') });
+  } finally {
+    setBatchPending(batchId, false);
+  }
+}
+
+/** Queues `files` as a new batch. Returns the batch id at once, so Review can open. */
+export function startUploadBatch(
+  files: IncomingFile[] | Promise<IncomingFile[]>,
+  options?: BatchOptions,
+): string {
+  const batchId = randomUUID();
+  void addFilesToBatch(batchId, files, options);
   return batchId;
 }

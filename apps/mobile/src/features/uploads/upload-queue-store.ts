@@ -11,6 +11,8 @@ interface UploadQueueState {
   items: UploadItem[];
   /** Batches whose files are still being copied into the queue. */
   pendingBatchIds: string[];
+  /** Batches in the tray of Capture, which are not sent yet. A restart releases them. */
+  heldBatchIds: string[];
 }
 
 const queueStorage: StateStorage = {
@@ -34,15 +36,19 @@ function getPersistedItems(items: UploadItem[]): UploadItem[] {
 }
 
 export const useUploadQueueStore = create<UploadQueueState>()(
-  persist((): UploadQueueState => ({ items: [], pendingBatchIds: [] }), {
+  persist((): UploadQueueState => ({ items: [], pendingBatchIds: [], heldBatchIds: [] }), {
     name: 'upload-queue',
     storage: createJSONStorage(() => queueStorage),
     partialize: ({ items }) => ({ items: getPersistedItems(items) }),
   }),
 );
 
-export function addUploadItem(item: UploadItem): void {
-  useUploadQueueStore.setState(({ items }) => ({ items: [...items, item] }));
+/** Inserts `item` before the item `beforeItemId`, or at the end. */
+export function addUploadItem(item: UploadItem, beforeItemId?: string): void {
+  const items = [...useUploadQueueStore.getState().items];
+  const index = items.findIndex(({ id }) => id === beforeItemId);
+  items.splice(index < 0 ? items.length : index, 0, item);
+  useUploadQueueStore.setState({ items });
 }
 
 export function updateUploadItem(itemId: string, changes: Partial<UploadItem>): void {
@@ -72,10 +78,19 @@ export async function removeUploadItems(predicate: (item: UploadItem) => boolean
   await Promise.all(matchingItems.map((item) => removeUploadItem(item.id)));
 }
 
+function setMembership(batchIds: string[], batchId: string, isMember: boolean): string[] {
+  const otherIds = batchIds.filter((id) => id !== batchId);
+  return isMember ? [...otherIds, batchId] : otherIds;
+}
+
 export function setBatchPending(batchId: string, isPending: boolean): void {
   useUploadQueueStore.setState(({ pendingBatchIds }) => ({
-    pendingBatchIds: isPending
-      ? [...pendingBatchIds, batchId]
-      : pendingBatchIds.filter((id) => id !== batchId),
+    pendingBatchIds: setMembership(pendingBatchIds, batchId, isPending),
+  }));
+}
+
+export function setBatchHeld(batchId: string, isHeld: boolean): void {
+  useUploadQueueStore.setState(({ heldBatchIds }) => ({
+    heldBatchIds: setMembership(heldBatchIds, batchId, isHeld),
   }));
 }

@@ -68,15 +68,18 @@ export class UploadWorker {
   /** Starts at most one attempt. Its state change calls this method again for the next one. */
   private scheduleAttempts(): void {
     assignUnownedItems(this.options.userId);
-    const { items } = useUploadQueueStore.getState();
+    const { items, heldBatchIds } = useUploadQueueStore.getState();
     for (const itemId of this.attempts.keys()) {
       if (!items.some((item) => item.id === itemId)) this.abortAttempt(itemId);
     }
     if (!onlineManager.isOnline() || this.attempts.size >= MAX_CONCURRENT_ATTEMPT_COUNT) return;
 
     const nextItem = items.find(
-      ({ id, state, userId }) =>
-        state.status === 'queued' && userId === this.options.userId && !this.attempts.has(id),
+      ({ id, batchId, state, userId }) =>
+        state.status === 'queued' &&
+        userId === this.options.userId &&
+        !this.attempts.has(id) &&
+        !heldBatchIds.includes(batchId),
     );
     if (nextItem) void this.runAttempt(nextItem);
   }

@@ -40,13 +40,13 @@ export function BatchTray({ session, isTakingPhoto }: BatchTrayProps): ReactElem
           contentContainerStyle={styles.thumbnails}
           onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
         >
-          {photos.map(({ uri }, index) => (
+          {photos.map((photo, index) => (
             <TrayThumbnail
-              key={index}
-              uri={uri}
+              key={photo.id}
+              photo={photo}
               label={t('photo', { number: index + 1 })}
               isRetaking={index === session.retakeIndex}
-              onPress={() => setSheet({ isVisible: true, index, uri })}
+              onPress={(uri) => setSheet({ isVisible: true, index, uri })}
             />
           ))}
         </ScrollView>

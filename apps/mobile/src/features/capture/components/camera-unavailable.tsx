@@ -41,7 +41,12 @@ export function CameraUnavailable({ reason, session }: CameraUnavailableProps): 
               onPress={() => takeSystemCameraPhoto().then(session.addPhotos, showErrorToast)}
             />
           )}
-          <Button variant="outlined" label={t('gallery')} onPress={session.chooseFromGallery} />
+          <Button
+            variant="outlined"
+            label={t('gallery')}
+            disabled={session.isFull || session.isStoring}
+            onPress={session.chooseFromGallery}
+          />
         </EmptyState>
         {session.mode === 'batch' && <BatchTray session={session} isTakingPhoto={false} />}
       </ScrollContent>

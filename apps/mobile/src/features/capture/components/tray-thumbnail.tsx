@@ -8,25 +8,29 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Touchable } from '@/components/touchable';
+import { useUploadPhotoUri } from '@/features/uploads/hooks/use-upload-photo-uri';
 import { createStyles, DISABLED_OPACITY, DURATION_MS, RADIUS } from '@/theme';
+
+import type { UploadItem } from '@/features/uploads/upload-item';
 
 export const TRAY_THUMBNAIL_HEIGHT = 64;
 
 interface TrayThumbnailProps {
-  uri: string;
+  photo: UploadItem;
   label: string;
   isRetaking: boolean;
-  onPress: () => void;
+  onPress: (uri: string) => void;
 }
 
 /** Shrinks into the tray when it mounts. */
 export function TrayThumbnail({
-  uri,
+  photo,
   label,
   isRetaking,
   onPress,
 }: TrayThumbnailProps): ReactElement {
   const styles = useStyles();
+  const uri = useUploadPhotoUri(photo);
   const progress = useSharedValue(0);
   const enteringStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -41,11 +45,11 @@ export function TrayThumbnail({
     <Animated.View style={enteringStyle}>
       <Touchable
         aria-label={label}
-        onPress={onPress}
+        onPress={() => uri !== null && onPress(uri)}
         style={[styles.frame, isRetaking && styles.retakingFrame]}
       >
         <Image
-          source={{ uri }}
+          source={uri}
           cachePolicy="none"
           style={[styles.image, isRetaking && styles.retakingImage]}
         />

@@ -107,11 +107,11 @@ export function Viewfinder({
             icon="images-outline"
             label={t('gallery')}
             color="textPrimary"
-            disabled={session.isFull}
+            disabled={session.isFull || session.isStoring}
             onPress={session.chooseFromGallery}
           />
           <ShutterButton
-            disabled={!isCameraReady || isTakingPhoto || session.isFull}
+            disabled={!isCameraReady || isTakingPhoto || session.isFull || session.isStoring}
             onPress={takePhoto}
           />
           <IconButton

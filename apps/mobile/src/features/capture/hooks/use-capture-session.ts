@@ -3,21 +3,24 @@ import { useState } from 'react';
 
 import { showErrorToast, showToast } from '@/components/toast';
 import { pickDocuments } from '@/features/import/pick-documents';
-import { submitFiles } from '@/features/uploads/submit-files';
+import { removeUploadItem } from '@/features/uploads/upload-queue-store';
 import { useTranslations } from '@/i18n';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
+import { useCaptureBatch } from './use-capture-batch';
 import { pickGalleryPhotos } from '../pick-photos';
 import { captureTranslations } from '../translations';
 
-import type { IncomingFile } from '@/features/uploads/upload-item';
+import type { IncomingFile, UploadItem } from '@/features/uploads/upload-item';
 
 type CaptureMode = 'single' | 'batch';
 
 export interface CaptureSession {
   mode: CaptureMode;
   /** The photos in the batch tray. */
-  photos: IncomingFile[];
+  photos: UploadItem[];
+  /** True while photos are being copied into the tray. */
+  isStoring: boolean;
   /** The index of the photo that the next one replaces. */
   retakeIndex: number | null;
   isFull: boolean;
@@ -34,27 +37,18 @@ export interface CaptureSession {
 export function useCaptureSession(folderId: string | null): CaptureSession {
   const t = useTranslations(captureTranslations);
   const [mode, setMode] = useState<CaptureMode>('single');
-  const [photos, setPhotos] = useState<IncomingFile[]>([]);
+  const batch = useCaptureBatch(folderId);
+  const photos = batch.items;
   const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
-  const { confirmDiscard, allowLeaving } = useDiscardGuard(
-    photos.length > 0,
-    t('discardTitle', { count: photos.length }),
-  );
+  const { confirmDiscard, allowLeaving } = useDiscardGuard(photos.length > 0 || batch.isStoring, {
+    title: t('discardTitle', { count: photos.length }),
+    onDiscard: batch.discard,
+  });
   const freeSlotCount = MAX_CAPTURE_BATCH_SIZE - photos.length + (retakeIndex === null ? 0 : 1);
 
   function submitWithTray(files: IncomingFile[]): void {
     allowLeaving();
-    submitFiles([...photos, ...files], folderId);
-  }
-
-  /** Replaces the photo at `index`, or appends if there is none. */
-  function replacePhoto(index: number, replacements: IncomingFile[]): void {
-    setPhotos((current) => [
-      ...current.slice(0, index),
-      ...replacements,
-      ...current.slice(index + 1),
-    ]);
-    setRetakeIndex(null);
+    void batch.submit(files);
   }
 
   function addPhotos(newPhotos: IncomingFile[]): void {
@@ -67,13 +61,19 @@ export function useCaptureSession(folderId: string | null): CaptureSession {
     }
     const acceptedPhotos = newPhotos.slice(0, freeSlotCount);
     if (mode === 'single') submitWithTray(acceptedPhotos);
-    else replacePhoto(retakeIndex ?? photos.length, acceptedPhotos);
+    else batch.holdFiles(acceptedPhotos, retakeIndex === null ? undefined : photos[retakeIndex]);
+    setRetakeIndex(null);
+  }
+
+  function removePhoto(index: number): void {
+    const photo = photos[index];
+    if (photo) void removeUploadItem(photo.id);
+    setRetakeIndex(null);
   }
 
   async function changeMode(nextMode: CaptureMode): Promise<void> {
     if (nextMode === mode || !(await confirmDiscard())) return;
     setMode(nextMode);
-    setPhotos([]);
     setRetakeIndex(null);
   }
 
@@ -85,11 +85,12 @@ export function useCaptureSession(folderId: string | null): CaptureSession {
   return {
     mode,
     photos,
+    isStoring: batch.isStoring,
     retakeIndex,
     isFull: freeSlotCount === 0,
     changeMode,
     addPhotos,
-    removePhoto: (index) => replacePhoto(index, []),
+    removePhoto,
     startRetake: setRetakeIndex,
     chooseFromGallery: () => pickGalleryPhotos(freeSlotCount).then(addPhotos, showErrorToast),
     chooseDocuments: () => chooseDocuments().catch(showErrorToast),

@@ -12,7 +12,8 @@ import { StackHeader } from '@/components/stack-header';
 import { Text } from '@/components/text';
 import { showErrorToast } from '@/components/toast';
 import { MailboxCard } from '@/features/inbox/components/mailbox-card';
-import { submitFiles } from '@/features/uploads/submit-files';
+import { openBatch } from '@/features/uploads/open-batch';
+import { startUploadBatch } from '@/features/uploads/start-upload-batch';
 import { useTranslations } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -35,7 +36,7 @@ export function ImportScreen({ folderId }: { folderId: string | null }): ReactEl
 
   async function chooseFiles(): Promise<void> {
     const files = await pickDocuments();
-    if (files.length > 0) submitFiles(files, folderId);
+    if (files.length > 0) openBatch(startUploadBatch(files, { folderId }), folderId);
   }
 
   return (
