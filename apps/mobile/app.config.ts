@@ -101,7 +101,6 @@ const config: ExpoConfig = {
       {
         action: 'VIEW',
         category: ['DEFAULT'],
-        // The scheme is explicit: expo-dev-client adds its own, which would replace the default.
         data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
       },
     ],

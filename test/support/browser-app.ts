@@ -11,7 +11,7 @@ import type { BrowserContextOptions, Page } from 'playwright-core';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 45_000;
 
-export interface OpenPageOptions extends BrowserContextOptions {
+interface OpenPageOptions extends BrowserContextOptions {
   /** The app starts signed in as this client's user; without it, at Sign-in. */
   client?: ApiClient;
   path?: string;

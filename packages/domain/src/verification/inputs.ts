@@ -19,7 +19,7 @@ export type VerificationInputName =
 const DIGITAL_INPUT_NAMES: VerificationInputName[] = ['invoiceNumber', 'issueDate', 'totalAmount'];
 
 /** Editing one of these fields invalidates the verification result. */
-export const VERIFIED_FIELD_NAMES: readonly InvoiceFieldName[] = [
+const VERIFIED_FIELD_NAMES: readonly InvoiceFieldName[] = [
   'type',
   'invoiceCode',
   'invoiceNumber',
