@@ -26,8 +26,8 @@ export interface Detection {
 const DEFAULT_LONGER_SIDE = 960;
 /** Keeps the text of a long receipt or screenshot large enough. */
 const MIN_SHORTER_SIDE = 304;
-/** The detector needs about 180 bytes per input pixel. */
-const MAX_PIXEL_COUNT = 1_500_000;
+/** The detector needs about 150 bytes per input pixel. */
+const MAX_PIXEL_COUNT = 1_300_000;
 const MAX_LONGER_SIDE = 8192;
 const INPUT_SIZE_MULTIPLE = 32;
 const PIXEL_THRESHOLD = 0.3;
