@@ -20,6 +20,9 @@ import type { InvoiceRow } from './tables';
 import type { ServerContext } from '../context';
 import type { UserTransaction } from '../database/user-transaction';
 
+/** The columns that duplicates and reversals are computed from. */
+const RELATION_COLUMN_NAMES = ['duplicateKey', 'reversedKey', 'savedAt'] as const;
+
 function assertValidFields(fields: InvoiceFields): void {
   const fieldErrors = validateInvoiceFields(fields);
   const invalidNames = Object.keys(fieldErrors);
@@ -61,6 +64,8 @@ export async function editInvoice(
 
   const after = { ...before, ...values };
   await updateVerificationAfterEdit(context, tx, { before, after });
-  await updateInvoiceRelations(tx, [before, after]);
+  if (RELATION_COLUMN_NAMES.some((name) => after[name] !== before[name])) {
+    await updateInvoiceRelations(tx, [before, after]);
+  }
   return getInvoiceRow(tx, id);
 }
