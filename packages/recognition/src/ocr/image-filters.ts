@@ -37,18 +37,22 @@ function getQuantile(histogram: Float32Array, fraction: number): number {
   return (2 * bin) / (HISTOGRAM_BIN_COUNT - 1) - 1;
 }
 
+function scaleValues(values: Float32Array, gain: number, offset: number): void {
+  const { length } = values;
+  for (let index = 0; index < length; index++) {
+    const value = (values[index] ?? 0) * gain + offset;
+    // Clamps to [-1, 1] without a branch, which paper noise around white would make unpredictable.
+    values[index] = (Math.abs(value + 1) - Math.abs(value - 1)) / 2;
+  }
+}
+
 /** Stretches the brightness range of `image` in place. */
 export function stretchContrast(image: PlanarImage, levels: ContrastLevels): void {
   const histogram = computeHistogram(image);
   const black = getQuantile(histogram, levels.blackFraction);
   const white = getQuantile(histogram, 1 - levels.whiteFraction);
   const gain = Math.min(2 / (white - black), levels.maxGain);
-  const { data } = image;
-  for (let index = 0; index < data.length; index++) {
-    const value = ((data[index] ?? 0) - white) * gain + 1;
-    // Clamps to [-1, 1] without a branch, which paper noise around white would make unpredictable.
-    data[index] = (Math.abs(value + 1) - Math.abs(value - 1)) / 2;
-  }
+  scaleValues(image.data, gain, 1 - white * gain);
 }
 
 function selectChannel(

@@ -45,8 +45,7 @@ export function getModelPaths(directory: string = getPackagedModelDirectory()): 
 }
 
 export async function createModel(modelBytes: Uint8Array, threadCount: number): Promise<Model> {
-  // onnxruntime reads this variable when it loads. A worker thread changes only its own copy of
-  // the environment, so a program that recognizes in workers also sets it in its main thread.
+  // onnxruntime reads this variable when it loads, so the import has to come after it.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const session = await InferenceSession.create(modelBytes, {

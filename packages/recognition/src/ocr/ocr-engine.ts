@@ -9,7 +9,7 @@ export interface OcrEngine {
   dispose(): Promise<void>;
 }
 
-/** Loads the models. Inference blocks the calling thread, so servers use it in workers. */
+/** Loads the models. Inference blocks the calling thread, so servers use worker processes. */
 export async function createOcrEngine(options: ModelOptions = {}): Promise<OcrEngine> {
   const [models] = await Promise.all([loadModels(options), loadQrDecoder()]);
   return {

@@ -37,8 +37,11 @@ export interface OcrPage extends RegionReader {
   /** Returns an element of `boxes` in image coordinates, with its own slope. */
   getLineBox(box: Rect): OrientedBox;
   isRecognized(box: Rect): boolean;
-  /** Recognizes elements of `boxes`, each at most once, and leaves out those without text. */
-  recognizeBoxes(boxes: readonly Rect[]): Promise<TextLine[]>;
+  /**
+   * Recognizes elements of `boxes`, each at most once, and leaves out those without text. A
+   * `widthScale` below 1 saves time on wide glyphs such as Han characters, but drops narrow digits.
+   */
+  recognizeBoxes(boxes: readonly Rect[], widthScale?: number): Promise<TextLine[]>;
   decodeQrCodes(): Promise<string[]>;
   /** Returns a page that sees only the text and QR codes in an area of the image. */
   restrictTo(isInArea: AreaPredicate): OcrPage;
@@ -59,7 +62,6 @@ const FIRST_PASS_HEIGHT_RATIO = 0.85;
 const FIRST_PASS_OPTIONS: RegionOptions = {
   inputHeight: 32,
   normalizeContrast: true,
-  widthScale: FIRST_PASS_HEIGHT_RATIO,
 };
 
 function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => true): OcrPage {
@@ -78,9 +80,12 @@ function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => t
     entries.get(box)?.lineBox ?? toImageBox(frame, box);
   const geometry = { frame, lineBoxes: boxes.map(getLineBox), lineHeight, isInArea };
 
-  async function recognizeFirstPass(box: Rect): Promise<TextLine> {
+  async function recognizeFirstPass(box: Rect, widthScale: number): Promise<TextLine> {
     const trimmedBox = { ...getLineBox(box), height: box.height * FIRST_PASS_HEIGHT_RATIO };
-    const line = await recognizeBox(models, image, frame, trimmedBox, FIRST_PASS_OPTIONS);
+    const line = await recognizeBox(models, image, frame, trimmedBox, {
+      ...FIRST_PASS_OPTIONS,
+      widthScale: widthScale * FIRST_PASS_HEIGHT_RATIO,
+    });
     // A plain copy releases the model output, which takes about 1 MB per line.
     return { text: line.text, confidence: line.confidence, characters: line.characters, box };
   }
@@ -93,12 +98,12 @@ function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => t
     detectionScale,
     getLineBox,
     isRecognized: (box) => entries.get(box)?.line !== undefined,
-    async recognizeBoxes(selectedBoxes) {
+    async recognizeBoxes(selectedBoxes, widthScale = 1) {
       const lines: TextLine[] = [];
       for (const box of selectedBoxes) {
         const entry = entries.get(box);
         if (!entry) throw new RangeError(`Box at (${box.x}, ${box.y}) is not in page.boxes`);
-        entry.line ??= await recognizeFirstPass(box);
+        entry.line ??= await recognizeFirstPass(box, widthScale);
         if (entry.line.text.trim() !== '') lines.push(entry.line);
       }
       return lines;

@@ -15,6 +15,8 @@ const CLASSIFIER_INPUT_SIZE = { width: 192, height: 48 };
 const CLASSIFIED_LINE_COUNT = 7;
 /** The classifier decides alone if its mean probability is at least this far from 0.5. */
 const MIN_CLASSIFIER_MARGIN = 0.25;
+/** Reached by three certain lines that agree, after which the rest are not classified. */
+const DECISIVE_MARGIN_SUM = 1.45;
 const RECOGNIZED_LINE_COUNT = 4;
 const RECOGNIZED_ASPECT_RATIO = 5;
 /** Fewer parallel lines are a marginal note or a stamp rather than another receipt. */
@@ -66,11 +68,13 @@ async function classifyUpsideDown(
 ): Promise<number> {
   const aspectRatio = CLASSIFIER_INPUT_SIZE.width / CLASSIFIER_INPUT_SIZE.height;
   let probabilitySum = 0;
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
     const input = sampleBox(image, limitAspectRatio(line, aspectRatio), CLASSIFIER_INPUT_SIZE);
     applyFilters(input, { normalizeContrast: true });
     const [, upsideDownProbability = 0] = await models.orientationClassifier.runInference(input);
     probabilitySum += upsideDownProbability;
+    const mean = probabilitySum / (index + 1);
+    if (Math.abs(mean - 0.5) * (index + 1) >= DECISIVE_MARGIN_SUM) return mean;
   }
   return probabilitySum / lines.length;
 }

@@ -1,4 +1,10 @@
-import { CONFIDENCE_THRESHOLD, isRedInvoice, KEY_FIELD_NAMES } from '@shipiao/domain';
+import {
+  CONFIDENCE_THRESHOLD,
+  INVOICE_FIELD_NAMES,
+  isDigitalInvoiceNumber,
+  isRedInvoice,
+  KEY_FIELD_NAMES,
+} from '@shipiao/domain';
 
 import { extractInvoice, type ExtractedInvoice } from '../extraction';
 
@@ -23,13 +29,25 @@ export function needsSecondAttempt(invoice: ExtractedInvoice | null): boolean {
   return getLowestKeyConfidence(invoice) < SECOND_ATTEMPT_CONFIDENCE;
 }
 
-/** The remark names the invoice that a red invoice reverses, and the seller of an agent's (代开). */
+function needsQrCode(draft: ExtractedInvoice | null): boolean {
+  if (draft === null) return true;
+  const { type, invoiceNumber } = draft.fields;
+  // The QR code of a taxi receipt or a paper train ticket holds none of its fields.
+  const isPaperTicket =
+    (type === 'taxi' || type === 'train') &&
+    invoiceNumber !== null &&
+    !isDigitalInvoiceNumber(invoiceNumber);
+  return !isPaperTicket && getLowestKeyConfidence(draft) < SETTLED_CONFIDENCE;
+}
+
 function needsSkippedBoxes(invoice: ExtractedInvoice | null, lines: readonly TextLine[]): boolean {
-  if (invoice === null || Object.values(invoice.confidence).includes(0)) return true;
-  return (
-    isRedInvoice(invoice.fields) ||
-    lines.some(({ text }) => text.includes('代开')) ||
-    (invoice.confidence.type ?? 0) < CONFIDENCE_THRESHOLD
+  if (invoice === null || (invoice.confidence.type ?? 0) < CONFIDENCE_THRESHOLD) return true;
+  const hasText = (text: string): boolean => lines.some((line) => line.text.includes(text));
+  // The remark names the invoice that a red invoice reverses, and the seller of an agent's (代开).
+  if (isRedInvoice(invoice.fields) || hasText('代开')) return true;
+  // A check code whose label was recognized is illegible, not in a skipped box.
+  return INVOICE_FIELD_NAMES.some(
+    (name) => invoice.confidence[name] === 0 && !(name === 'checkCodeLast6' && hasText('验码')),
   );
 }
 
@@ -39,9 +57,7 @@ export async function extractFromPage({
   lines,
 }: FirstPass): Promise<ExtractedInvoice | null> {
   const content = createPageContent(page, lines);
-  const draft = await extractInvoice(content);
-  const isSettled = getLowestKeyConfidence(draft) >= SETTLED_CONFIDENCE;
-  if (!isSettled && draft?.fields.type !== 'taxi') content.qrPayloads = await page.decodeQrCodes();
+  if (needsQrCode(await extractInvoice(content))) content.qrPayloads = await page.decodeQrCodes();
   const invoice = await extractInvoice(content, page);
   if (!needsSkippedBoxes(invoice, lines)) return invoice;
   return extractInvoice({ ...content, lines: await page.recognizeBoxes(page.boxes) }, page);

@@ -1,4 +1,4 @@
-import { findLine, selectBetween, type VatForm } from './vat-form';
+import { findLine, LABEL_WIDTH_SCALE, selectBetween, type VatForm } from './vat-form';
 import { getCenterX, getCenterY, getRight } from '../extraction/rects';
 import { TAX_ID_LABEL } from '../layouts/vat/form-sections';
 
@@ -58,7 +58,7 @@ async function selectBelowTaxId(page: OcrPage, form: VatForm, label: Rect): Prom
 
 async function selectItemTable(page: OcrPage, form: VatForm): Promise<Rect[]> {
   const labels = selectBetween(form.labelColumn, 0, getCenterY(form.totalLabel));
-  const heading = await findLine(page, labels, ITEM_HEADING);
+  const heading = await findLine(page, labels, ITEM_HEADING, LABEL_WIDTH_SCALE);
   const keptBoxes = heading
     ? labels.slice(labels.indexOf(heading)).slice(0, KEPT_ITEM_LINE_COUNT)
     : labels;

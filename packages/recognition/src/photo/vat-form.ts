@@ -23,6 +23,8 @@ export interface VatForm {
   totalLabel: Rect;
 }
 
+/** The label column holds Han text, which stays legible when squeezed. */
+export const LABEL_WIDTH_SCALE = 0.7;
 const DATE = /\d年\d/;
 const TOTAL_LABEL = /价税|税合计|大写/;
 const MIN_LABEL_ASPECT_RATIO = 1.7;
@@ -45,9 +47,10 @@ export async function findLine(
   page: OcrPage,
   boxes: readonly Rect[],
   pattern: RegExp,
+  widthScale?: number,
 ): Promise<Rect | null> {
   for (const box of boxes) {
-    const [line] = await page.recognizeBoxes([box]);
+    const [line] = await page.recognizeBoxes([box], widthScale);
     if (line && pattern.test(line.text)) return box;
   }
   return null;
@@ -74,7 +77,7 @@ function findTotalLabel(page: OcrPage, labelColumn: readonly Rect[]): Promise<Re
     (box, index) => box.y - (labelColumn[index - 1] ?? box).y > MIN_TABLE_GAP * page.lineHeight,
   );
   const likelyBoxes = labelColumn.slice(Math.max(gapIndex, 0), gapIndex + LABELS_AFTER_GAP_COUNT);
-  return findLine(page, [...likelyBoxes, ...labelColumn], TOTAL_LABEL);
+  return findLine(page, [...likelyBoxes, ...labelColumn], TOTAL_LABEL, LABEL_WIDTH_SCALE);
 }
 
 /** Returns the form on which `line` labels the buyer's tax ID, if there is one. */
