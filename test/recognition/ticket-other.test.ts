@@ -63,6 +63,11 @@ test('A general invoice that borrows the labels of a VAT invoice is not one', as
   });
 });
 
+test('A bare total, which may be on paper behind the invoice, has low confidence', async () => {
+  const { confidence } = await extractLocalInvoice('通用机打发票', ['', '总计    72.40    0.00']);
+  expect(confidence.totalAmount).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
 test('A toll receipt may print its amount as a bare integer', async () => {
   const { fields } = await extractLocalInvoice('车辆通行费发票', [
     '入口: 城东    出口: 机场',

@@ -19,14 +19,14 @@ export const COMPANY_NAME_FORMAT: ValueFormat<string> = {
 const NUMBER = String.raw`(\d[\d,]*(?:[.:] ?\d\d?)?)`;
 const MARKED_PRICE = String.raw`(?:¥|(?<![A-Za-z])Y)\s?${NUMBER}元?|(?<![\d.,])${NUMBER}\s?元`;
 
-/** An amount with a currency sign or unit, which may lack decimals: "¥200" or "15.5元". */
+/** An amount with a currency sign or unit, which may lack decimals: "¥300" or "15.5元". */
 export const MARKED_PRICE_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(MARKED_PRICE),
   // Zero is what remains of a price whose integer part was not recognized.
   parse: ({ groups }) => parseYuan(groups.join('').replace(':', '.')) || null,
 };
 
-/** A marked price, or a number with decimals: "95.0" or "1,200.00". */
+/** A marked price, or a number with decimals: "88.0" or "1,200.00". */
 export const PRICE_FORMAT: ValueFormat<number> = {
   ...MARKED_PRICE_FORMAT,
   pattern: new RegExp(String.raw`${MARKED_PRICE}|(?<![\d.,-])(\d[\d,]*\. ?\d\d?)(?![\d.%])`),

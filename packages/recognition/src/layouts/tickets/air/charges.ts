@@ -20,7 +20,7 @@ import {
 const DIGIT = String.raw`[\dOoQUZIl]`;
 const REPAIRED_CONFIDENCE_FACTOR = 0.8;
 
-/** "610.00", or "CNY610" as some airlines print it. Charges are whole yuan. */
+/** "840.00", or "CNY840" as some airlines print it. Charges are whole yuan. */
 export const CHARGE_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(
     String.raw`(?<![\d.:-])(\d${DIGIT}{0,4}) ?[.,] ?[0OoQqDU][\da-zOQDU]|C[A-Z][YX]\s?(${DIGIT}{2,5})(?!${DIGIT}| ?[.,])`,

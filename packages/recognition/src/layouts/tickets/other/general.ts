@@ -12,6 +12,7 @@ import {
   locateFirst,
   locateFlag,
   repairDigits,
+  requireConfirmation,
   type Layout,
   type ValueFormat,
 } from '../../../extraction/toolkit';
@@ -25,6 +26,8 @@ import {
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
 
+const TOTAL_LABEL = /小写|合计|总计|总金?额/;
+const WIDE_ROW = { maxGap: 16 };
 const CHARGE_LABEL = /(?:金额|实收|收费(?![站员])|通行费|停车费)(?:\(元\))?:?/;
 
 /** Toll booths print whole yuan without a sign or unit. */
@@ -34,7 +37,9 @@ const BARE_INTEGER_FORMAT: ValueFormat<number> = {
 };
 
 const locateTotalInFigures = locateFirst(
-  locateAfterLabel(/小写|合计|总计|总金?额/, PRICE_FORMAT, { maxGap: 16 }),
+  locateAfterLabel(TOTAL_LABEL, MARKED_PRICE_FORMAT, WIDE_ROW),
+  // A table on paper behind the invoice may have a total too, but rarely a currency sign.
+  requireConfirmation(locateAfterLabel(TOTAL_LABEL, PRICE_FORMAT, WIDE_ROW)),
   locateAfterLabel(CHARGE_LABEL, PRICE_FORMAT),
   applyWeight(0.95, locateAfterLabel(CHARGE_LABEL, BARE_INTEGER_FORMAT, { maxGap: 4 })),
   locateUnlabeled(MARKED_PRICE_FORMAT),

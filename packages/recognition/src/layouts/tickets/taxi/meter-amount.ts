@@ -49,7 +49,7 @@ function interpretMatch({ groups }: TextMatch): MeterAmount {
   return interpretDigits(repairDotMatrixDigits(yuan), repairDotMatrixDigits(fraction));
 }
 
-/** A charge as taximeters print it: "¥16.50", "16.5元", "#16·50" or "16元". */
+/** A charge as taximeters print it: "¥23.50", "23.5元", "#23·50" or "23元". */
 export const METER_AMOUNT_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(AMOUNT_PATTERNS.join('|')),
   parse: (match) => interpretMatch(match).fen,

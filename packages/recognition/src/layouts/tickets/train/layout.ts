@@ -19,7 +19,7 @@ import {
   type ValueFormat,
 } from '../../../extraction/toolkit';
 import { INTERNATIONAL_STATION } from '../../electronic/railway-ticket';
-import { createHanNameFormat, MASKED_ID_PATTERN } from '../formats';
+import { MASKED_ID_PATTERN } from '../formats';
 import { RED_PRINT_RETRIES } from '../local-identifiers';
 import { NOT_ELECTRONIC_MARKER } from '../markers';
 
