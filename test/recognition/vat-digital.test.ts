@@ -105,6 +105,11 @@ describe('parties', () => {
     expect(invoice.fields).toMatchObject({ buyerName: null, buyerTaxId: null, ...SELLER });
   });
 
+  test('A misrecognized caption does not swap the parties', async () => {
+    const invoice = await extractPhoto({ caption: { text: '售', column: 0, row: 6 } });
+    expect(invoice.fields).toMatchObject({ ...BUYER, ...SELLER });
+  });
+
   test('The caption decides when the seller block is on the left', async () => {
     const invoice = await extractFile({ caption: { text: '销', column: 0, row: 5 } });
     expect(invoice.fields).toMatchObject({

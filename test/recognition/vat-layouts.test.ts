@@ -69,6 +69,15 @@ describe('the header of a paper invoice', () => {
     expect(invoice.fields.invoiceNumber).toBeNull();
   });
 
+  test('Eight digits in the cipher block are not the number', async () => {
+    const invoice = await extractPaper({
+      cipher: '31415926+5<+8/-2-*><60',
+      number: null,
+      reprintedNumber: null,
+    });
+    expect(invoice.fields.invoiceNumber).toBeNull();
+  });
+
   test('A date in the remark is not taken for a missing issue date', async () => {
     const invoice = await extractPaper({ date: null, remark: '入住日期：2020年11月12日' });
     expect(invoice.fields.issueDate).toBeNull();

@@ -47,6 +47,8 @@ const DIGITAL_FORM = {
   retryOptions: {
     invoiceNumber: REPEATED_DIGIT_RETRY_OPTIONS,
     issueDate: REPEATED_DIGIT_RETRY_OPTIONS,
+    buyerTaxId: REPEATED_DIGIT_RETRY_OPTIONS,
+    sellerTaxId: REPEATED_DIGIT_RETRY_OPTIONS,
   },
 } satisfies Partial<Layout>;
 

@@ -30,7 +30,10 @@ const UNLABELED_WEIGHT = 0.9;
 // Values are printed on a preprinted form and drift from their labels by up to a row.
 const DRIFT_TOLERANCE = { maxRowOffset: 1.2 };
 
-const NUMBER_LABEL = /(?:发.号码|票号码|发票.码|发票号\D):?/;
+const OTHER_DIGITS_PATTERN =
+  /(?:[校验]码|编号):?\s?[\d ]+|日期:?\s?20\d{6}|(?<!\d)(?:\d*[<>*+/]){2,}\d*/;
+
+export const NUMBER_LABEL = /(?:发.号码|票号码|发票.码|发票号\D):?/;
 const CHECK_CODE_LABEL = /(?:校.码|验码|校验\D):?/;
 
 /** Stretching a line separates repeated digits, which the recognizer otherwise merges. */
@@ -83,15 +86,13 @@ function restrictToHeader<Value>(locate: Locator<Value>): Locator<Value> {
   return (page) => locate(page).filter(({ box }) => isInHeader(page, box));
 }
 
-/** Locates digits in the header that no label claims for another field. */
+/** Locates digits in the header that belong neither to a labeled field nor to the cipher block. */
 function locateUnlabeled(format: ValueFormat<string>): Locator<string> {
+  const locateInHeader = locateInRegion(findHeader, format);
   return (page) => {
-    const labeledValues = findText(page, /(?:[校验]码|编号):?\s?[\d ]+|日期:?\s?20\d{6}/);
-    return locateInRegion(
-      findHeader,
-      format,
-    )(page).filter(
-      ({ box, text }) => !text || !labeledValues.some((value) => containsCenter(value.box, box)),
+    const otherDigits = findText(page, OTHER_DIGITS_PATTERN);
+    return locateInHeader(page).filter(
+      ({ box, text }) => !text || !otherDigits.some((other) => containsCenter(other.box, box)),
     );
   };
 }

@@ -21,7 +21,7 @@ export function createTitleTest(pattern: RegExp): PageTest {
   return (page) => findLabels(page, pattern).some(({ box }) => isInTitleBand(page, box));
 }
 
-export function createCodeVariantTest(variant: 'vat_special' | 'vat_ordinary'): PageTest {
+export function createCodeVariantTest(variant: 'vat_special' | 'vat_ordinary' | 'roll'): PageTest {
   return (page) =>
     locateInvoiceCode(page).some(({ value }) => parseInvoiceCode(value ?? '')?.variant === variant);
 }

@@ -11,6 +11,7 @@ import {
   getBottom,
   getBoundingRect,
   getRight,
+  hasLabel,
   type TextPage,
 } from '../../extraction/toolkit';
 
@@ -77,9 +78,10 @@ export function findSideBySideLabels(page: TextPage, party: Party): PartyLabels 
   const isOnLeft = ({ x }: Rect): boolean => x < form.x + RIGHT_BLOCK_START * form.width;
   const taxIds = findLabelBoxes(page, TAX_ID_LABEL);
   const bottom = (taxIds[0]?.y ?? findTotalRow(page)?.anchor.y ?? Infinity) + page.lineHeight;
-  const isSellerOnLeft = findLabelBoxes(page, /^[销售](?!项)/).some(
-    (box) => isOnLeft(box) && box.y < bottom,
-  );
+  // OCR misreads the vertical captions, so on a photo they count only beside the 收购 mark.
+  const isSellerOnLeft =
+    (page.isExact || hasLabel(page, /收购/)) &&
+    findLabelBoxes(page, /^[销售](?!项)/).some((box) => isOnLeft(box) && box.y < bottom);
   const leftParty: Party = isSellerOnLeft ? 'seller' : 'buyer';
   const isInBlock = (box: Rect): boolean =>
     box.y < bottom && isOnLeft(box) === (party === leftParty);

@@ -3,7 +3,7 @@ import { KEY_FIELD_NAMES } from '@shipiao/domain';
 import { createAmountLocators } from './amount-locators';
 import { CODE_CHECKS } from './cross-checks';
 import { ISSUE_DATE_LABEL, TAX_ID_LABEL } from './form-sections';
-import { CODE_FORMAT, locateCheckCode, NUMBER_FORMAT } from './header-locators';
+import { CODE_FORMAT, locateCheckCode, NUMBER_FORMAT, NUMBER_LABEL } from './header-locators';
 import { parseInvoiceCode } from './invoice-code';
 import { PARTY_NAME_FORMAT } from './party-locators';
 import {
@@ -47,8 +47,9 @@ export const ROLL_LAYOUT: Layout = {
   type: 'vat_ordinary',
   markers: [
     { test: /\(卷[票式]|卷[票式]\)/, weight: 4 },
-    { test: (page) => locateRollCode(page).length > 0, weight: 4 },
+    { test: (page) => locateRollCode(page).length > 0, weight: 4.5 },
     { test: /发票代码/, weight: 1 },
+    { test: NUMBER_LABEL, weight: 0.5 },
     { test: /机打号码/, weight: 1.5 },
     { test: /合计金额.?[大小]写/, weight: 2 },
     { test: /收款员/, weight: 1 },
@@ -61,7 +62,9 @@ export const ROLL_LAYOUT: Layout = {
     invoiceCode: [
       locateFirst(locateAfterLabel(/(?<!正数)发票代码:?/, CODE_FORMAT), locateRollCode),
     ],
-    invoiceNumber: [locateAfterLabel(/(?:发票|机打)号码:?/, NUMBER_FORMAT, DRIFT_TOLERANCE)],
+    invoiceNumber: [NUMBER_LABEL, /机打号码:?/].map((label) =>
+      locateAfterLabel(label, NUMBER_FORMAT, DRIFT_TOLERANCE),
+    ),
     issueDate: [
       locateFirst(
         locateAfterLabel(ISSUE_DATE_LABEL, DATE_FORMAT, DRIFT_TOLERANCE),

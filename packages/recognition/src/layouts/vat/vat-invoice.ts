@@ -34,6 +34,7 @@ const VAT_FORM = {
     { test: hasPreprintedHeader, weight: 1 },
     { test: hasInvoiceCode, weight: 1 },
     { test: hasDigitalNumber, weight: -6 },
+    { test: createCodeVariantTest('roll'), weight: -4 },
   ],
   fields: {
     invoiceCode: [locateInvoiceCode],
@@ -60,6 +61,7 @@ export const VAT_SPECIAL_LAYOUT: Layout = {
     { test: createCodeVariantTest('vat_special'), weight: 4 },
     { test: /抵扣联/, weight: 2 },
   ],
+  requiredFields: [...VAT_FORM.requiredFields, 'buyerTaxId'],
 };
 
 export const VAT_ORDINARY_LAYOUT: Layout = {
