@@ -1,7 +1,6 @@
 import { extractComponents } from './connected-components';
 import { fitBox, padBox, toImagePoint, toLocalRect, type OrientedBox } from './oriented-box';
 import { CHANNEL_COUNT } from './planar-image';
-import { isElongated } from './text-detector';
 
 import type { PageGeometry } from './region-reader';
 import type { Point, RasterImage, Size } from '@shipiao/documents';
@@ -19,6 +18,8 @@ const WINDOW_SIZE = 3;
 const MIN_TEXTURE = 5;
 const MIN_FRACTION_OF_PEAK = 0.4;
 const MAX_CANDIDATE_COUNT = 2;
+/** In line heights. A shorter box may be a strip of the QR code that was detected as text. */
+const MIN_TEXT_WIDTH = 4;
 
 /** Returns the smaller of the mean horizontal and vertical differences, so rules score zero. */
 function measureTexture({ data, width, height }: RasterImage, center: Point, size: number): number {
@@ -58,10 +59,12 @@ function createTextureGrid(
   return { cellSize, width, height, values };
 }
 
-function clearTextCells(grid: CellGrid, { frame, lineBoxes }: PageGeometry): void {
+/** Clears the cells along the middle of each line, so that no window fits into a paragraph. */
+function clearTextCells(grid: CellGrid, { frame, lineBoxes, lineHeight }: PageGeometry): void {
   const toColumn = (x: number): number =>
     Math.min(Math.max(Math.round(x / grid.cellSize), 0), grid.width);
-  for (const lineBox of lineBoxes.filter(isElongated)) {
+  for (const lineBox of lineBoxes) {
+    if (lineBox.width < MIN_TEXT_WIDTH * lineHeight) continue;
     const { x, y, width, height } = toLocalRect(frame, lineBox);
     const rowStart = Math.max(Math.floor((y + height / 2) / grid.cellSize), 0) * grid.width;
     grid.values.fill(0, rowStart + toColumn(x), rowStart + toColumn(x + width));
