@@ -1,6 +1,6 @@
 import type { Point, Size } from '@shipiao/documents';
 
-export interface Component {
+interface Component {
   /** The end pixels of each horizontal run, which include the convex hull. */
   outline: Point[];
   pixelCount: number;

@@ -1,5 +1,5 @@
 /** The recognizer's output for one line: a distribution over `vocabulary` for each time step. */
-export interface CtcOutput {
+interface CtcOutput {
   probabilities: Float32Array;
   vocabulary: Vocabulary;
 }

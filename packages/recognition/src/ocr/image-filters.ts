@@ -86,15 +86,16 @@ function darkenMidtones({ data }: PlanarImage): void {
   }
 }
 
+function getBlurCount(strokeFilter: RegionOptions['strokeFilter'], lineHeight: number): number {
+  if (strokeFilter === 'dotMatrix') return Math.round(lineHeight / LINE_HEIGHT_PER_BLUR);
+  return strokeFilter === 'blur' ? 1 : 0;
+}
+
 /** Applies the filters named in `options` in place. `dotMatrix` expects a single line. */
 export function applyFilters(image: PlanarImage, options: RegionOptions): void {
   const { channel, strokeFilter, normalizeContrast } = options;
   const isDotMatrix = strokeFilter === 'dotMatrix';
-  const blurCount = isDotMatrix
-    ? Math.round(image.height / LINE_HEIGHT_PER_BLUR)
-    : strokeFilter
-      ? 1
-      : 0;
+  const blurCount = getBlurCount(strokeFilter, image.height);
   const planes = Object.values(PLANE_INDEXES).map((index) => getPlane(image, index));
   const selectedPlane = channel && selectChannel(image, channel);
   for (const plane of selectedPlane ? [selectedPlane] : planes) {

@@ -79,7 +79,7 @@ export function padBox(box: OrientedBox, padding: number): OrientedBox {
   return { ...box, width: box.width + 2 * padding, height: box.height + 2 * padding };
 }
 
-/** Returns the gaps along the axes of `box` to a nearly parallel box; negative where they overlap. */
+/** Returns the gaps to a nearly parallel box along the axes of `box`. An overlap is negative. */
 export function measureGaps(box: OrientedBox, other: Omit<OrientedBox, 'angle'>): Point {
   const { x, y } = toLocalPoint(box, other.center);
   return {

@@ -7,8 +7,10 @@ import {
 } from '@shipiao/domain';
 
 import { extractInvoice, type ExtractedInvoice } from '../extraction';
+import { getTextBounds } from './zoom';
 
 import type { FirstPass } from './first-pass';
+import type { FramedInvoice } from './photo-invoice';
 import type { OcrPage } from '../ocr';
 import type { PageContent, TextLine } from '../page-content';
 
@@ -51,14 +53,20 @@ function needsSkippedBoxes(invoice: ExtractedInvoice | null, lines: readonly Tex
   );
 }
 
-/** Extracts one invoice, adding the QR code and the skipped boxes only if the text needs them. */
-export async function extractFromPage({
-  page,
-  lines,
-}: FirstPass): Promise<ExtractedInvoice | null> {
+/**
+ * Extracts one invoice, adding the QR code and the skipped boxes only if the text needs them. Its
+ * crop extends `cropMargin` line heights beyond the text.
+ */
+export async function extractFromPage(
+  { page, lines }: FirstPass,
+  cropMargin: number,
+): Promise<FramedInvoice | null> {
   const content = createPageContent(page, lines);
   if (needsQrCode(await extractInvoice(content))) content.qrPayloads = await page.decodeQrCodes();
-  const invoice = await extractInvoice(content, page);
-  if (!needsSkippedBoxes(invoice, lines)) return invoice;
-  return extractInvoice({ ...content, lines: await page.recognizeBoxes(page.boxes) }, page);
+  let invoice = await extractInvoice(content, page);
+  if (needsSkippedBoxes(invoice, lines)) {
+    content.lines = await page.recognizeBoxes(page.boxes);
+    invoice = await extractInvoice(content, page);
+  }
+  return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page, cropMargin) };
 }

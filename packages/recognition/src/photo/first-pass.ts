@@ -20,10 +20,10 @@ const MIN_SMALL_PRINT_ASPECT_RATIO = 11.5;
 
 // Distances are in line heights.
 const MAX_TAXI_WIDTH = 12;
-const MAX_SPECK_HEIGHT = 0.65;
+const MAX_NOISE_HEIGHT = 0.65;
 
-function isSpeck(box: Rect, lineHeight: number): boolean {
-  return box.height < MAX_SPECK_HEIGHT * lineHeight && box.width < lineHeight;
+function isNoise(box: Rect, lineHeight: number): boolean {
+  return box.height < MAX_NOISE_HEIGHT * lineHeight && box.width < lineHeight;
 }
 
 /** Stamp characters, web addresses and the printer's imprint. A train ticket needs such boxes. */
@@ -47,7 +47,7 @@ export async function runFirstPass(page: OcrPage): Promise<FirstPass> {
   const { boxes, lineHeight } = page;
   const decorations = boxes.filter((box) => isTaxiDecoration(box, lineHeight));
   const deferredBoxes = new Set([...decorations, ...findCipherBoxes(boxes)]);
-  const skippedBoxes = boxes.filter((box) => isSpeck(box, lineHeight));
+  const skippedBoxes = boxes.filter((box) => isNoise(box, lineHeight));
   const forms: VatForm[] = [];
   const linesAbove: TextLine[] = [];
   for (const box of boxes) {

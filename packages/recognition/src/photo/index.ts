@@ -1,2 +1,1 @@
-export type { PhotoInvoice } from './photo-invoice';
 export { recognizePhoto } from './recognize-photo';

@@ -14,12 +14,6 @@ import type { RasterImage } from '@shipiao/documents';
 const CROP_MARGIN = 5;
 const MIN_LEGIBLE_FRACTION = 0.8;
 
-async function extractFramedInvoice(firstPass: FirstPass): Promise<FramedInvoice | null> {
-  const { page } = firstPass;
-  const invoice = await extractFromPage(firstPass);
-  return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page, CROP_MARGIN) };
-}
-
 /** A legible page that never mentions an invoice or ticket gains nothing from a second attempt. */
 function isOtherDocument({ lines }: FirstPass): boolean {
   const isMostlyLegible = lines.filter(isLegible).length >= MIN_LEGIBLE_FRACTION * lines.length;
@@ -31,11 +25,11 @@ async function recognizeSingleInvoice(
   image: RasterImage,
   firstPass: FirstPass,
 ): Promise<FramedInvoice | null> {
-  const invoice = await extractFramedInvoice(firstPass);
+  const invoice = await extractFromPage(firstPass, CROP_MARGIN);
   if (!needsSecondAttempt(invoice)) return invoice;
   if (invoice === null && isOtherDocument(firstPass)) return null;
   const page = await zoomToText(engine, image, firstPass.page);
-  return mergeAttempts(invoice, await extractFramedInvoice(await runFirstPass(page)));
+  return mergeAttempts(invoice, await extractFromPage(await runFirstPass(page), CROP_MARGIN));
 }
 
 async function findInvoices(engine: OcrEngine, image: RasterImage): Promise<FramedInvoice[]> {

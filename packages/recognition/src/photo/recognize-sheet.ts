@@ -4,7 +4,6 @@ import { extractFromPage, needsSecondAttempt } from './extract-from-page';
 import { runFirstPass, type FirstPass } from './first-pass';
 import { mergeAttempts } from './merge-attempts';
 import { splitSheet, type SheetPart } from './split-sheet';
-import { getTextBounds } from './zoom';
 import { getCenterY } from '../extraction/rects';
 import { fitBox, getCorners, measurePointDistance, toLocalRect } from '../ocr/oriented-box';
 
@@ -42,8 +41,7 @@ export async function findSheetParts(firstPass: FirstPass): Promise<SheetPart[]>
 }
 
 async function extractCroppedInvoice(page: OcrPage): Promise<FramedInvoice | null> {
-  const invoice = await extractFromPage(await runFirstPass(page));
-  return invoice && { ...invoice, frame: page.frame, bounds: getTextBounds(page, CROP_MARGIN) };
+  return extractFromPage(await runFirstPass(page), CROP_MARGIN);
 }
 
 /** Recognizes a part as if it had been photographed alone. */

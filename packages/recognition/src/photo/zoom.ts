@@ -29,7 +29,7 @@ export function getTextBounds({ frame, boxes, lineHeight }: OcrPage, marginLines
   });
 }
 
-/** Detects the text of `page` again: upright, without its surroundings and, if it is small, larger. */
+/** Detects the text of `page` again: upright, without its surroundings, and larger if small. */
 export function zoomToText(engine: OcrEngine, image: RasterImage, page: OcrPage): Promise<OcrPage> {
   return engine.openPage(image, {
     region: toImageBox(page.frame, getTextBounds(page, ZOOM_MARGIN)),
