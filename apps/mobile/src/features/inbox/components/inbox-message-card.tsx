@@ -6,23 +6,26 @@ import { Text } from '@/components/text';
 import { commonTranslations, useDateFormatter, useTranslations } from '@/i18n';
 import { SPACING } from '@/theme';
 
+import { isRepeatedMessage } from '../message-attention';
 import { inboxTranslations } from '../translations';
 import { SkippedPartRow } from './skipped-part-row';
 
 import type { InboxMessage } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 const RESULT_BADGES = {
   imported: { tone: 'success', icon: 'checkmark-circle' },
   no_invoice: { tone: 'warning', icon: 'help-circle' },
+  repeated: { tone: 'neutral', icon: 'copy-outline' },
   rejected: { tone: 'danger', icon: 'close-circle' },
 } as const;
 
-export function InboxMessageCard({ message }: { message: InboxMessage }): ReactElement {
+export function InboxMessageCard({ message }: { message: InboxMessage }): ReactNode {
   const t = useTranslations(inboxTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { formatDateTime } = useDateFormatter();
-  const { fromDomain, receivedAt, invoiceCount, result, skippedParts } = message;
+  const { fromDomain, receivedAt, invoiceCount, skippedParts } = message;
+  const result = isRepeatedMessage(message) ? 'repeated' : message.result;
 
   return (
     <Card>

@@ -12,9 +12,9 @@ import { SPACING } from '@/theme';
 
 import { inboxTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function MailboxCard(): ReactElement {
+export function MailboxCard(): ReactNode {
   const t = useTranslations(inboxTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { inboxAddress } = useCurrentUser();

@@ -4,21 +4,22 @@ import { SettingsRow } from '@/components/settings-row';
 import { useTranslations } from '@/i18n';
 
 import { useInboxMessages } from '../hooks/use-inbox-messages';
+import { needsAttention } from '../message-attention';
 import { inboxTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function RecentMailRow(): ReactElement {
+export function RecentMailRow(): ReactNode {
   const t = useTranslations(inboxTranslations);
   const { data: messages = [] } = useInboxMessages();
-  const skippedCount = messages.filter(({ result }) => result !== 'imported').length;
+  const skippedCount = messages.filter(needsAttention).length;
 
   return (
     <SettingsRow
       icon="mail-open-outline"
       label={t('recentMail')}
       description={skippedCount > 0 ? t('skippedCount', { count: skippedCount }) : undefined}
-      onPress={() => router.push('/settings/mail')}
+      onPress={() => router.navigate('/settings/mail')}
     />
   );
 }

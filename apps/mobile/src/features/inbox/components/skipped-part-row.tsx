@@ -11,13 +11,13 @@ import { useAddSkippedFile } from '../hooks/use-inbox-messages';
 import { inboxTranslations } from '../translations';
 
 import type { InboxMessage } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 export function SkippedPartRow({
   part,
 }: {
   part: InboxMessage['skippedParts'][number];
-}): ReactElement {
+}): ReactNode {
   const t = useTranslations(inboxTranslations);
   const { getErrorCodeMessage } = useErrorMessages();
   const isOnline = useIsOnline();

@@ -6,13 +6,13 @@ import { useInvoiceStore } from '@/features/sync/hooks/use-invoices';
 import { SYNC_INTERVAL_MS } from '@/features/sync/sync-interval';
 import { useApi } from '@/providers/session-context';
 
-const QUERY_KEY = ['inboxMessages'];
+const INBOX_MESSAGES_QUERY_KEY = ['inbox-messages'];
 
 export function useInboxMessages(): UseQueryResult<InboxMessage[]> {
   const api = useApi();
   const isFocused = useIsFocused();
   return useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: INBOX_MESSAGES_QUERY_KEY,
     queryFn: async () => (await api.request(inboxEndpoints.listMessages)).messages,
     refetchInterval: SYNC_INTERVAL_MS,
     // Tab screens stay mounted; this stops the polling while another screen is in front.
@@ -31,9 +31,10 @@ export function useAddSkippedFile(): (fileKey: string) => Promise<void> {
       body: { fileKey, source: 'inbox', allowUnrecognized: true },
     });
     invoiceStore.storeInvoices(invoices);
-    await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+    await queryClient.invalidateQueries({ queryKey: INBOX_MESSAGES_QUERY_KEY });
 
     const [draft] = invoices;
-    if (draft) router.push({ pathname: '/review/[invoiceId]', params: { invoiceId: draft.id } });
+    if (draft)
+      router.navigate({ pathname: '/review/[invoiceId]', params: { invoiceId: draft.id } });
   };
 }

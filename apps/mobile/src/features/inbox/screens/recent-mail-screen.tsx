@@ -1,38 +1,38 @@
+import { DataBoundary } from '@/components/data-boundary';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorBanner } from '@/components/error-banner';
-import { OfflineBanner } from '@/components/offline-banner';
+import { getQueryLoadState } from '@/components/query-load-state';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
-import { SkeletonList } from '@/components/skeleton-list';
 import { StackHeader } from '@/components/stack-header';
 import { useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
 
 import { InboxMessageCard } from '../components/inbox-message-card';
 import { useInboxMessages } from '../hooks/use-inbox-messages';
 import { inboxTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function RecentMailScreen(): ReactElement {
+export function RecentMailScreen(): ReactNode {
   const t = useTranslations(inboxTranslations);
-  const isOnline = useIsOnline();
-  const { data: messages, isLoading, error, refetch } = useInboxMessages();
+  const query = useInboxMessages();
+  const messages = query.data ?? [];
 
   return (
     <Screen>
       <StackHeader title={t('recentMail')} />
-      <ScrollContent>
-        {!isOnline && <OfflineBanner />}
-        {isOnline && error && <ErrorBanner error={error} onRetry={refetch} />}
-        {isLoading && <SkeletonList />}
-        {messages?.length === 0 && (
+      <DataBoundary
+        loadState={getQueryLoadState(query)}
+        hasData={messages.length > 0}
+        emptyState={
           <EmptyState icon="mail-open-outline" title={t('noMail')} message={t('noMailMessage')} />
-        )}
-        {messages?.map((message) => (
-          <InboxMessageCard key={message.id} message={message} />
-        ))}
-      </ScrollContent>
+        }
+      >
+        <ScrollContent>
+          {messages.map((message) => (
+            <InboxMessageCard key={message.id} message={message} />
+          ))}
+        </ScrollContent>
+      </DataBoundary>
     </Screen>
   );
 }
