@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { EMPTY_INVOICE_FIELDS, type Folder, type Invoice, type User } from '@shipiao/domain';
+import {
+  EMPTY_INVOICE_FIELDS,
+  type Folder,
+  type Invoice,
+  type Reimbursement,
+  type User,
+} from '@shipiao/domain';
 
 const CREATED_AT = '2026-03-12T02:00:00.000Z';
 const USER_ID = '00000000-0000-4000-8000-000000000001';
@@ -57,6 +63,23 @@ export function createInvoice(overrides: Partial<Invoice> = {}): Invoice {
     duplicateOfId: null,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function createReimbursement(overrides: Partial<Reimbursement> = {}): Reimbursement {
+  return {
+    id: randomUUID(),
+    userId: USER_ID,
+    title: 'Shanghai trip',
+    purpose: 'Client visit',
+    department: null,
+    state: 'draft',
+    invoiceCount: 1,
+    totalAmount: 11_300,
+    pdfFileKey: null,
+    releasedInvoiceCount: 0,
+    createdAt: '2026-03-12T02:00:00.000Z',
     ...overrides,
   };
 }

@@ -13,30 +13,13 @@ import * as Sharing from 'expo-sharing';
 import { ApiError } from '@/services/api/api-error';
 
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
-import { createFolder, createInvoice, createUser } from '../fakes/records';
+import { createFolder, createInvoice, createReimbursement } from '../fakes/records';
 import { enterText, pressControl } from './support/actions';
 import { setOnline } from './support/network';
 import { renderApp } from './support/render-app';
 
 const PDF_FILE = { key: 'pdf-key', fileName: '合并打印.pdf' };
 const ZIP_FILE = { key: 'zip-key', fileName: '发票原件.zip' };
-
-function createReimbursement(overrides: Partial<Reimbursement> = {}): Reimbursement {
-  return {
-    id: randomUUID(),
-    userId: createUser().id,
-    title: 'Shanghai trip',
-    purpose: 'Client visit',
-    department: null,
-    state: 'draft',
-    invoiceCount: 1,
-    totalAmount: 11_300,
-    pdfFileKey: null,
-    releasedInvoiceCount: 0,
-    createdAt: '2026-03-12T02:00:00.000Z',
-    ...overrides,
-  };
-}
 
 /** The backend holds at most one reimbursement, and merges each write into it. */
 function createBackend(

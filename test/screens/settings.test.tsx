@@ -8,9 +8,10 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { pressControl } from './support/actions';
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
 import { createInvoice } from '../fakes/records';
-import { advanceTime, renderApp } from './support/render-app';
+import { renderApp } from './support/render-app';
 
 async function renderSettings({ url = '/settings', messages = [] } = {}) {
   const backend = createInMemoryBackend();
@@ -20,37 +21,31 @@ async function renderSettings({ url = '/settings', messages = [] } = {}) {
   return backend;
 }
 
-/** Presses the last match, which is the one in an open dialog or sheet. */
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime(500);
-}
-
 it('Copy puts the mailbox address on the clipboard', async () => {
   const backend = await renderSettings();
-  await pressButton('Copy');
+  await pressControl('Copy');
   expect(setStringAsync).toHaveBeenCalledWith(backend.user.inboxAddress);
 });
 
 it('choosing Chinese translates the screen', async () => {
   await renderSettings();
-  await pressButton(/^Language/);
-  await pressButton('简体中文');
+  await pressControl(/^Language/);
+  await pressControl('简体中文');
   expect(screen.getByText('收票邮箱')).toBeOnTheScreen();
 });
 
 describe('account', () => {
   it('signing out ends the session on the server', async () => {
     const backend = await renderSettings();
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await pressControl('Sign out');
+    await pressControl('Sign out');
     expect(backend.getRequests(accountEndpoints.signOut)).toHaveLength(1);
   });
 
   it('a confirmed deletion calls the server and returns to Sign-in', async () => {
     const backend = await renderSettings();
-    await pressButton('Delete account');
-    await pressButton('Delete account');
+    await pressControl('Delete account');
+    await pressControl('Delete account');
     expect(backend.getRequests(accountEndpoints.delete)).toHaveLength(1);
     expect(screen.getByText('Sign in with Apple')).toBeOnTheScreen();
   });
@@ -58,10 +53,10 @@ describe('account', () => {
 
 describe('buyer profile form', () => {
   async function submitProfile(taxId) {
-    await pressButton(/^Add buyer profile/);
+    await pressControl(/^Add buyer profile/);
     fireEvent.changeText(screen.getByLabelText('Buyer title'), '示例科技有限公司');
     fireEvent.changeText(screen.getByLabelText('Tax ID'), taxId);
-    await pressButton('Save');
+    await pressControl('Save');
   }
 
   it('shows the rule for a tax ID of the wrong length', async () => {
@@ -89,7 +84,7 @@ it('Add anyway creates a draft from a mailed file that was not recognized', asyn
   const backend = await renderSettings({ url: '/settings/mail', messages: [message] });
   backend.handle(invoiceEndpoints.recognize, () => ({ invoices: [createInvoice()] }));
 
-  await pressButton('Add anyway');
+  await pressControl('Add anyway');
 
   expect(backend.getRequests(invoiceEndpoints.recognize)).toMatchObject([
     { body: { fileKey: 'file-1', allowUnrecognized: true } },

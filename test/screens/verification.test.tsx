@@ -2,9 +2,12 @@ import { expect, it } from '@jest/globals';
 import { verificationEndpoints, verificationSummarySchema } from '@shipiao/domain';
 import { screen } from '@testing-library/react-native';
 
+import { SYNC_INTERVAL_MS } from '@/features/sync/sync-interval';
+import { ApiError } from '@/services/api/api-error';
+
 import { createInMemoryBackend } from '../fakes/in-memory-backend';
 import { createInvoice } from '../fakes/records';
-import { renderApp } from './support/render-app';
+import { advanceTime, renderApp } from './support/render-app';
 
 async function renderInvoice(invoiceOverrides, resultOverrides) {
   const invoice = createInvoice(invoiceOverrides);
@@ -21,6 +24,7 @@ async function renderInvoice(invoiceOverrides, resultOverrides) {
     ...resultOverrides,
   }));
   await renderApp({ backend, url: `/review/${invoice.id}` });
+  return { backend, invoice };
 }
 
 it('a mismatch shows the official value', async () => {
@@ -56,4 +60,31 @@ it('a genuine invoice suggests a buyer profile when there is none', async () => 
 it('a genuine invoice says that the seller was not checked when there is no list', async () => {
   await renderInvoice({ verifyStatus: 'genuine' }, { isSellerChecked: false });
   expect(await screen.findByText('Dishonest seller list: not checked')).toBeOnTheScreen();
+});
+
+it('a genuine result clears the warnings of the fields that it confirms', async () => {
+  await renderInvoice(
+    {
+      verifyStatus: 'genuine',
+      ocrConfidence: { invoiceNumber: 0.5, totalAmount: 0.5, sellerName: 0.5 },
+    },
+    { rawSummary: verificationSummarySchema.parse({ totalAmount: 11_300, sellerName: null }) },
+  );
+  expect(await screen.findByText('1 field to check')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm Seller' })).toBeOnTheScreen();
+});
+
+it('the certificate stays available after a change that does not affect verification', async () => {
+  const { backend, invoice } = await renderInvoice(
+    { verifyStatus: 'genuine' },
+    { certificateFileKey: 'certificate-key' },
+  );
+  backend.handle(verificationEndpoints.getResult, () => {
+    throw new ApiError('network_error');
+  });
+
+  backend.updateInvoice(invoice.id, { updatedAt: '2026-04-01T00:00:00.000Z' });
+  await advanceTime(SYNC_INTERVAL_MS);
+
+  expect(screen.getByRole('button', { name: 'View certificate' })).toBeOnTheScreen();
 });

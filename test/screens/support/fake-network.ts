@@ -2,6 +2,8 @@ import type { NetworkState } from 'expo-network';
 
 type Listener = (state: NetworkState) => void;
 
+export { NetworkStateType } from 'expo-network/build/Network.types';
+
 const listeners = new Set<Listener>();
 let networkState: NetworkState = { isConnected: true };
 

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { UiProvider } from '@/components/ui-provider';
 import { startConnectivityMonitor } from '@/services/connectivity';
@@ -7,7 +7,7 @@ import { useSessionStore } from '@/stores/session-store';
 
 export { RootErrorBoundary as ErrorBoundary } from '@/providers/root-error-boundary';
 
-export default function RootLayout(): ReactElement {
+export default function RootLayout(): ReactNode {
   const isSignedIn = useSessionStore((state) => state.session !== null);
 
   useEffect(() => startConnectivityMonitor(), []);

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -12,7 +12,7 @@ import { crashTranslations } from './translations';
 import type { ErrorBoundaryProps } from 'expo-router';
 
 /** Replaces the root layout, including its UiProvider, after a render error. */
-export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   const t = useTranslations(crashTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { crashReporter } = useAppServices();

@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useAppServices } from '@/services/app-services';
 
@@ -15,7 +15,7 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
+export function SessionProvider({ session, children }: SessionProviderProps): ReactNode {
   const { createApiClient } = useAppServices();
   const [scope] = useState(() => createSessionScope(session, createApiClient));
   return (

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useReimbursements } from '@/features/reimbursements/hooks/use-reimbursements';
 import { useInvoicePolling } from '@/features/sync/hooks/use-invoices';
 import { useUploadWorker } from '@/features/uploads/hooks/use-upload-worker';
 import { useAppServices } from '@/services/app-services';
@@ -13,6 +14,8 @@ export function SessionTasks(): null {
 
   useInvoicePolling();
   useUploadWorker();
+  // Keeps the list in the offline copy even if its tab was never opened.
+  useReimbursements();
   useEffect(() => {
     crashReporter.setUser(user.id);
     return () => crashReporter.setUser(null);

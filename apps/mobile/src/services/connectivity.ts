@@ -1,11 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 // `isInternetReachable` is ignored: Android probes a Google host, which is blocked in China.
-function applyNetworkState({ isConnected }: NetworkState): void {
-  onlineManager.setOnline(isConnected !== false);
+function applyNetworkState({ isConnected, type }: NetworkState): void {
+  // Android reports a transport that expo-network cannot name, such as USB, as not connected.
+  onlineManager.setOnline(isConnected !== false || type === NetworkStateType.UNKNOWN);
 }
 
 /** Feeds the device's network and foreground state to react-query. Returns the stop function. */

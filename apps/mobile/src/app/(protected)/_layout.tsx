@@ -5,7 +5,7 @@ import { SessionProvider } from '@/providers/session-provider';
 import { useSessionStore } from '@/stores/session-store';
 import { DURATION_MS } from '@/theme';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 // A link straight into a modal still has the tabs beneath it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -16,7 +16,7 @@ const MODAL_OPTIONS = {
   animationDuration: DURATION_MS.normal,
 } as const;
 
-export default function ProtectedLayout(): ReactElement | null {
+export default function ProtectedLayout(): ReactNode {
   const session = useSessionStore((state) => state.session);
   const screenOptions = useStackScreenOptions();
   if (!session) return null;

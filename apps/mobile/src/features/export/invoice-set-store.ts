@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Invoice } from '@shipiao/domain';
 
-/** Invoices that one screen hands to another. Thousands of ids would not fit in a URL. */
+/** Invoices that one screen passes to another. Thousands of ids would not fit in a URL. */
 export interface InvoiceSet {
   invoiceIds: string[];
   /** The name of the folder that the invoices came from. */

@@ -5,7 +5,7 @@ import { reimbursementTranslations } from './translations';
 
 import type { Reimbursement } from '@shipiao/domain';
 
-/** Any edit returns a reimbursement to draft, which needs consent once it has been handed in. */
+/** Any edit returns a reimbursement to draft, which needs confirmation if it is submitted. */
 export async function confirmContentChange({ state }: Reimbursement): Promise<boolean> {
   if (state !== 'submitted') return true;
   const t = getTranslator(reimbursementTranslations);

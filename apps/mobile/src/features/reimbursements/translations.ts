@@ -66,6 +66,14 @@ export const reimbursementTranslations = defineTranslations('reimbursements', {
       message: 'It goes back to Draft. You will need to generate and submit it again.',
       confirm: 'Change claim',
     },
+    member: {
+      resetNotice:
+        'In the claim “{{title}}”. Changing a detail that the claim lists returns it to Draft.',
+      paidNotice: 'In the paid claim “{{title}}”. The details that the claim lists are locked.',
+      paidReason: 'In a paid claim',
+      deletionWarning_one: 'The claim “{{title}}” goes back to Draft and must be generated again.',
+      deletionWarning_other: '{{count}} claims go back to Draft and must be generated again.',
+    },
   },
   zh: {
     title: '报销',
@@ -127,6 +135,12 @@ export const reimbursementTranslations = defineTranslations('reimbursements', {
       title: '修改已提交的报销单？',
       message: '报销单将退回草稿，需要重新生成并提交。',
       confirm: '继续修改',
+    },
+    member: {
+      resetNotice: '已加入报销单“{{title}}”。修改单上列出的信息后，报销单将退回草稿。',
+      paidNotice: '报销单“{{title}}”已付款，单上列出的信息已锁定。',
+      paidReason: '所在报销单已付款',
+      deletionWarning_other: '相关的 {{count}} 张报销单将退回草稿，需要重新生成。',
     },
   },
 });

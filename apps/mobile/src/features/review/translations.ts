@@ -132,7 +132,7 @@ export const reviewTranslations = defineTranslations('review', {
     original: '原件',
     openOriginal: '打开 {{format}} 原件',
     shareOriginal: '分享',
-    duplicate: '账户中已有这张发票，重复的发票不能加入报销单。',
+    duplicate: '账号中已有这张发票，重复的发票不能加入报销单。',
     viewOriginal: '查看原发票',
     redInvoice: '红字发票用于冲销原发票，仅作归档，不计入合计、报销和抵扣。',
     nothingReadTitle: '未识别到内容',

@@ -14,7 +14,7 @@ export type UploadState =
   /** Kept in memory only, so that Review can step through the batch. */
   | { status: 'completed'; invoiceIds: string[] };
 
-/** A photo or file on its way to the server. Its bytes are in `uploadStorage` under `id`. */
+/** A photo or file in the upload queue. Its bytes are in `uploadStorage` under `id`. */
 export interface UploadItem {
   id: string;
   /** Shared by the items that were captured, picked or shared together. */

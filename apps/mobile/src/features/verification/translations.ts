@@ -60,8 +60,8 @@ export const verificationTranslations = defineTranslations('verification', {
     officialValue: '开票记录',
     risks: {
       seller_dishonest: '销售方在重大税收违法失信主体名单中。',
-      buyer_title_mismatch: '购买方名称与你的发票抬头不一致。',
-      buyer_taxid_mismatch: '购买方税号与你的发票抬头不一致。',
+      buyer_title_mismatch: '购买方名称与您的发票抬头不一致。',
+      buyer_taxid_mismatch: '购买方税号与您的发票抬头不一致。',
     },
     sellerNotChecked: '失信名单：未核查',
     noBuyerProfile: '添加发票抬头后，可同时核对抬头和税号。',

@@ -7,7 +7,7 @@ import { PRESSED_OPACITY, RADIUS, SPACING, useTheme } from '@/theme';
 
 import { authTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface AppleButtonProps {
   isBusy: boolean;
@@ -15,7 +15,7 @@ interface AppleButtonProps {
 }
 
 /** Apple's guidelines allow only black or white, so this button has no theme colors. */
-export function AppleButton({ isBusy, onPress }: AppleButtonProps): ReactElement {
+export function AppleButton({ isBusy, onPress }: AppleButtonProps): ReactNode {
   const label = useTranslations(authTranslations)('signInWithApple');
   const [backgroundColor, color] = useTheme().isDark ? ['white', 'black'] : ['black', 'white'];
   return (

@@ -4,7 +4,7 @@ import { StatusBadge } from '@/features/invoices/components/status-badge';
 import { TypeTile } from '@/features/invoices/components/type-tile';
 import { createStyles, RADIUS, SHADOWS, SPACING } from '@/theme';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 // In paint order: the last card is in front.
 const CARDS = [
@@ -13,7 +13,7 @@ const CARDS = [
   { type: 'vat_special', translateX: 0, translateY: 26, rotate: '0deg', hasBadge: true },
 ] as const;
 
-export function SignInIllustration(): ReactElement {
+export function SignInIllustration(): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.frame}>

@@ -15,9 +15,9 @@ import { SignInIllustration } from '../components/sign-in-illustration';
 import { useSignIn } from '../hooks/use-sign-in';
 import { authTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen(): ReactNode {
   const t = useTranslations(authTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { getErrorMessage } = useErrorMessages();

@@ -12,15 +12,16 @@ import { Button } from '@/components/button';
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { ErrorBanner } from '@/components/error-banner';
 import { FormTextField } from '@/components/form-text-field';
+import { ALPHANUMERIC_INPUT_PROPS } from '@/components/keyboard-types';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { useBuyerProfileActions } from '../hooks/use-buyer-profiles';
 import { buyerProfileTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 export interface BuyerProfileFormProps {
   /** The initial values. Without an `id`, saving creates a profile. */
@@ -28,10 +29,10 @@ export interface BuyerProfileFormProps {
   onClose: () => void;
 }
 
-export function BuyerProfileForm({ profile, onClose }: BuyerProfileFormProps): ReactElement {
+export function BuyerProfileForm({ profile, onClose }: BuyerProfileFormProps): ReactNode {
   const t = useTranslations(buyerProfileTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { saveProfile, deleteProfile } = useBuyerProfileActions();
   const { id } = profile;
 
@@ -66,9 +67,7 @@ export function BuyerProfileForm({ profile, onClose }: BuyerProfileFormProps): R
         control={control}
         name="taxId"
         label={t('taxId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
+        {...ALPHANUMERIC_INPUT_PROPS}
         warning={hasTaxIdChecksumError(taxId) ? t('checksumWarning') : undefined}
       />
       <SwitchRow
@@ -81,7 +80,7 @@ export function BuyerProfileForm({ profile, onClose }: BuyerProfileFormProps): R
       <Button
         label={tCommon('save')}
         size="large"
-        disabled={!isOnline}
+        disabled={Boolean(offlineReason)}
         isBusy={saveMutation.isPending}
         onPress={handleSubmit((input) => saveMutation.mutate(input))}
       />
@@ -89,14 +88,14 @@ export function BuyerProfileForm({ profile, onClose }: BuyerProfileFormProps): R
         <Button
           label={tCommon('delete')}
           variant="text"
-          disabled={!isOnline}
+          disabled={Boolean(offlineReason)}
           isBusy={deleteMutation.isPending}
           onPress={() => confirmDeletion(id)}
         />
       )}
-      {!isOnline && (
+      {offlineReason !== undefined && (
         <Text variant="caption" color="textSecondary" align="center">
-          {tCommon('needsConnection')}
+          {offlineReason}
         </Text>
       )}
     </>

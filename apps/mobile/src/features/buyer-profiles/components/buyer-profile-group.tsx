@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Badge } from '@/components/badge';
 import { ErrorBanner } from '@/components/error-banner';
@@ -12,7 +12,7 @@ import { BuyerProfileSheet } from './buyer-profile-sheet';
 
 import type { BuyerProfile } from '@shipiao/domain';
 
-export function BuyerProfileGroup(): ReactElement {
+export function BuyerProfileGroup(): ReactNode {
   const t = useTranslations(buyerProfileTranslations);
   const { data: profiles = [], error, refetch } = useBuyerProfiles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -4,7 +4,7 @@ import { useTranslations } from '@/i18n';
 import { buyerProfileTranslations } from '../translations';
 import { BuyerProfileForm, type BuyerProfileFormProps } from './buyer-profile-form';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface BuyerProfileSheetProps extends BuyerProfileFormProps {
   isVisible: boolean;
@@ -14,7 +14,7 @@ export function BuyerProfileSheet({
   isVisible,
   profile,
   onClose,
-}: BuyerProfileSheetProps): ReactElement {
+}: BuyerProfileSheetProps): ReactNode {
   const t = useTranslations(buyerProfileTranslations);
 
   return (

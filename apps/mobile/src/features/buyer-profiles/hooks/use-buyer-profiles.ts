@@ -2,14 +2,15 @@ import { buyerProfileEndpoints, type BuyerProfile, type BuyerProfileInput } from
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useInvoiceStore } from '@/features/sync/hooks/use-invoices';
+import { VERIFICATION_QUERY_KEY } from '@/features/verification/hooks/use-verification-result';
 import { useApi } from '@/providers/session-context';
 
-const QUERY_KEY = ['buyerProfiles'];
+const BUYER_PROFILES_QUERY_KEY = ['buyer-profiles'];
 
 export function useBuyerProfiles(): UseQueryResult<BuyerProfile[]> {
   const api = useApi();
   return useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: BUYER_PROFILES_QUERY_KEY,
     queryFn: async () => (await api.request(buyerProfileEndpoints.list)).buyerProfiles,
   });
 }
@@ -28,8 +29,8 @@ export function useBuyerProfileActions(): BuyerProfileActions {
   // The server recomputes the risk flags of genuine invoices whenever a profile changes.
   async function refreshDependentData(): Promise<void> {
     await Promise.all([
-      queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-      queryClient.invalidateQueries({ queryKey: ['verification'] }),
+      queryClient.invalidateQueries({ queryKey: BUYER_PROFILES_QUERY_KEY }),
+      queryClient.invalidateQueries({ queryKey: VERIFICATION_QUERY_KEY }),
       invoiceStore.refresh(),
     ]);
   }

@@ -1,5 +1,5 @@
 import { MAX_CAPTURE_BATCH_SIZE } from '@shipiao/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -18,7 +18,7 @@ interface BatchTrayProps {
   isTakingPhoto: boolean;
 }
 
-export function BatchTray({ session, isTakingPhoto }: BatchTrayProps): ReactElement {
+export function BatchTray({ session, isTakingPhoto }: BatchTrayProps): ReactNode {
   const t = useTranslations(captureTranslations);
   const tCommon = useTranslations(commonTranslations);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -54,6 +54,7 @@ export function BatchTray({ session, isTakingPhoto }: BatchTrayProps): ReactElem
       <Text
         variant="calloutMedium"
         isTabular
+        style={styles.counter}
       >{`${photos.length} / ${MAX_CAPTURE_BATCH_SIZE}`}</Text>
       <Button
         label={tCommon('done')}
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   hint: { flex: 1 },
+  counter: { flexShrink: 0 },
   thumbnails: { gap: SPACING.sm },
 });

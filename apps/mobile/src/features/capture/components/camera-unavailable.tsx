@@ -13,14 +13,14 @@ import { takeSystemCameraPhoto } from '../pick-photos';
 import { captureTranslations } from '../translations';
 
 import type { CaptureSession } from '../hooks/use-capture-session';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface CameraUnavailableProps {
   reason: 'denied' | 'unavailable';
   session: CaptureSession;
 }
 
-export function CameraUnavailable({ reason, session }: CameraUnavailableProps): ReactElement {
+export function CameraUnavailable({ reason, session }: CameraUnavailableProps): ReactNode {
   const t = useTranslations(captureTranslations);
   return (
     <>

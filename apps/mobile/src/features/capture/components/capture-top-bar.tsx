@@ -5,9 +5,9 @@ import { commonTranslations, useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
 import { SPACING } from '@/theme';
 
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
-export function CaptureTopBar({ children }: PropsWithChildren): ReactElement {
+export function CaptureTopBar({ children }: PropsWithChildren): ReactNode {
   const t = useTranslations(commonTranslations);
   return (
     <View style={styles.bar}>

@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '@/theme';
 
 import { getGuideSize, type GuideShape } from '../guide-geometry';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 const OVERLAY_COLOR = 'rgba(7, 11, 20, 0.72)';
 const BRACKET_LENGTH = 28;
@@ -29,7 +29,7 @@ interface EdgeGuideProps {
 }
 
 /** Helps with aiming only. The photo is not cropped to the window. */
-export function EdgeGuide({ shape, hint }: EdgeGuideProps): ReactElement {
+export function EdgeGuide({ shape, hint }: EdgeGuideProps): ReactNode {
   const [frame, onLayout] = useMeasuredSize();
   return (
     <View style={styles.frame} onLayout={onLayout}>

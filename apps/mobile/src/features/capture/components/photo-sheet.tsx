@@ -8,7 +8,7 @@ import { SPACING } from '@/theme';
 
 import { captureTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface PhotoSheetProps {
   isVisible: boolean;
@@ -19,12 +19,7 @@ interface PhotoSheetProps {
   onClose: () => void;
 }
 
-export function PhotoSheet({
-  uri,
-  onRetake,
-  onRemove,
-  ...sheetProps
-}: PhotoSheetProps): ReactElement {
+export function PhotoSheet({ uri, onRetake, onRemove, ...sheetProps }: PhotoSheetProps): ReactNode {
   const t = useTranslations(captureTranslations);
   const tCommon = useTranslations(commonTranslations);
   const height = useWindowDimensions().height / 2;

@@ -6,14 +6,14 @@ import { RADIUS } from '@/theme';
 
 import { captureTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface ShutterButtonProps {
   disabled: boolean;
   onPress: () => void;
 }
 
-export function ShutterButton(props: ShutterButtonProps): ReactElement {
+export function ShutterButton(props: ShutterButtonProps): ReactNode {
   const t = useTranslations(captureTranslations);
   return (
     <Touchable {...props} aria-label={t('shutter')} style={styles.ring}>

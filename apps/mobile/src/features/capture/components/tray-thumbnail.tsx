@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -28,7 +28,7 @@ export function TrayThumbnail({
   label,
   isRetaking,
   onPress,
-}: TrayThumbnailProps): ReactElement {
+}: TrayThumbnailProps): ReactNode {
   const styles = useStyles();
   const uri = useUploadPhotoUri(photo);
   const progress = useSharedValue(0);

@@ -2,7 +2,7 @@ import { MAX_CAPTURE_BATCH_SIZE } from '@shipiao/domain';
 import { CameraView } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { useIsFocused } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
@@ -36,7 +36,7 @@ export function Viewfinder({
   folderId,
   hasPermission,
   onCameraError,
-}: ViewfinderProps): ReactElement {
+}: ViewfinderProps): ReactNode {
   const t = useTranslations(captureTranslations);
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraView>(null);
@@ -50,7 +50,7 @@ export function Viewfinder({
     // The screen was closed while the photo was being taken.
     if (!cameraRef.current) return;
     if (picture) session.addPhotos([createPhotoFile(picture, 'camera')]);
-    else showToast({ tone: 'danger', message: t('shotFailed') });
+    else showToast({ tone: 'danger', message: t('captureFailed') });
   });
 
   function getHint(): string {

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { useCameraAccess } from '../hooks/use-camera-access';
 import { useCaptureSession } from '../hooks/use-capture-session';
 
 /** Dark in both themes. */
-export function CaptureScreen({ folderId }: { folderId: string | null }): ReactElement {
+export function CaptureScreen({ folderId }: { folderId: string | null }): ReactNode {
   const session = useCaptureSession(folderId);
   const access = useCameraAccess();
   const isFocused = useIsFocused();

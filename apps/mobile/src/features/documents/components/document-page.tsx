@@ -1,15 +1,12 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useCachedImage } from '@/features/sync/hooks/use-server-files';
-import { commonTranslations, useTranslations } from '@/i18n';
+import { useTranslations } from '@/i18n';
 import { RADIUS, SPACING, createStyles } from '@/theme';
 
-import { DocumentProgress } from './document-progress';
+import { ImageLoader } from './image-loader';
 import { documentTranslations } from '../translations';
 
 import type { ReactNode } from 'react';
@@ -25,30 +22,29 @@ interface DocumentPageProps {
 export function DocumentPage({ apiPath, label, onPress }: DocumentPageProps): ReactNode {
   const styles = useStyles();
   const t = useTranslations(documentTranslations);
-  const tCommon = useTranslations(commonTranslations);
-  const { uri, isUnavailable, error, retry } = useCachedImage(apiPath);
-
-  function renderContent(): ReactNode {
-    if (isUnavailable) {
-      return <EmptyState icon="cloud-offline-outline" title={tCommon('needsConnection')} />;
-    }
-    if (error) return <ErrorState error={error} onRetry={retry} />;
-    if (!uri) return <DocumentProgress message={tCommon('loading')} />;
-    return (
-      <Touchable
-        aria-label={label}
-        accessibilityHint={t('enlargeHint')}
-        onPress={onPress}
-        style={styles.image}
-      >
-        <Image source={{ uri }} recyclingKey={uri} contentFit="contain" style={styles.image} />
-      </Touchable>
-    );
-  }
 
   return (
     <View style={styles.container}>
-      <View style={styles.paper}>{renderContent()}</View>
+      <View style={styles.paper}>
+        <ImageLoader apiPath={apiPath}>
+          {(uri) => (
+            <Touchable
+              aria-label={label}
+              accessibilityHint={t('enlargeHint')}
+              onPress={onPress}
+              style={styles.image}
+            >
+              <Image
+                source={{ uri }}
+                recyclingKey={uri}
+                cachePolicy="memory"
+                contentFit="contain"
+                style={styles.image}
+              />
+            </Touchable>
+          )}
+        </ImageLoader>
+      </View>
       <Text variant="caption" color="textSecondary" align="center">
         {label}
       </Text>

@@ -7,13 +7,13 @@ import { Content } from '@/components/content';
 import { Footer } from '@/components/footer';
 import { showErrorToast } from '@/components/toast';
 import { useServerFiles } from '@/features/sync/hooks/use-server-files';
-import { FullScreenViewer } from '@/features/viewer/components/full-screen-viewer';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 import { LIST_CONTENT } from '@/theme';
 
 import { DocumentPage } from './document-page';
 import { DocumentProgress } from './document-progress';
+import { FullScreenViewer } from './full-screen-viewer';
 import { QueryFallback } from './query-fallback';
 import { usePdfDocument } from '../hooks/use-pdf-document';
 import { documentTranslations } from '../translations';
@@ -22,7 +22,7 @@ import { documentTranslations } from '../translations';
 export function DocumentViewer({ fileKey }: { fileKey: string }): ReactNode {
   const t = useTranslations(documentTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { printFile, shareFile } = useServerFiles();
   const query = usePdfDocument(fileKey);
   const [enlargedPageIndex, setEnlargedPageIndex] = useState<number | null>(null);
@@ -53,13 +53,13 @@ export function DocumentViewer({ fileKey }: { fileKey: string }): ReactNode {
           )}
         />
       </Content>
-      <Footer note={isOnline ? undefined : tCommon('needsConnection')}>
+      <Footer note={offlineReason}>
         <Button
           label={t('share')}
           icon="share-outline"
           variant="outlined"
           size="large"
-          disabled={!isOnline}
+          disabled={Boolean(offlineReason)}
           onPress={() => shareFile(fileKey, fileName).catch(showErrorToast)}
           style={styles.button}
         />
@@ -67,7 +67,7 @@ export function DocumentViewer({ fileKey }: { fileKey: string }): ReactNode {
           label={t('print')}
           icon="print-outline"
           size="large"
-          disabled={!isOnline}
+          disabled={Boolean(offlineReason)}
           onPress={() => printFile(fileKey, fileName).catch(showErrorToast)}
           style={styles.button}
         />

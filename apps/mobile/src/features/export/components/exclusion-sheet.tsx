@@ -25,7 +25,7 @@ export function ExclusionSheet({ isVisible, exclusions, onClose }: ExclusionShee
 
   function openInvoice({ id }: Invoice): void {
     onClose();
-    router.push(`/review/${id}`);
+    router.navigate(`/review/${id}`);
   }
 
   return (

@@ -6,8 +6,8 @@ import { Button } from '@/components/button';
 import { Footer } from '@/components/footer';
 import { Sheet } from '@/components/sheet';
 import { showErrorToast, showToast } from '@/components/toast';
-import { commonTranslations, useErrorMessages, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useErrorMessages, useTranslations } from '@/i18n';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { EmailForm } from './email-form';
 import { useExportDelivery } from '../hooks/use-export-delivery';
@@ -25,9 +25,8 @@ export function ExportFooter({
   excludedCount,
 }: ExportFooterProps): ReactNode {
   const t = useTranslations(exportTranslations);
-  const tCommon = useTranslations(commonTranslations);
   const { getErrorCodeMessage } = useErrorMessages();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isEmailSheetVisible, setIsEmailSheetVisible] = useState(false);
   const { canSendEmail, progressMessage, shareExport, emailExport } = useExportDelivery(
     request,
@@ -35,7 +34,7 @@ export function ExportFooter({
   );
 
   function getDisabledReason(): string | undefined {
-    if (!isOnline) return tCommon('needsConnection');
+    if (offlineReason) return offlineReason;
     // The passenger table also shows the tax that its excluded rows would give.
     const hasUsefulExclusions = request.content === 'passenger_deduction' && excludedCount > 0;
     if (includedCount === 0 && !hasUsefulExclusions) return t('nothingIncluded');

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import { getIds } from '@/features/invoices/model/collections';
 
@@ -28,8 +28,6 @@ function compareForPrinting(first: Invoice, second: Invoice): number {
 }
 
 export function useInvoiceOutputActions(): InvoiceOutputActions {
-  const router = useRouter();
-
   return {
     claimInvoices(invoices, name) {
       router.navigate({

@@ -6,10 +6,10 @@ import { useTranslations } from '@/i18n';
 
 import { importTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 /** Names the folder that new invoices go to. Renders nothing for Unfiled. */
-export function TargetFolderBadge({ folderId }: { folderId: string | null }): ReactElement | null {
+export function TargetFolderBadge({ folderId }: { folderId: string | null }): ReactNode {
   const t = useTranslations(importTranslations);
   const name = useFolderName(folderId);
   if (folderId === null) return null;

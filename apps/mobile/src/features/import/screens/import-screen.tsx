@@ -21,7 +21,7 @@ import { TargetFolderBadge } from '../components/target-folder-badge';
 import { pickDocuments } from '../pick-documents';
 import { importTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 const MAX_UPLOAD_MEGABYTES = MAX_UPLOAD_BYTES / 2 ** 20;
 
@@ -31,7 +31,7 @@ const SOURCE_APPS = [
   { name: 'alipay', icon: 'logo-alipay' },
 ] as const;
 
-export function ImportScreen({ folderId }: { folderId: string | null }): ReactElement {
+export function ImportScreen({ folderId }: { folderId: string | null }): ReactNode {
   const t = useTranslations(importTranslations);
 
   async function chooseFiles(): Promise<void> {

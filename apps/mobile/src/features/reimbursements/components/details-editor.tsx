@@ -7,7 +7,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { StackHeader } from '@/components/stack-header';
 import { showErrorToast } from '@/components/toast';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { DetailsFields } from './details-fields';
 import { useDetailsForm } from '../hooks/use-details-form';
@@ -20,7 +20,7 @@ import type { ReactNode } from 'react';
 export function DetailsEditor({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
   const t = useTranslations(reimbursementTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const form = useDetailsForm(reimbursement);
   const { isDirty } = useFormState({ control: form.control });
   const saveAndClose = useSaveAndClose(reimbursement, isDirty);
@@ -31,11 +31,11 @@ export function DetailsEditor({ reimbursement }: { reimbursement: Reimbursement 
       <ScrollContent>
         <DetailsFields form={form} />
       </ScrollContent>
-      <Footer note={isOnline ? undefined : tCommon('needsConnection')}>
+      <Footer note={offlineReason}>
         <Button
           label={tCommon('save')}
           size="large"
-          disabled={!isOnline}
+          disabled={Boolean(offlineReason)}
           onPress={form.handleSubmit((details) => saveAndClose(details).catch(showErrorToast))}
           style={styles.button}
         />

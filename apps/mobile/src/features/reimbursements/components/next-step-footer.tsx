@@ -5,8 +5,8 @@ import { Button } from '@/components/button';
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { Footer } from '@/components/footer';
 import { showErrorToast } from '@/components/toast';
-import { commonTranslations, useErrorMessages, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useErrorMessages, useTranslations } from '@/i18n';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
 import { reimbursementTranslations } from '../translations';
@@ -21,15 +21,14 @@ interface NextStepFooterProps {
 
 export function NextStepFooter({ reimbursement, pdfOpener }: NextStepFooterProps): ReactNode {
   const t = useTranslations(reimbursementTranslations);
-  const tCommon = useTranslations(commonTranslations);
   const { getErrorCodeMessage } = useErrorMessages();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { updateReimbursement } = useReimbursementMutations();
   const { id, state, invoiceCount } = reimbursement;
 
   function getNote(): string | undefined {
     if (pdfOpener.isGenerating) return t('generating');
-    if (!isOnline) return tCommon('needsConnection');
+    if (offlineReason) return offlineReason;
     return invoiceCount === 0 ? getErrorCodeMessage('reimbursement_empty') : undefined;
   }
 

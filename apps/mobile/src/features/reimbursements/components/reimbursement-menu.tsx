@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { Menu } from '@/components/menu';
 import { showErrorToast } from '@/components/toast';
-import { commonTranslations, useTranslations } from '@/i18n';
+import { useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { useReimbursementMutations } from '../hooks/use-reimbursement-mutations';
 import { reimbursementTranslations } from '../translations';
@@ -25,10 +25,9 @@ export function ReimbursementMenu({
   onClose,
 }: ReimbursementMenuProps): ReactNode {
   const t = useTranslations(reimbursementTranslations);
-  const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { deleteReimbursement } = useReimbursementMutations();
-  const offlineProps = isOnline ? {} : { disabled: true, description: tCommon('needsConnection') };
+  const offlineProps = { disabled: Boolean(offlineReason), description: offlineReason };
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({

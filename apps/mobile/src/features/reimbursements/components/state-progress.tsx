@@ -60,7 +60,7 @@ export function StateProgress({ state }: { state: ReimbursementState }): ReactNo
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  // Borrows the card's padding, so that the four labels fit on a narrow phone.
+  // Extends into the card's padding, so that the four labels fit on a narrow phone.
   steps: { marginHorizontal: -SPACING.lg },
   step: { flex: 1, gap: SPACING.xs },
   line: { flex: 1, height: 2 },

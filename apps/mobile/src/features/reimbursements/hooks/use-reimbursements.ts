@@ -21,3 +21,7 @@ export function useReimbursements(): ReimbursementsResult {
   });
   return { reimbursements: query.data ?? [], ...getQueryLoadState(query) };
 }
+
+export function useReimbursement(reimbursementId: string | null): Reimbursement | undefined {
+  return useReimbursements().reimbursements.find(({ id }) => id === reimbursementId);
+}

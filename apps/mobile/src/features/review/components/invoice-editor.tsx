@@ -1,13 +1,13 @@
 import { isVerifiable, KEY_FIELD_NAMES } from '@shipiao/domain';
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/banner';
 import { FolderPickerSheet } from '@/features/folders/components/folder-picker-sheet';
 import { folderTranslations } from '@/features/folders/translations';
+import { reimbursementTranslations } from '@/features/reimbursements/translations';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { KeyboardBar } from './form/keyboard-bar';
 import { ReviewFields } from './form/review-fields';
@@ -23,13 +23,14 @@ import { reviewTranslations } from '../translations';
 
 import type { ReviewBatch } from '../hooks/use-review-batch';
 
-export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): ReactElement {
+export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const tCommon = useTranslations(commonTranslations);
+  const tReimbursement = useTranslations(reimbursementTranslations);
   const tFolder = useTranslations(folderTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { invoice, hasEdits, confirmedFields, staysDraft } = useReviewContext();
+  const { invoice, reimbursement, hasEdits, confirmedFields, staysDraft } = useReviewContext();
   const actions = useReviewActions(batch);
   const stepper = useWarningStepper();
   const [isFolderSheetVisible, setIsFolderSheetVisible] = useState(false);
@@ -41,13 +42,10 @@ export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): Re
   const isVerifyBlocked = !batch && (needsReview || (isSaved && hasEdits)) && isVerifiable(invoice);
   const isFormVisible =
     isManualEntry || KEY_FIELD_NAMES.some((name) => name !== 'type' && invoice[name] !== null);
-  const serverAction = {
-    disabled: !isOnline,
-    description: isOnline ? undefined : tCommon('needsConnection'),
-  };
+  const paidReason =
+    reimbursement?.state === 'paid' ? tReimbursement('member.paidReason') : undefined;
 
   function openFolderSheet(): void {
-    Keyboard.dismiss();
     setIsFolderSheetVisible(true);
   }
 
@@ -59,13 +57,15 @@ export function InvoiceEditor({ batch }: { batch: ReviewBatch | undefined }): Re
         confirmLeave={actions.confirmDiscard}
         menuItems={[
           {
-            ...serverAction,
+            disabled: Boolean(offlineReason),
+            description: offlineReason,
             icon: 'folder-open-outline',
             label: tFolder('moveToFolder'),
             onPress: openFolderSheet,
           },
           {
-            ...serverAction,
+            disabled: Boolean(paidReason ?? offlineReason),
+            description: paidReason ?? offlineReason,
             icon: 'trash-outline',
             label: tCommon('delete'),
             isDestructive: true,

@@ -6,7 +6,7 @@ import { useReviewForm } from '../hooks/use-review-form';
 
 import type { ReviewBatch } from '../hooks/use-review-batch';
 import type { Invoice } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface InvoiceReviewProps {
   invoice: Invoice;
@@ -15,7 +15,7 @@ interface InvoiceReviewProps {
 }
 
 /** Owns the form state of one invoice. Key it by the invoice id. */
-export function InvoiceReview({ invoice, batch }: InvoiceReviewProps): ReactElement {
+export function InvoiceReview({ invoice, batch }: InvoiceReviewProps): ReactNode {
   const form = useReviewForm(invoice);
   const navigation = useFieldNavigation();
   useClearNewMark(invoice);

@@ -6,13 +6,13 @@ import { VerifyButton } from '@/features/verification/components/verify-button';
 import { verificationTranslations } from '@/features/verification/translations';
 import { commonTranslations, useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { reviewTranslations } from '../translations';
 
 import type { ReviewBatch } from '../hooks/use-review-batch';
 import type { Invoice } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface ReviewFooterProps {
   batch: ReviewBatch | undefined;
@@ -34,17 +34,17 @@ export function ReviewFooter({
   isDone,
   onSave,
   onSkip,
-}: ReviewFooterProps): ReactElement {
+}: ReviewFooterProps): ReactNode {
   const t = useTranslations(reviewTranslations);
   const tCommon = useTranslations(commonTranslations);
   const tVerification = useTranslations(verificationTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const batchSaveLabel = t(batch?.hasNextStep ? 'batch.saveAndNext' : 'batch.saveAndFinish');
 
   return (
-    <Footer note={isOnline ? note : tCommon('needsConnection')}>
+    <Footer note={offlineReason ?? note}>
       {verifiableInvoice && !batch ? (
-        <VerifyButton invoice={verifiableInvoice} disabled={false} style={styles.secondary} />
+        <VerifyButton invoice={verifiableInvoice} style={styles.secondary} />
       ) : (
         <Button
           variant="outlined"
@@ -67,7 +67,7 @@ export function ReviewFooter({
         <Button
           size="large"
           label={batch ? batchSaveLabel : tCommon('save')}
-          disabled={!isOnline || !onSave}
+          disabled={Boolean(offlineReason) || !onSave}
           onPress={() => onSave?.()}
           style={styles.primary}
         />

@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/icon-button';
 import { Menu, type MenuItem } from '@/components/menu';
@@ -24,14 +23,9 @@ export function ReviewHeader({
   batch,
   menuItems,
   confirmLeave,
-}: ReviewHeaderProps): ReactElement {
+}: ReviewHeaderProps): ReactNode {
   const t = useTranslations(commonTranslations);
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'batch' | null>(null);
-
-  function openSheet(sheet: typeof visibleSheet): void {
-    Keyboard.dismiss();
-    setVisibleSheet(sheet);
-  }
 
   function closeSheet(): void {
     setVisibleSheet(null);
@@ -48,12 +42,14 @@ export function ReviewHeader({
       <StackHeader
         isModal
         title={title}
-        titleView={batch && <BatchProgress batch={batch} onPress={() => openSheet('batch')} />}
+        titleView={
+          batch && <BatchProgress batch={batch} onPress={() => setVisibleSheet('batch')} />
+        }
         right={
           <IconButton
             icon="ellipsis-horizontal"
             label={t('more')}
-            onPress={() => openSheet('menu')}
+            onPress={() => setVisibleSheet('menu')}
           />
         }
       />

@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CONTENT_COLUMN, createStyles, RADIUS, SPACING, useLayout } from '@/theme';
 
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 // 220 on an 844-high phone. Smaller phones keep room for the form, and tablets show more.
 const PREVIEW_HEIGHT_FRACTION = 220 / 844;
@@ -16,7 +16,7 @@ interface ReviewLayoutProps {
   children: ReactNode;
 }
 
-export function ReviewLayout({ preview, banner, children }: ReviewLayoutProps): ReactElement {
+export function ReviewLayout({ preview, banner, children }: ReviewLayoutProps): ReactNode {
   const styles = useStyles();
   const { isWide } = useLayout();
   const windowHeight = useWindowDimensions().height;

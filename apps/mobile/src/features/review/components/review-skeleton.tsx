@@ -7,9 +7,9 @@ import { FieldsSkeleton } from './form/fields-skeleton';
 import { ReviewLayout } from './review-layout';
 import { reviewTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function ReviewSkeleton(): ReactElement {
+export function ReviewSkeleton(): ReactNode {
   const t = useTranslations(reviewTranslations);
   return (
     <ReviewLayout preview={<Skeleton height="100%" />}>

@@ -7,7 +7,7 @@ import { useIsOnline } from '@/services/connectivity';
 
 import { reviewTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface UnrecognizedStateProps {
   isPhoto: boolean;
@@ -19,7 +19,7 @@ export function UnrecognizedState({
   isPhoto,
   onRetake,
   onEnterManually,
-}: UnrecognizedStateProps): ReactElement {
+}: UnrecognizedStateProps): ReactNode {
   const t = useTranslations(reviewTranslations);
   const isOnline = useIsOnline();
   return (

@@ -21,7 +21,7 @@ import { reviewTranslations } from '../translations';
 
 import type { ReviewBatch } from '../hooks/use-review-batch';
 import type { UploadItem } from '@/features/uploads/upload-item';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface UploadReviewProps {
   item: UploadItem;
@@ -29,7 +29,7 @@ interface UploadReviewProps {
 }
 
 /** The step of a file that is still in the queue or was rejected. */
-export function UploadReview({ item, batch }: UploadReviewProps): ReactElement {
+export function UploadReview({ item, batch }: UploadReviewProps): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { colors } = useTheme();
   const { label, tone, icon } = useUploadDescription(item);

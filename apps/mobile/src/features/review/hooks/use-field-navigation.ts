@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, type View } from 'react-native';
+import { KeyboardEvents, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/theme';
 
 import type { InvoiceFieldName } from '@shipiao/domain';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 interface Focusable {
   focus(): void;
@@ -39,6 +39,15 @@ export function useFieldNavigation(): FieldNavigation {
       scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.xs) });
     });
   }
+
+  // KeyboardAwareScrollView measures the input before the preview shrinks, so it scrolls too far.
+  const revealActiveField = useEffectEvent(() => {
+    if (activeField) revealField(activeField);
+  });
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => revealActiveField());
+    return () => subscription.remove();
+  }, []);
 
   return {
     activeField,

@@ -1,13 +1,19 @@
-import { invoiceEndpoints, type Invoice, type InvoiceUpdate } from '@shipiao/domain';
+import {
+  invoiceEndpoints,
+  REIMBURSED_FIELD_NAMES,
+  type Invoice,
+  type InvoiceUpdate,
+} from '@shipiao/domain';
 import { Keyboard } from 'react-native';
 
 import { showErrorToast } from '@/components/toast';
+import { confirmContentChange } from '@/features/reimbursements/confirm-content-change';
 import { useSessionScope } from '@/providers/session-context';
 
 import { useReviewContext } from './use-review-context';
 
 interface InvoiceWrites {
-  /** Resolves with null if a field is invalid or the request fails. The form keeps its input. */
+  /** Resolves with null if nothing was saved. The form keeps its input. */
   saveInvoice: (folderId: string | null) => Promise<Invoice | null>;
   /** Resolves with false if the request fails. */
   deleteInvoice: () => Promise<boolean>;
@@ -41,8 +47,14 @@ export function useInvoiceWrites(): InvoiceWrites {
     };
   }
 
+  async function confirmReimbursementReset(): Promise<boolean> {
+    const { reimbursement, changedFields } = review;
+    const changesPdf = REIMBURSED_FIELD_NAMES.some((name) => name in changedFields);
+    return reimbursement && changesPdf ? confirmContentChange(reimbursement) : true;
+  }
+
   async function saveInvoice(folderId: string | null): Promise<Invoice | null> {
-    if (!(await validateForm())) return null;
+    if (!(await validateForm()) || !(await confirmReimbursementReset())) return null;
     Keyboard.dismiss();
     const body = createUpdate(folderId);
     try {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { showToast } from '@/components/toast';
 import { useMoveInvoices } from '@/features/folders/hooks/use-move-invoices';
+import { useDeletionWarning } from '@/features/reimbursements/hooks/use-deletion-warning';
 import { commonTranslations, useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
@@ -34,6 +35,7 @@ export function useReviewActions(batch: ReviewBatch | undefined): ReviewActions 
   const { invoice, hasEdits, showOverview } = useReviewContext();
   const { saveInvoice, deleteInvoice } = useInvoiceWrites();
   const { confirmDiscard, allowLeaving } = useDiscardGuard(hasEdits);
+  const appendDeletionWarning = useDeletionWarning();
   const moveInvoices = useMoveInvoices();
   const [hasSaved, setHasSaved] = useState(false);
   const [carriedFolderId, setCarriedFolderId] = useState(
@@ -43,7 +45,7 @@ export function useReviewActions(batch: ReviewBatch | undefined): ReviewActions 
 
   function selectFolder(folder: Folder | null): void {
     setCarriedFolderId(null);
-    if ((folder?.id ?? null) !== invoice.folderId) void moveInvoices([invoice], folder);
+    if ((folder?.id ?? null) !== invoice.folderId) moveInvoices([invoice], folder);
   }
 
   async function submitForm(): Promise<void> {
@@ -65,7 +67,7 @@ export function useReviewActions(batch: ReviewBatch | undefined): ReviewActions 
   async function requestDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('deleteTitle'),
-      message: t('deleteMessage'),
+      message: appendDeletionWarning(t('deleteMessage'), [invoice]),
       confirmLabel: tCommon('delete'),
       isDestructive: true,
     });

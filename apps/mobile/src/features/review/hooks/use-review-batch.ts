@@ -7,6 +7,8 @@ import { useCurrentUser } from '@/providers/session-context';
 
 import { createBatchSteps, findNextStep, type BatchStep } from '../model/batch-steps';
 
+import type { Invoice } from '@shipiao/domain';
+
 export interface ReviewBatch {
   steps: BatchStep[];
   /** Undefined before the first file is stored, and after the last step. */
@@ -14,6 +16,8 @@ export interface ReviewBatch {
   /** True while files of the batch are still being stored. */
   isPending: boolean;
   hasNextStep: boolean;
+  /** Null if there is no next step, or it is still being recognized. */
+  nextInvoice: Invoice | null;
   /** The folder of the invoice saved last, which the following drafts are saved to. */
   folderId: string | null;
   setFolderId: (folderId: string | null) => void;
@@ -46,6 +50,7 @@ export function useReviewBatch(batchId: string, initialKey: string | null): Revi
     currentStep,
     isPending,
     hasNextStep: isPending || nextStep !== undefined,
+    nextInvoice: nextStep?.invoice ?? null,
     folderId,
     setFolderId,
     selectStep: setSelectedKey,

@@ -1,9 +1,11 @@
 import {
   isRedInvoice,
+  REIMBURSED_FIELD_NAMES,
   validateInvoiceFields,
   type Invoice,
   type InvoiceFieldName,
   type InvoiceFields,
+  type Reimbursement,
 } from '@shipiao/domain';
 import { useState } from 'react';
 import {
@@ -13,6 +15,9 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
+
+import { useReimbursement } from '@/features/reimbursements/hooks/use-reimbursements';
+import { useVerifiedFields } from '@/features/verification/hooks/use-verified-fields';
 
 import { getFieldGroups, getFieldOrder, type FieldGroup } from '../model/field-groups';
 import { getFieldWarnings, type FieldWarnings } from '../model/field-warnings';
@@ -31,6 +36,10 @@ export interface ReviewForm {
   hasEdits: boolean;
   /** A red invoice cannot be saved, so its edits are stored on the draft. */
   staysDraft: boolean;
+  /** The reimbursement that contains the invoice. */
+  reimbursement: Reimbursement | undefined;
+  /** The fields that a paid reimbursement makes read-only. */
+  lockedFields: readonly InvoiceFieldName[];
   groups: FieldGroup[];
   fieldOrder: InvoiceFieldName[];
   /** FieldErrorCodes, from the first attempt to save onward. */
@@ -83,17 +92,23 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
   const groups = getFieldGroups(fields.type, invoice);
   const fieldOrder = getFieldOrder(groups);
 
+  const reimbursement = useReimbursement(invoice.reimbursementId);
+  const lockedFields = reimbursement?.state === 'paid' ? REIMBURSED_FIELD_NAMES : [];
+  const exemptFields = [...useVerifiedFields(invoice), ...lockedFields];
+
   return {
     form,
     fields,
     changedFields: getChangedFields(invoice, fields),
     hasEdits: Object.values(dirtyFields).some(Boolean),
     staysDraft: isStillRedInvoice(invoice, fields),
+    reimbursement,
+    lockedFields,
     groups,
     fieldOrder,
     // The library revalidates only the edited field, but these rules span several fields.
     errorCodes: isSubmitted ? validateValues(values, invoice) : {},
-    warnings: getFieldWarnings({ invoice, fields, confirmedValues, fieldOrder }),
+    warnings: getFieldWarnings({ invoice, fields, confirmedValues, exemptFields, fieldOrder }),
     confirmedFields: fieldOrder.filter((name) => name in confirmedValues),
     confirmField: (name) => setConfirmedValues({ ...confirmedValues, [name]: fields[name] }),
     resetForm(savedInvoice) {

@@ -17,6 +17,8 @@ interface WarningInputs {
   fields: InvoiceFields;
   /** A confirmation applies to the value that the field had at the time. */
   confirmedValues: Partial<InvoiceFields>;
+  /** Verified or locked fields, which have no warning unless they are edited. */
+  exemptFields: InvoiceFieldName[];
   fieldOrder: InvoiceFieldName[];
 }
 
@@ -30,15 +32,19 @@ export function getFieldWarnings({
   invoice,
   fields,
   confirmedValues,
+  exemptFields,
   fieldOrder,
 }: WarningInputs): FieldWarnings {
   const lowConfidenceFields = getLowConfidenceFields(invoice.ocrConfidence);
   const warnings = new Map<InvoiceFieldName, FieldWarning>();
   for (const name of fieldOrder) {
+    const isEdited = fields[name] !== invoice[name];
     if (confirmedValues[name] === fields[name]) continue;
+    if (exemptFields.includes(name) && !isEdited) continue;
+
     if (hasChecksumMismatch(name, fields)) {
       warnings.set(name, 'checksumMismatch');
-    } else if (lowConfidenceFields.includes(name) && fields[name] === invoice[name]) {
+    } else if (lowConfidenceFields.includes(name) && !isEdited) {
       warnings.set(name, 'lowConfidence');
     }
   }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Screen } from '@/components/screen';
 import { showToast } from '@/components/toast';
@@ -7,6 +7,7 @@ import { useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
 
 import { InvoiceReview } from '../components/invoice-review';
+import { PreviewPrefetcher } from '../components/preview/preview-prefetcher';
 import { ReviewSkeleton } from '../components/review-skeleton';
 import { UploadReview } from '../components/upload-review';
 import { useReviewBatch } from '../hooks/use-review-batch';
@@ -18,10 +19,7 @@ interface BatchReviewScreenProps {
 }
 
 /** Steps through the photos or files that were added together, and the invoices found in them. */
-export function BatchReviewScreen({
-  batchId,
-  initialUploadId,
-}: BatchReviewScreenProps): ReactElement {
+export function BatchReviewScreen({ batchId, initialUploadId }: BatchReviewScreenProps): ReactNode {
   const t = useTranslations(reviewTranslations);
   const isFocused = useIsFocused();
   const batch = useReviewBatch(batchId, initialUploadId);
@@ -54,6 +52,7 @@ export function BatchReviewScreen({
       ) : (
         <UploadReview item={currentStep.item} batch={stepper} />
       )}
+      {batch.nextInvoice && <PreviewPrefetcher invoiceId={batch.nextInvoice.id} />}
     </Screen>
   );
 }

@@ -14,10 +14,10 @@ import { useTranslations } from '@/i18n';
 import { getOriginalFileName } from '../model/invoice-files';
 import { reviewTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 /** Shows an invoice's archived PDF on iOS. */
-export function OriginalScreen({ invoiceId }: { invoiceId: string }): ReactElement {
+export function OriginalScreen({ invoiceId }: { invoiceId: string }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { downloadFile, shareFile } = useServerFiles();
   const invoice = useInvoice(invoiceId);

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -12,7 +12,7 @@ import { InvoiceReview } from '../components/invoice-review';
 import { ReviewSkeleton } from '../components/review-skeleton';
 import { reviewTranslations } from '../translations';
 
-export function ReviewScreen({ invoiceId }: { invoiceId: string }): ReactElement {
+export function ReviewScreen({ invoiceId }: { invoiceId: string }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const invoice = useInvoice(invoiceId);
   const { isLoading, error, refresh } = useInvoices();

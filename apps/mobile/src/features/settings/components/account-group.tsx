@@ -1,19 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { SettingsGroup } from '@/components/settings-group';
 import { SettingsRow } from '@/components/settings-row';
 import { useSignOut } from '@/features/auth/hooks/use-sign-out';
-import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useTranslations } from '@/i18n';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { settingsTranslations } from '../translations';
 import { DeleteAccountDialog } from './delete-account-dialog';
 
-export function AccountGroup(): ReactElement {
+export function AccountGroup(): ReactNode {
   const t = useTranslations(settingsTranslations);
-  const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { signOut, unsentCount } = useSignOut();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
 
@@ -34,9 +33,9 @@ export function AccountGroup(): ReactElement {
         <SettingsRow
           icon="trash-outline"
           label={t('deleteAccount')}
-          description={isOnline ? undefined : tCommon('needsConnection')}
+          description={offlineReason}
           isDestructive
-          disabled={!isOnline}
+          disabled={Boolean(offlineReason)}
           onPress={() => setIsDeleteDialogVisible(true)}
         />
       </SettingsGroup>

@@ -9,9 +9,9 @@ import {
 import { settingsTranslations } from '../translations';
 import { PreferenceRow } from './preference-row';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function AppearanceGroup(): ReactElement {
+export function AppearanceGroup(): ReactNode {
   const t = useTranslations(settingsTranslations);
   const { theme, language, setTheme, setLanguage } = usePreferencesStore();
 

@@ -8,24 +8,21 @@ import { commonTranslations, useTranslations } from '@/i18n';
 import { useDeleteAccount } from '../hooks/use-delete-account';
 import { settingsTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface DeleteAccountDialogProps {
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function DeleteAccountDialog({
-  isVisible,
-  onClose,
-}: DeleteAccountDialogProps): ReactElement {
+export function DeleteAccountDialog({ isVisible, onClose }: DeleteAccountDialogProps): ReactNode {
   const t = useTranslations(settingsTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
 
   function openExport(): void {
     onClose();
-    router.push({ pathname: '/export', params: { content: 'originals' } });
+    router.navigate({ pathname: '/export', params: { content: 'originals' } });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Menu } from '@/components/menu';
 import { SettingsRow } from '@/components/settings-row';
@@ -21,7 +21,7 @@ export function PreferenceRow<Value>({
   value,
   getOptionLabel,
   onChange,
-}: PreferenceRowProps<Value>): ReactElement {
+}: PreferenceRowProps<Value>): ReactNode {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   return (

@@ -10,15 +10,15 @@ import { BuyerProfileGroup } from '@/features/buyer-profiles/components/buyer-pr
 import { MailboxCard } from '@/features/inbox/components/mailbox-card';
 import { RecentMailRow } from '@/features/inbox/components/recent-mail-row';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { LIST_CONTENT, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { AccountGroup } from '../components/account-group';
 import { AppearanceGroup } from '../components/appearance-group';
 import { settingsTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen(): ReactNode {
   const t = useTranslations(settingsTranslations);
   const tCommon = useTranslations(commonTranslations);
 
@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
             icon="share-outline"
             label={t('export')}
             description={t('exportDescription')}
-            onPress={() => router.push('/export')}
+            onPress={() => router.navigate('/export')}
           />
         </SettingsGroup>
         <BuyerProfileGroup />
@@ -45,5 +45,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT, paddingTop: SPACING.xs, gap: SPACING.xl },
+  content: { paddingTop: SPACING.xs, gap: SPACING.xl },
 });

@@ -11,7 +11,6 @@ import type { ProgressListener } from '@/storage/types';
 
 export interface CachedImage {
   uri: string | undefined;
-  isLoading: boolean;
   /** The device is offline and the image was never downloaded. */
   isUnavailable: boolean;
   error: Error | null;
@@ -40,7 +39,7 @@ async function loadFile(api: ApiClient, apiPath: string, target: DownloadTarget)
 export function useCachedImage(apiPath: string): CachedImage {
   const { api, downloadStorage: storage } = useSessionScope();
   const isOnline = useIsOnline();
-  const { data, error, isPending, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['cached-image', apiPath],
     queryFn: () =>
       loadFile(api, apiPath, { storage, path: `images/${apiPath.replace(/\W/g, '_')}.jpg` }),
@@ -53,7 +52,6 @@ export function useCachedImage(apiPath: string): CachedImage {
   });
   return {
     uri: data,
-    isLoading: isPending,
     isUnavailable: error !== null && !isOnline,
     error: isOnline ? error : null,
     retry: () => void refetch(),

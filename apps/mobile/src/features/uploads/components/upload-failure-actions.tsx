@@ -6,9 +6,9 @@ import { SPACING } from '@/theme';
 import { useUploadActions } from '../hooks/use-upload-actions';
 
 import type { UploadItem } from '../upload-item';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function UploadFailureActions({ item }: { item: UploadItem }): ReactElement {
+export function UploadFailureActions({ item }: { item: UploadItem }): ReactNode {
   const { recoveryAction, removeAction } = useUploadActions(item);
   return (
     <View style={styles.row}>

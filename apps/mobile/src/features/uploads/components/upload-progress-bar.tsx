@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { createStyles, RADIUS, SPACING } from '@/theme';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 /** Runs along the bottom edge of its card. `progress` is a fraction from 0 to 1. */
-export function UploadProgressBar({ progress }: { progress: number }): ReactElement {
+export function UploadProgressBar({ progress }: { progress: number }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.track}>

@@ -13,9 +13,9 @@ import { UploadThumbnail } from './upload-thumbnail';
 import { useUploadDescription } from '../hooks/use-upload-description';
 
 import type { UploadItem } from '../upload-item';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function UploadRow({ item }: { item: UploadItem }): ReactElement {
+export function UploadRow({ item }: { item: UploadItem }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
@@ -26,7 +26,7 @@ export function UploadRow({ item }: { item: UploadItem }): ReactElement {
   // A failed row has buttons of its own, so the card is not a second target.
   const pressProps = !hasFailed && {
     accessibilityLabel: `${title}, ${label}`,
-    onPress: () => router.push(`/review/batch/${item.batchId}?uploadId=${item.id}`),
+    onPress: () => router.navigate(`/review/batch/${item.batchId}?uploadId=${item.id}`),
   };
 
   return (

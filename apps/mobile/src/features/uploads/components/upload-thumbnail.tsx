@@ -6,11 +6,11 @@ import { RADIUS, useTheme } from '@/theme';
 import { useUploadPhotoUri } from '../hooks/use-upload-photo-uri';
 
 import type { UploadItem } from '../upload-item';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 export const THUMBNAIL_STYLE = { width: 44, height: 44, borderRadius: RADIUS.md };
 
-export function UploadThumbnail({ item }: { item: UploadItem }): ReactElement {
+export function UploadThumbnail({ item }: { item: UploadItem }): ReactNode {
   const { tones } = useTheme();
   const uri = useUploadPhotoUri(item);
   if (uri)

@@ -43,7 +43,7 @@ export function useUploadActions({ id, source, state }: UploadItem): UploadActio
   async function viewImportedInvoice(invoiceId: string): Promise<void> {
     // The invoice may have arrived by mail or from another device since the last poll.
     await invoiceStore.refresh();
-    router.push(`/review/${invoiceId}`);
+    router.navigate(`/review/${invoiceId}`);
   }
 
   function getRecoveryAction(): UploadAction | null {

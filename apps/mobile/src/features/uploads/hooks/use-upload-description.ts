@@ -26,7 +26,7 @@ export function useUploadDescription(item: UploadItem): UploadDescription {
 
   function describeFailure(errorCode: UploadErrorCode): StatusDescription {
     if (errorCode === 'duplicate_file') {
-      return { label: t('alreadyImported'), tone: 'warning', icon: 'copy-outline' };
+      return { label: getErrorCodeMessage(errorCode), tone: 'warning', icon: 'copy-outline' };
     }
     const label =
       errorCode === 'file_unreadable' ? t('fileUnreadable') : getErrorCodeMessage(errorCode);

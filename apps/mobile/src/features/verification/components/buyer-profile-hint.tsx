@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { BuyerProfileSheet } from '@/features/buyer-profiles/components/buyer-profile-sheet';
@@ -9,7 +9,7 @@ import { verificationTranslations } from '../translations';
 import type { Invoice } from '@shipiao/domain';
 
 /** Offers to create the first buyer profile, prefilled with the buyer of `invoice`. */
-export function BuyerProfileHint({ invoice }: { invoice: Invoice }): ReactElement {
+export function BuyerProfileHint({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTranslations(verificationTranslations);
   const tCommon = useTranslations(commonTranslations);
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -5,24 +5,18 @@ import { useTranslations } from '@/i18n';
 
 import { verificationTranslations } from '../translations';
 
-import type { Invoice } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-interface CertificateButtonProps {
-  invoice: Invoice;
-  fileKey: string;
-}
-
-export function CertificateButton({ invoice, fileKey }: CertificateButtonProps): ReactElement {
+export function CertificateButton({ fileKey }: { fileKey: string }): ReactNode {
   const t = useTranslations(verificationTranslations);
-  const title = `${t('certificate')} ${invoice.invoiceNumber}`;
+  const title = t('certificate');
 
   return (
     <Button
       label={t('viewCertificate')}
       icon="document-text-outline"
       variant="tinted"
-      onPress={() => router.push({ pathname: '/document-preview', params: { fileKey, title } })}
+      onPress={() => router.navigate({ pathname: '/document-preview', params: { fileKey, title } })}
     />
   );
 }

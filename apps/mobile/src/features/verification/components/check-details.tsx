@@ -6,14 +6,14 @@ import { useDateFormatter, useTranslations } from '@/i18n';
 import { verificationTranslations } from '../translations';
 
 import type { VerificationResult } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface CheckDetailsProps {
   verifiedAt: string | null;
   result?: VerificationResult;
 }
 
-export function CheckDetails({ verifiedAt, result }: CheckDetailsProps): ReactElement | null {
+export function CheckDetails({ verifiedAt, result }: CheckDetailsProps): ReactNode {
   const t = useTranslations(verificationTranslations);
   const { formatDateTime } = useDateFormatter();
 

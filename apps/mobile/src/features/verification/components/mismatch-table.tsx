@@ -8,13 +8,13 @@ import { createStyles, SPACING } from '@/theme';
 
 import { verificationTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 function formatValue(value: string | number): string {
   return typeof value === 'number' ? formatMoney(value) : value;
 }
 
-export function MismatchTable({ mismatches }: { mismatches: FieldMismatch[] }): ReactElement {
+export function MismatchTable({ mismatches }: { mismatches: FieldMismatch[] }): ReactNode {
   const t = useTranslations(verificationTranslations);
   const tReview = useTranslations(reviewTranslations);
   const styles = useStyles();

@@ -15,7 +15,7 @@ import { useStatusExplanation } from '../hooks/use-status-explanation';
 import { useVerificationResult } from '../hooks/use-verification-result';
 import { verificationTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface VerificationCardProps {
   invoice: Invoice;
@@ -25,7 +25,7 @@ interface VerificationCardProps {
 export function VerificationCard({
   invoice,
   hasUnsavedKeyEdits,
-}: VerificationCardProps): ReactElement {
+}: VerificationCardProps): ReactNode {
   const t = useTranslations(verificationTranslations);
   const tInvoice = useTranslations(invoiceTranslations);
   const result = useVerificationResult(invoice);
@@ -62,7 +62,7 @@ export function VerificationCard({
       )}
       <CheckDetails verifiedAt={invoice.verifiedAt} result={result} />
       {result?.certificateFileKey ? (
-        <CertificateButton invoice={invoice} fileKey={result.certificateFileKey} />
+        <CertificateButton fileKey={result.certificateFileKey} />
       ) : null}
     </Card>
   );

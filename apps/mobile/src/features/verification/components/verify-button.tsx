@@ -7,16 +7,15 @@ import { useIsOnline } from '@/services/connectivity';
 import { useVerifyInvoice } from '../hooks/use-verify-invoice';
 import { verificationTranslations } from '../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 interface VerifyButtonProps {
   invoice: Invoice;
-  disabled: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function VerifyButton({ invoice, disabled, style }: VerifyButtonProps): ReactElement {
+export function VerifyButton({ invoice, style }: VerifyButtonProps): ReactNode {
   const t = useTranslations(verificationTranslations);
   const isOnline = useIsOnline();
   const verifyInvoice = useVerifyInvoice(invoice);
@@ -26,7 +25,7 @@ export function VerifyButton({ invoice, disabled, style }: VerifyButtonProps): R
       label={t('verify')}
       variant="outlined"
       size="large"
-      disabled={disabled || !isOnline || !isVerifiable(invoice)}
+      disabled={!isOnline || !isVerifiable(invoice)}
       isBusy={isOnline && invoice.verifyStatus === 'checking'}
       onPress={verifyInvoice}
       style={style}

@@ -9,7 +9,7 @@ import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '@/theme
 import { reviewTranslations } from '../../translations';
 
 import type { ReviewBatch } from '../../hooks/use-review-batch';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 // An archive can hold hundreds of invoices, so the bars show one page of steps at a time.
 const MAX_BAR_COUNT = 24;
@@ -24,7 +24,7 @@ interface BatchProgressProps {
 export function BatchProgress({
   batch: { steps, currentStep },
   onPress,
-}: BatchProgressProps): ReactElement {
+}: BatchProgressProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const t = useTranslations(reviewTranslations);

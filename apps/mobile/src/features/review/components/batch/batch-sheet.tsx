@@ -10,7 +10,7 @@ import { UploadStepSummary } from './upload-step-summary';
 import { reviewTranslations } from '../../translations';
 
 import type { ReviewBatch } from '../../hooks/use-review-batch';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface BatchSheetProps {
   isVisible: boolean;
@@ -19,7 +19,7 @@ interface BatchSheetProps {
   onClose: () => void;
 }
 
-export function BatchSheet({ batch, onSelect, ...sheetProps }: BatchSheetProps): ReactElement {
+export function BatchSheet({ batch, onSelect, ...sheetProps }: BatchSheetProps): ReactNode {
   const styles = useStyles();
   const t = useTranslations(reviewTranslations);
   return (

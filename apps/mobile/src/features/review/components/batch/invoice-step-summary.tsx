@@ -14,9 +14,9 @@ import { useTranslations } from '@/i18n';
 import { getPreviewPagePath } from '../../model/invoice-files';
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function InvoiceStepSummary({ invoice }: { invoice: Invoice }): ReactElement {
+export function InvoiceStepSummary({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const tInvoice = useTranslations(invoiceTranslations);
   const { uri } = useCachedImage(getPreviewPagePath(invoice.id, 0));

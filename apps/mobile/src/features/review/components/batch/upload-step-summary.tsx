@@ -5,9 +5,9 @@ import { useUploadDescription } from '@/features/uploads/hooks/use-upload-descri
 import { useTheme } from '@/theme';
 
 import type { UploadItem } from '@/features/uploads/upload-item';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function UploadStepSummary({ item }: { item: UploadItem }): ReactElement {
+export function UploadStepSummary({ item }: { item: UploadItem }): ReactNode {
   const { colors } = useTheme();
   const { title, label, icon, tone } = useUploadDescription(item);
   return (

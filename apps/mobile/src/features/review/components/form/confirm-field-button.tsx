@@ -9,10 +9,10 @@ import { findNextWarning } from '../../model/field-warnings';
 import { reviewTranslations } from '../../translations';
 
 import type { InvoiceFieldName } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 /** Clears a field's warning and moves on to the next field that has one. */
-export function ConfirmFieldButton({ name }: { name: InvoiceFieldName }): ReactElement {
+export function ConfirmFieldButton({ name }: { name: InvoiceFieldName }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { label } = useFieldTexts(name);
   const { warnings, fieldOrder, confirmField, revealField, setActiveField } = useReviewContext();

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/icon';
@@ -15,7 +15,7 @@ import { reviewTranslations } from '../../translations';
 
 import type { FieldGroup } from '../../model/field-groups';
 
-export function FieldGroupSection({ group }: { group: FieldGroup }): ReactElement {
+export function FieldGroupSection({ group }: { group: FieldGroup }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isLargeText } = useLayout();

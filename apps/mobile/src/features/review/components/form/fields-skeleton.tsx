@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '@/components/skeleton';
 import { RADIUS, SPACING } from '@/theme';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 const FIELD_HEIGHTS = { totalAmount: 64, issueDate: 48, invoiceCode: 48, invoiceNumber: 48 };
 
-export function FieldsSkeleton(): ReactElement {
+export function FieldsSkeleton(): ReactNode {
   return (
     <View aria-hidden style={styles.fields}>
       {Object.entries(FIELD_HEIGHTS).map(([name, height]) => (

@@ -2,17 +2,18 @@ import { hasVerifiedFieldChanges } from '@shipiao/domain';
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/banner';
+import { MemberBanner } from '@/features/reimbursements/components/member-banner';
 import { VerificationCard } from '@/features/verification/components/verification-card';
 import { useTranslations } from '@/i18n';
 
 import { useReviewContext } from '../../hooks/use-review-context';
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function InvoiceNotices(): ReactElement {
+export function InvoiceNotices(): ReactNode {
   const t = useTranslations(reviewTranslations);
-  const { invoice, changedFields, staysDraft } = useReviewContext();
+  const { invoice, reimbursement, changedFields, staysDraft } = useReviewContext();
   return (
     <>
       {invoice.status === 'saved' && (
@@ -32,6 +33,7 @@ export function InvoiceNotices(): ReactElement {
           }}
         />
       )}
+      {reimbursement && <MemberBanner reimbursement={reimbursement} />}
       {staysDraft && <Banner tone="info" icon="arrow-undo" message={t('redInvoice')} />}
     </>
   );

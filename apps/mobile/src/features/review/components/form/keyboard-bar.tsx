@@ -9,12 +9,12 @@ import { createStyles, SPACING } from '@/theme';
 import { useWarningStepper } from '../../hooks/use-warning-stepper';
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 export const KEYBOARD_BAR_HEIGHT = 48;
 
 /** Sits above the keyboard, since number pads have no Next or Done key on iOS. */
-export function KeyboardBar(): ReactElement {
+export function KeyboardBar(): ReactNode {
   const styles = useStyles();
   const t = useTranslations(reviewTranslations);
   const tCommon = useTranslations(commonTranslations);

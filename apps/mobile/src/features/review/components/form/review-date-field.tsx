@@ -5,20 +5,22 @@ import { IconButton } from '@/components/icon-button';
 import { commonTranslations, useTranslations } from '@/i18n';
 
 import { ConfirmFieldButton } from './confirm-field-button';
+import { LockIcon } from './lock-icon';
 import { useFieldTexts } from '../../hooks/use-field-texts';
 import { useFieldValue } from '../../hooks/use-field-value';
 import { useReviewContext } from '../../hooks/use-review-context';
 import { isTicketType, type DateFieldName } from '../../model/field-groups';
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function ReviewDateField({ name }: { name: DateFieldName }): ReactElement {
+export function ReviewDateField({ name }: { name: DateFieldName }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const { fields, invoice, setActiveField, confirmField } = useReviewContext();
+  const { fields, invoice, lockedFields, setActiveField, confirmField } = useReviewContext();
   const texts = useFieldTexts(name);
   const [value, setValue] = useFieldValue(name);
+  const isLocked = lockedFields.includes(name);
   const isIssueDate = name === 'issueDate';
   const isUndatedTicket = isIssueDate && invoice.issueDate === null && isTicketType(fields.type);
 
@@ -31,6 +33,7 @@ export function ReviewDateField({ name }: { name: DateFieldName }): ReactElement
       onPress={() => setValue('')}
     />
   );
+  const button = texts.warning ? <ConfirmFieldButton name={name} /> : clearButton;
 
   return (
     <DateField
@@ -38,7 +41,8 @@ export function ReviewDateField({ name }: { name: DateFieldName }): ReactElement
       value={value}
       maximumDate={isIssueDate ? getBeijingDate() : undefined}
       hint={isUndatedTicket ? t('spendingDateHint') : undefined}
-      trailing={texts.warning ? <ConfirmFieldButton name={name} /> : clearButton}
+      disabled={isLocked}
+      trailing={isLocked ? <LockIcon /> : button}
       onChange={(date) => (date === value ? confirmField(name) : setValue(date))}
       onFocus={() => setActiveField(name)}
     />

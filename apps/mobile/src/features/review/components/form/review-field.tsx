@@ -3,9 +3,9 @@ import { ReviewFlagField } from './review-flag-field';
 import { ReviewTextField } from './review-text-field';
 
 import type { InvoiceFieldName } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function ReviewField({ name }: { name: Exclude<InvoiceFieldName, 'type'> }): ReactElement {
+export function ReviewField({ name }: { name: Exclude<InvoiceFieldName, 'type'> }): ReactNode {
   switch (name) {
     case 'issueDate':
     case 'travelDate':

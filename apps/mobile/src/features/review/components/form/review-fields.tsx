@@ -15,14 +15,14 @@ import { TypeCard } from './type-card';
 import { useReviewContext } from '../../hooks/use-review-context';
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface ReviewFieldsProps {
   folderId: string | null;
   onFolderPress: () => void;
 }
 
-export function ReviewFields({ folderId, onFolderPress }: ReviewFieldsProps): ReactElement {
+export function ReviewFields({ folderId, onFolderPress }: ReviewFieldsProps): ReactNode {
   const t = useTranslations(reviewTranslations);
   const isOnline = useIsOnline();
   const folderName = useFolderName(folderId);

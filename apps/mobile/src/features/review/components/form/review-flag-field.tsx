@@ -9,9 +9,9 @@ import { useReviewContext } from '../../hooks/use-review-context';
 import { reviewTranslations } from '../../translations';
 
 import type { FlagFieldName } from '../../model/field-groups';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function ReviewFlagField({ name }: { name: FlagFieldName }): ReactElement {
+export function ReviewFlagField({ name }: { name: FlagFieldName }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { form } = useReviewContext();
   const { label } = useFieldTexts(name);

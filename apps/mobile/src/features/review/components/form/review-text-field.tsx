@@ -6,6 +6,7 @@ import { TextField } from '@/components/text-field';
 import { SPACING } from '@/theme';
 
 import { ConfirmFieldButton } from './confirm-field-button';
+import { LockIcon } from './lock-icon';
 import { getTextInputProps } from './text-input-props';
 import { useFieldTexts } from '../../hooks/use-field-texts';
 import { useFieldValue } from '../../hooks/use-field-value';
@@ -17,18 +18,27 @@ import {
 } from '../../model/identifier-format';
 
 import type { TextFieldName } from '../../model/field-groups';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function ReviewTextField({ name }: { name: TextFieldName }): ReactElement {
-  const { fields, invoice, setActiveField, registerInput } = useReviewContext();
+export function ReviewTextField({ name }: { name: TextFieldName }): ReactNode {
+  const { fields, invoice, lockedFields, setActiveField, registerInput } = useReviewContext();
   const texts = useFieldTexts(name);
   const [value, setValue] = useFieldValue(name);
+  const isLocked = lockedFields.includes(name);
   const isGrouped = name === 'invoiceCode' || name === 'invoiceNumber';
 
   const unit = name === 'taxRate' && (
     <Text color="textSecondary" style={!texts.warning && styles.unit}>
       %
     </Text>
+  );
+  const accessories = texts.warning ? (
+    <>
+      {unit}
+      <ConfirmFieldButton name={name} />
+    </>
+  ) : (
+    unit
   );
 
   return (
@@ -38,16 +48,8 @@ export function ReviewTextField({ name }: { name: TextFieldName }): ReactElement
       ref={(input) => registerInput(name, input)}
       value={value}
       counter={formatLengthCounter(name, fields.type, value)}
-      trailing={
-        texts.warning ? (
-          <>
-            {unit}
-            <ConfirmFieldButton name={name} />
-          </>
-        ) : (
-          unit
-        )
-      }
+      editable={!isLocked}
+      trailing={isLocked ? <LockIcon /> : accessories}
       autoComplete="off"
       autoCorrect={false}
       onChangeText={(text) => setValue(isGrouped ? groupTypedIdentifier(text, value) : text)}

@@ -9,9 +9,9 @@ import { SPACING, useTheme } from '@/theme';
 import { useReviewContext } from '../../hooks/use-review-context';
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function SumLine(): ReactElement | null {
+export function SumLine(): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { colors } = useTheme();
   const { fields } = useReviewContext();

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
@@ -10,6 +10,7 @@ import { useTranslations } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { FieldAnchor } from './field-anchor';
+import { LockIcon } from './lock-icon';
 import { TypeSheet } from './type-sheet';
 import { WarningCard } from './warning-card';
 import { useReviewContext } from '../../hooks/use-review-context';
@@ -17,20 +18,15 @@ import { reviewTranslations } from '../../translations';
 
 import type { InvoiceType } from '@shipiao/domain';
 
-export function TypeCard(): ReactElement {
+export function TypeCard(): ReactNode {
   const t = useTranslations(reviewTranslations);
   const tInvoice = useTranslations(invoiceTranslations);
-  const { form, confirmField } = useReviewContext();
+  const { form, lockedFields, confirmField } = useReviewContext();
   const { value: type, onChange: setType } = useController({
     control: form.control,
     name: 'type',
   }).field;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
 
   function selectType(selectedType: InvoiceType): void {
     setIsSheetVisible(false);
@@ -46,13 +42,17 @@ export function TypeCard(): ReactElement {
           <Text variant="bodyStrong" style={styles.name}>
             {tInvoice(`types.${type}`)}
           </Text>
-          <Button
-            variant="text"
-            label={t('change')}
-            accessibilityLabel={t('changeType')}
-            onPress={openSheet}
-            style={styles.button}
-          />
+          {lockedFields.includes('type') ? (
+            <LockIcon />
+          ) : (
+            <Button
+              variant="text"
+              label={t('change')}
+              accessibilityLabel={t('changeType')}
+              onPress={() => setIsSheetVisible(true)}
+              style={styles.button}
+            />
+          )}
         </View>
       </WarningCard>
       <TypeSheet

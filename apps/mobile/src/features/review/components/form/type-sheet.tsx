@@ -11,7 +11,7 @@ import { createStyles, SPACING } from '@/theme';
 
 import { reviewTranslations } from '../../translations';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 interface TypeSheetProps {
   isVisible: boolean;
@@ -20,7 +20,7 @@ interface TypeSheetProps {
   onClose: () => void;
 }
 
-export function TypeSheet({ selectedType, onSelect, ...sheetProps }: TypeSheetProps): ReactElement {
+export function TypeSheet({ selectedType, onSelect, ...sheetProps }: TypeSheetProps): ReactNode {
   const styles = useStyles();
   const t = useTranslations(reviewTranslations);
   const tInvoice = useTranslations(invoiceTranslations);

@@ -9,7 +9,7 @@ import { ConfirmFieldButton } from './confirm-field-button';
 import { useFieldTexts } from '../../hooks/use-field-texts';
 
 import type { InvoiceFieldName } from '@shipiao/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 interface WarningCardProps {
   name: InvoiceFieldName;
@@ -17,7 +17,7 @@ interface WarningCardProps {
 }
 
 /** Frames a field that is not a text input, and highlights it like one when it has a warning. */
-export function WarningCard({ name, children }: WarningCardProps): ReactElement {
+export function WarningCard({ name, children }: WarningCardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { warning } = useFieldTexts(name);

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useMeasuredSize } from '@/components/use-measured-size';
+import { FullScreenViewer } from '@/features/documents/components/full-screen-viewer';
 import { useCachedImage } from '@/features/sync/hooks/use-server-files';
-import { FullScreenViewer } from '@/features/viewer/components/full-screen-viewer';
 import { useTranslations } from '@/i18n';
 
 import { OriginalFileButton } from './original-file-button';
@@ -15,7 +15,7 @@ import { useReviewContext } from '../../hooks/use-review-context';
 import { getPreviewPagePath } from '../../model/invoice-files';
 import { reviewTranslations } from '../../translations';
 
-export function InvoicePreview(): ReactElement {
+export function InvoicePreview(): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { invoice, activeField, setActiveField } = useReviewContext();
   const [frame, onLayout] = useMeasuredSize();

@@ -10,9 +10,9 @@ import { getOriginalFileName } from '../../model/invoice-files';
 import { reviewTranslations } from '../../translations';
 
 import type { Invoice } from '@shipiao/domain';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function OriginalFileButton({ invoice }: { invoice: Invoice }): ReactElement | null {
+export function OriginalFileButton({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { openFile } = useServerFiles();
   const { originalFileKey, originalFormat } = invoice;
@@ -29,7 +29,7 @@ export function OriginalFileButton({ invoice }: { invoice: Invoice }): ReactElem
       style={styles.position}
       onPress={() =>
         isViewableInApp
-          ? router.push(`/original/${invoice.id}`)
+          ? router.navigate(`/original/${invoice.id}`)
           : openFile(originalFileKey, getOriginalFileName(invoice)).catch(showErrorToast)
       }
     />

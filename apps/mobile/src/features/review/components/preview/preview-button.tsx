@@ -5,7 +5,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme';
 
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 const PILL_HEIGHT = 28;
 
@@ -25,7 +25,7 @@ export function PreviewButton({
   caption,
   onPress,
   style,
-}: PreviewButtonProps): ReactElement {
+}: PreviewButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.touchTarget, style]}>
       <View style={[styles.pill, Boolean(caption) && styles.captioned]}>

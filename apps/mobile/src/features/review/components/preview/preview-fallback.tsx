@@ -10,9 +10,9 @@ import { useReviewContext } from '../../hooks/use-review-context';
 import { reviewTranslations } from '../../translations';
 
 import type { CachedImage } from '@/features/sync/hooks/use-server-files';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function PreviewFallback({ image }: { image: CachedImage }): ReactElement {
+export function PreviewFallback({ image }: { image: CachedImage }): ReactNode {
   const t = useTranslations(reviewTranslations);
   const tCommon = useTranslations(commonTranslations);
   const { colors } = useTheme();

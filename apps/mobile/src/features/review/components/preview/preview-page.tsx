@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -39,7 +39,7 @@ export function PreviewPage({
   boxes,
   frame,
   onBackgroundPress,
-}: PreviewPageProps): ReactElement {
+}: PreviewPageProps): ReactNode {
   const t = useTranslations(reviewTranslations);
   const { activeField, fieldOrder, warnings, focusField } = useReviewContext();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);

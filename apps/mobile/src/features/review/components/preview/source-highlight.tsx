@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { DURATION_MS, LIGHT_THEME, RADIUS } from '@/theme';
 
 import type { Rect } from '../../model/preview-geometry';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 export const ZOOM_TIMING = { duration: DURATION_MS.normal };
 
@@ -15,11 +15,7 @@ interface SourceHighlightProps {
 }
 
 /** Outlines `rect` and dims the rest. Paper is light in both themes, so the colors are fixed. */
-export function SourceHighlight({
-  rect,
-  isVisible,
-  hasWarning,
-}: SourceHighlightProps): ReactElement {
+export function SourceHighlight({ rect, isVisible, hasWarning }: SourceHighlightProps): ReactNode {
   const { left, top, width, height } = rect;
   const animatedStyle = useAnimatedStyle(() => ({
     left: withTiming(left, ZOOM_TIMING),

@@ -7,9 +7,9 @@ import { useUploadPhotoUri } from '@/features/uploads/hooks/use-upload-photo-uri
 import { SPACING, useTheme } from '@/theme';
 
 import type { UploadItem } from '@/features/uploads/upload-item';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export function UploadPreview({ item }: { item: UploadItem }): ReactElement {
+export function UploadPreview({ item }: { item: UploadItem }): ReactNode {
   const { colors } = useTheme();
   const uri = useUploadPhotoUri(item);
   if (item.isPhoto) {

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,11 +7,12 @@ import { IconButton } from '@/components/icon-button';
 import { ModalLayer } from '@/components/modal-layer';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { ZoomableImage } from '@/components/zoomable-image';
 import { commonTranslations, useTranslations } from '@/i18n';
 import { DARK_THEME, SPACING, ThemeContext } from '@/theme';
 
-import { ViewerPage } from './viewer-page';
-import { viewerTranslations } from '../translations';
+import { ImageLoader } from './image-loader';
+import { documentTranslations } from '../translations';
 
 interface FullScreenViewerProps {
   pageCount: number;
@@ -27,16 +28,16 @@ export function FullScreenViewer({
   initialPageIndex,
   getPagePath,
   onClose,
-}: FullScreenViewerProps): ReactElement {
-  const t = useTranslations(viewerTranslations);
+}: FullScreenViewerProps): ReactNode {
+  const t = useTranslations(documentTranslations);
   const tCommon = useTranslations(commonTranslations);
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(initialPageIndex);
   const [rotation, setRotation] = useState(0);
-  const pageLabel = t('page', { number: pageIndex + 1, total: pageCount });
+  const pageLabel = t('page', { pageNumber: pageIndex + 1, pageCount });
 
   return (
-    <ModalLayer label={t('title')} onRequestClose={onClose}>
+    <ModalLayer label={t('fullScreen')} onRequestClose={onClose}>
       <ThemeContext value={DARK_THEME}>
         <Screen>
           <StatusBar style="light" />
@@ -54,12 +55,9 @@ export function FullScreenViewer({
               onPress={() => setRotation((rotation + 90) % 360)}
             />
           </View>
-          <ViewerPage
-            key={pageIndex}
-            apiPath={getPagePath(pageIndex)}
-            label={pageLabel}
-            rotation={rotation}
-          />
+          <ImageLoader key={pageIndex} apiPath={getPagePath(pageIndex)}>
+            {(uri) => <ZoomableImage uri={uri} label={pageLabel} rotation={rotation} />}
+          </ImageLoader>
           <View style={[styles.bar, styles.pager, { marginBottom: insets.bottom }]}>
             {pageCount > 1 && (
               <>
