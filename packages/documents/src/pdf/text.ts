@@ -36,8 +36,19 @@ function getPageMatrix({ api, page }: PageHandle, scratch: number): Matrix {
   );
 }
 
-/** Maps the character's em square, with y downwards, to user space. */
-function getCharacterMatrix({ api, textPage, scratch }: TextPageHandle, index: number): Matrix {
+/** Reads an FS_MATRIX as the matrix of an em square with y downwards. */
+function readEmMatrix(api: Pdfium, pointer: number, fontSize: number): Matrix {
+  const readScaled = (member: number): number => readFloat(api, pointer, member) * fontSize;
+  const [x, y] = [readFloat(api, pointer, 4), readFloat(api, pointer, 5)];
+  return [readScaled(0), readScaled(1), -readScaled(2), -readScaled(3), x, y];
+}
+
+/** Returns the matrix from the character's em square to user space, and its advance in em. */
+function measureCharacter(
+  { api, textPage, scratch }: TextPageHandle,
+  index: number,
+  textObject: number,
+): { matrix: Matrix; advanceEm: number } {
   const yPointer = scratch + Float64Array.BYTES_PER_ELEMENT;
   api.FPDFText_GetCharOrigin(textPage, index, scratch, yPointer);
   const x = api.pdfium.getValue(scratch, 'double');
@@ -45,12 +56,25 @@ function getCharacterMatrix({ api, textPage, scratch }: TextPageHandle, index: n
 
   const fontSize = api.FPDFText_GetFontSize(textPage, index);
   api.FPDFText_GetMatrix(textPage, index, scratch);
-  const readScaled = (member: number): number => readFloat(api, scratch, member) * fontSize;
-  return [readScaled(0), readScaled(1), -readScaled(2), -readScaled(3), x, y];
+  const objectMatrix = readEmMatrix(api, scratch, fontSize);
+  api.FPDFPageObj_GetMatrix(textObject, scratch);
+  const matrixInForm = readEmMatrix(api, scratch, fontSize);
+  api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+  const { width, height } = readRect(api, scratch);
+  const getAdvanceEm = ([a, b]: Matrix): number =>
+    Math.abs(Math.abs(a) >= Math.abs(b) ? width / a : height / b);
+
+  // PDFium does not apply the matrix of an enclosing form XObject to the origin and box of an
+  // /ActualText character. Chromium writes many Han characters as /ActualText.
+  if (x === matrixInForm[4] && y === matrixInForm[5]) {
+    return { matrix: objectMatrix, advanceEm: getAdvanceEm(matrixInForm) };
+  }
+  const [a, b, c, d] = objectMatrix;
+  return { matrix: [a, b, c, d, x, y], advanceEm: getAdvanceEm(objectMatrix) };
 }
 
 function readGlyph(handle: TextPageHandle, index: number): Glyph | null {
-  const { api, textPage, scratch, pageMatrix } = handle;
+  const { api, textPage, pageMatrix } = handle;
   const codePoint = api.FPDFText_GetUnicode(textPage, index);
   const isMapped = codePoint > 0 && codePoint <= MAX_CODE_POINT;
   const text = isMapped ? String.fromCodePoint(codePoint) : REPLACEMENT_CHARACTER;
@@ -60,11 +84,7 @@ function readGlyph(handle: TextPageHandle, index: number): Glyph | null {
   const textObject = api.FPDFText_GetTextObject(textPage, index);
   if (api.FPDFTextObj_GetTextRenderMode(textObject) === FPDF_TEXTRENDERMODE_INVISIBLE) return null;
 
-  const matrix = getCharacterMatrix(handle, index);
-  const [emWidthX, emWidthY] = [Math.abs(matrix[0]), Math.abs(matrix[1])];
-  api.FPDFText_GetLooseCharBox(textPage, index, scratch);
-  const { width, height } = readRect(api, scratch);
-  const advanceEm = emWidthX >= emWidthY ? width / emWidthX : height / emWidthY;
+  const { matrix, advanceEm } = measureCharacter(handle, index, textObject);
   if (!Number.isFinite(advanceEm)) return null;
   return createGlyph(text, advanceEm, multiplyMatrices(matrix, pageMatrix));
 }
