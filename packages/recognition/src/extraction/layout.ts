@@ -21,6 +21,8 @@ export interface Candidate<Value = FieldValue> {
   box: Rect;
   /** True if `box` may hold several lines, which must be detected before they are recognized. */
   needsDetection?: boolean;
+  /** True if the value was joined from several lines. A retry would return only one of them. */
+  isWrapped?: boolean;
   format: ValueFormat<Value>;
 }
 

@@ -1,5 +1,13 @@
 import { getDigitConfidence, type ValueFormat } from './formats/value-format';
-import { containsCenter, createRect, getBottom, getCenterX, getCenterY, getRight } from './rects';
+import {
+  containsCenter,
+  createRect,
+  getBottom,
+  getBoundingRect,
+  getCenterX,
+  getCenterY,
+  getRight,
+} from './rects';
 import { findLabels, findText, type TextMatch, type TextPage } from './text/text-page';
 
 import type { Candidate, Locator } from './layout';
@@ -62,6 +70,20 @@ export function selectBest<Value>(
 ): Candidate<Value> | undefined {
   const sorted = candidates.toSorted((first, second) => getCost(first.box) - getCost(second.box));
   return sorted.find(({ value }) => value !== null) ?? sorted[0];
+}
+
+/** Joins the lines of a value that wraps inside its cell. Returns undefined if there are none. */
+export function joinLines(lines: Candidate<string>[]): Candidate<string> | undefined {
+  const sortedLines = lines.toSorted((first, second) => first.box.y - second.box.y);
+  const [firstLine] = sortedLines;
+  if (!firstLine || lines.length === 1) return firstLine;
+  return {
+    ...firstLine,
+    isWrapped: true,
+    value: sortedLines.map(({ value }) => value).join(''),
+    confidence: Math.min(...lines.map(({ confidence }) => confidence)),
+    box: getBoundingRect(lines.map(({ box }) => box)),
+  };
 }
 
 export function locateAnywhere<Value>(format: ValueFormat<Value>): Locator<Value> {

@@ -45,7 +45,9 @@ function isMissing(evidence: InvoiceEvidence, name: string): boolean {
 
 /** Returns one candidate for each occurrence, followed by the search regions. */
 function selectTargets(candidates: readonly Candidate[]): Candidate[] {
-  const occurrences = groupByOccurrence(candidates.filter(({ text }) => text !== ''))
+  const occurrences = groupByOccurrence(
+    candidates.filter(({ text, isWrapped }) => text !== '' && !isWrapped),
+  )
     .flatMap((occurrence) => occurrence.slice(0, 1))
     .sort((first, second) => second.weight - first.weight);
   const searchRegions = candidates.filter(({ text }) => text === '');

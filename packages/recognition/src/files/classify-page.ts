@@ -11,9 +11,11 @@ import type { Rect } from '@shipiao/documents';
 export type PageCategory = 'invoice' | 'other_document' | 'unreadable' | 'unknown';
 
 const INVOICE_TITLE =
-  /电子发票\(.{2,16}\)|(?:增值税(?:电子)?)?(?:普通|专用|统一|机打|定额|电子)发票(?![代号])|电子客票行程单|[票收]据\(电子\)/;
+  /电子发票\([^)]{2,16}\)|(?:增值税(?:电子)?)?(?:普通|专用|统一|机打|定额|电子)发票(?![代号])|航空运输电子客票行程单|[票收]据\(电子\)/;
 const OTHER_DOCUMENT_TITLE =
-  /(?:(?<!客票)行程|汇总|报销|结账|结算|确认|通知|[账帐水清订运])单|[汇明][总细]表|(?:行程|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录)|查验(?:结果|证明|凭证)|合同|folio|statement|(?:information|proforma)invoice/i;
+  /(?:(?<!运输电子客票)行程|报销|结算|确认|通知|报价|[送发销]货|[出入]库|[账帐水清订运回保])单|(?:汇总|明细|申请|审批|信息)[单表]|(?:行程|乘车|通行|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录)|(?:查验|转账|支付|付款)(?:电子)?(?:结果|证明|凭证|平台)|合同|folio|statement|(?:information|proforma)invoice/i;
+/** A disclaimer such as 不作为报销凭证, or the salutation of a letter. */
+const OTHER_DOCUMENT_TEXT = /不[可能得]?[作做]为?.{0,6}报销|^尊敬的/;
 const INVOICE_WORD = /(?:发票|票据)(?![代号])|收据|[客车船]票|invoice|receipt/i;
 export const NUMBER_LABEL = /(?:发票|票据)号码/;
 /** Tells a form from a letter or bill that only quotes an invoice's number. */
@@ -27,7 +29,8 @@ const MAX_UNMAPPED_FRACTION = 0.2;
 /** A heading is this much larger than the body text, or lies in the first rows. */
 const MIN_HEADING_SIZE_RATIO = 1.15;
 const HEADING_ROW_COUNT = 2;
-/** In title heights. */
+// Offsets are in title heights.
+const MAX_TITLE_LINE_OFFSET = 2;
 const MAX_NUMBER_LABEL_OFFSET = 5;
 
 function isLargerThan({ characters }: TextMatch, textHeight: number): boolean {
@@ -49,15 +52,19 @@ function getHeadingHeight(page: TextPage, pattern: RegExp): number {
  * that share a page may differ in scale. A watermark has no such label.
  */
 export function findInvoiceTitles(page: TextPage): Rect[] {
-  const numberLabels = findLabels(page, NUMBER_LABEL);
+  const findNearby = (title: Rect, pattern: RegExp, maxOffset: number): TextMatch[] =>
+    findLabels(page, pattern).filter(
+      ({ box }) => Math.abs(box.y - title.y) <= maxOffset * title.height,
+    );
+  const isInvoiceTitle = (title: TextMatch): boolean => {
+    const isSmaller = ({ box }: TextMatch): boolean => isLargerThan(title, box.height);
+    return (
+      findNearby(title.box, NUMBER_LABEL, MAX_NUMBER_LABEL_OFFSET).some(isSmaller) &&
+      findNearby(title.box, OTHER_DOCUMENT_TITLE, MAX_TITLE_LINE_OFFSET).every(isSmaller)
+    );
+  };
   return findLabels(page, INVOICE_TITLE)
-    .filter((title) =>
-      numberLabels.some(
-        ({ box }) =>
-          isLargerThan(title, box.height) &&
-          Math.abs(box.y - title.box.y) <= MAX_NUMBER_LABEL_OFFSET * title.box.height,
-      ),
-    )
+    .filter(isInvoiceTitle)
     .map(({ box }) => box);
 }
 
@@ -70,6 +77,9 @@ function isUnreadable(page: TextPage): boolean {
 export function classifyPage(page: TextPage): PageCategory {
   if (isUnreadable(page)) return 'unreadable';
   if (VAT_FORM_LABELS.every((label) => hasLabel(page, label))) return 'invoice';
+  if (hasLabel(page, OTHER_DOCUMENT_TEXT)) return 'other_document';
+  // An invoice may be pasted on a reimbursement form, whose title is larger.
+  if (findInvoiceTitles(page).length > 0) return 'invoice';
 
   // At equal size the other title wins, as in "电子发票汇总单".
   const otherTitleHeight = getHeadingHeight(page, OTHER_DOCUMENT_TITLE);

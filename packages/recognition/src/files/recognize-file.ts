@@ -5,6 +5,7 @@ import {
   withDocument,
   type UnpackQuota,
 } from '@shipiao/documents';
+import { hasTaxIdChecksumError, isTaxIdFormatValid } from '@shipiao/domain';
 
 import { listDocuments, type SourceDocument } from './archive';
 import { NoInvoiceError, type FileError } from './errors';
@@ -12,6 +13,7 @@ import { readPagedDocument } from './read-paged-document';
 import { readXmlDocument } from './read-xml';
 import { recognizeImage } from './scanned-invoices';
 import {
+  CONFLICT_CONFIDENCE,
   createEmptyInvoice,
   createPageRegion,
   type RecognizedInvoice,
@@ -57,6 +59,18 @@ function listInvoices(
   }));
 }
 
+/** Issuers print a tax ID as it was typed, so even exact text may be malformed. */
+function markInvalidTaxIds(invoice: RecognizedInvoice): RecognizedInvoice {
+  const confidence = { ...invoice.confidence };
+  for (const name of ['buyerTaxId', 'sellerTaxId'] as const) {
+    const taxId = invoice.fields[name];
+    if (taxId !== null && (!isTaxIdFormatValid(taxId) || hasTaxIdChecksumError(taxId))) {
+      confidence[name] = Math.min(confidence[name] ?? 1, CONFLICT_CONFIDENCE);
+    }
+  }
+  return { ...invoice, confidence };
+}
+
 /** Returns at least one invoice, in file order, or throws a `FileError`. */
 export async function recognizeFile(
   engine: OcrEngine,
@@ -85,5 +99,5 @@ export async function recognizeFile(
   const results = invoices.length > 0 ? invoices : fallbackInvoices;
   if (results.length === 0) throw errors[0] ?? new NoInvoiceError();
   for (const error of errors) onSkippedEntry?.(error);
-  return results;
+  return results.map(markInvalidTaxIds);
 }

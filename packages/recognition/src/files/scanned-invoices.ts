@@ -1,4 +1,5 @@
 import { recognizePhoto } from '../photo';
+import { restoreExactNames } from './exact-names';
 import { isSameInvoice, mergeFields } from './merge-invoices';
 import { renderRegion } from '../preview/render-region';
 
@@ -43,7 +44,7 @@ export async function recognizeSections(
   const pageInvoices: DocumentInvoice[] = [];
   // Pages with readable text rarely hide an invoice, so they are tried only until the first miss.
   let shouldTryTextPages = true;
-  for (const { category, region } of sections) {
+  for (const { category, region, textPage } of sections) {
     const hasText = category !== 'unreadable';
     if (hasText && !shouldTryTextPages) continue;
     // Drawing a shared page would recognize its other invoices a second time.
@@ -52,7 +53,7 @@ export async function recognizeSections(
     const image = await document.renderPage(region.pageIndex, { maxSide: OCR_PAGE_SIDE });
     const invoices = await recognizeImage(engine, image, region.pageIndex);
     if (hasText && invoices.length === 0) shouldTryTextPages = false;
-    pageInvoices.push(...invoices);
+    pageInvoices.push(...invoices.map((invoice) => restoreExactNames(invoice, textPage)));
   }
   return pageInvoices.reduce(addInvoice, []);
 }

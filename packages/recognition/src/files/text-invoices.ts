@@ -17,8 +17,8 @@ interface SectionGroup {
   annexes: PageSection[];
 }
 
-function containsNumber({ textPage }: PageSection, { firstResult }: SectionGroup): boolean {
-  const { invoiceNumber } = firstResult.fields;
+function containsNumber({ textPage }: PageSection, { fields }: ExtractedInvoice): boolean {
+  const { invoiceNumber } = fields;
   return (
     invoiceNumber !== null && textPage.compactRows.some(({ text }) => text.includes(invoiceNumber))
   );
@@ -41,7 +41,7 @@ function findGroup(
   result: ExtractedInvoice | null,
 ): SectionGroup | undefined {
   if (!result?.fields.invoiceNumber)
-    return groups.findLast((group) => containsNumber(section, group));
+    return groups.findLast((group) => containsNumber(section, group.firstResult));
   const { invoiceCode, invoiceNumber } = result.fields;
   return groups.findLast(
     ({ firstResult: { fields } }) =>
@@ -57,6 +57,7 @@ function isOverflowPage(section: PageSection, { sections }: SectionGroup): boole
 
 async function groupSections(sections: PageSection[]): Promise<SectionGroup[]> {
   const groups: SectionGroup[] = [];
+  const skippedSections: PageSection[] = [];
   for (const section of sections) {
     const result = await extractSection(section);
     const group = findGroup(groups, section, result);
@@ -64,9 +65,12 @@ async function groupSections(sections: PageSection[]): Promise<SectionGroup[]> {
     if (group) {
       (section.category === 'invoice' ? group.sections : group.annexes).push(section);
     } else if (result) {
-      groups.push({ firstResult: result, sections: [section], annexes: [] });
+      const annexes = skippedSections.filter((skipped) => containsNumber(skipped, result));
+      groups.push({ firstResult: result, sections: [section], annexes });
     } else if (previousGroup && isOverflowPage(section, previousGroup)) {
       previousGroup.sections.push(section);
+    } else {
+      skippedSections.push(section);
     }
   }
   return groups;

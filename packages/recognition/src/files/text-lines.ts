@@ -6,6 +6,7 @@ import {
   type Rect,
 } from '@shipiao/documents';
 
+import { convertRadicalToIdeograph } from './radicals';
 import { getRight } from '../extraction/toolkit';
 
 import type { PageContent, TextLine } from '../page-content';
@@ -85,7 +86,11 @@ function createUprightPage(page: PageText, textAngle: number): UprightPage {
   const matrix = createPageRotationMatrix(page, rotationDegrees);
   const uprightGlyphs = page.glyphs
     .filter((glyph) => glyph.angleDegrees === textAngle && glyph.box.height > 0)
-    .map((glyph) => ({ ...glyph, box: transformRect(glyph.box, matrix) }));
+    .map((glyph) => ({
+      ...glyph,
+      text: convertRadicalToIdeograph(glyph.text),
+      box: transformRect(glyph.box, matrix),
+    }));
 
   const { width, height } = transformRect({ ...page, x: 0, y: 0 }, matrix);
   const lines = groupIntoLines(removeOverprints(uprightGlyphs));

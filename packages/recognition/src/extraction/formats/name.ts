@@ -8,8 +8,10 @@ import type { TextMatch } from '../text/text-page';
 const MIN_READABLE_CONFIDENCE = 0.5;
 const INCOMPLETE_CONFIDENCE = 0.3;
 const MIN_READABLE_MEAN_SCORE = 0.7;
+/** The recognizer spreads the gap of a dropped character over this many character distances. */
+const GAP_WINDOW_SIZE = 3;
 /** Relative to the median distance between characters. */
-const MAX_CHARACTER_PITCH = 1.65;
+const MAX_EXCESS_WIDTH = 0.62;
 
 const FULL_WIDTH_BRACKETS: Record<string, string> = { '(': '（', ')': '）' };
 
@@ -30,7 +32,13 @@ function hasDroppedCharacter({ characters }: TextMatch): boolean {
     const isHanPair = next && /^\p{Script=Han}{2}$/u.test(character.text + next.text);
     return isHanPair ? [getCenterX(next.box) - getCenterX(character.box)] : [];
   });
-  return Math.max(...pitches) > MAX_CHARACTER_PITCH * (getMedian(pitches) ?? Infinity);
+  const medianPitch = getMedian(pitches) ?? Infinity;
+  const excessWidths = pitches.map((_, index) =>
+    pitches
+      .slice(index, index + GAP_WINDOW_SIZE)
+      .reduce((sum, pitch) => sum + pitch / medianPitch - 1, 0),
+  );
+  return excessWidths.some((excessWidth) => excessWidth > MAX_EXCESS_WIDTH);
 }
 
 function getNameConfidence(match: TextMatch): number {

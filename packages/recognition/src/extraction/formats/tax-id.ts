@@ -5,13 +5,17 @@ import { getDigitConfidence, isExactMatch, type ValueFormat } from './value-form
 
 import type { TextMatch } from '../text/text-page';
 
+/** The two digits of a province, in tax IDs and invoice codes. */
+export const PROVINCE_CODE = '(?:1[1-5]|2[1-3]|3[1-7]|4[1-6]|5[0-4]|6[1-5])';
+const OLD_TAX_ID_START = new RegExp(`^${PROVINCE_CODE}`);
+
 const CREDIT_CODE_LENGTH = 18;
 const REGION_CODE_END = 8;
 
 /** A wrong code has a valid check character one time in 31. */
 const CHECKSUM_FALSE_POSITIVE_RATE = 1 / 31;
 const REPAIRED_CONFIDENCE = 0.8;
-const INVALID_CHECKSUM_CONFIDENCE = 0.15;
+const INVALID_ID_CONFIDENCE = 0.15;
 
 /** The alphabet of a credit code leaves out these letters. */
 const REPLACEMENT_BY_UNUSED_LETTER: Record<string, string> = {
@@ -47,13 +51,16 @@ function repairCreditCode(creditCode: string): string | null {
 
 function parseTaxId(match: TextMatch): { taxId: string; confidence: number } | null {
   const text = normalizeIdentifier(match.text);
-  if (!isTaxIdFormatValid(text)) return null;
-
   const confidence = getDigitConfidence(match);
   if (isExactMatch(match)) return { taxId: text, confidence };
+  // A sole trader's old tax ID, or a credit code that lost a character. The user must correct both.
+  if (text.length === CREDIT_CODE_LENGTH - 1)
+    return { taxId: text, confidence: INVALID_ID_CONFIDENCE };
   if (text.length !== CREDIT_CODE_LENGTH) {
-    // Other tax IDs start with a province, so a leading 9 is a credit code with characters lost or added.
-    return text.startsWith('9') ? null : { taxId: text, confidence };
+    // Without a province, the text is a bank account or a credit code with characters lost or added.
+    return isTaxIdFormatValid(text) && OLD_TAX_ID_START.test(text)
+      ? { taxId: text, confidence }
+      : null;
   }
 
   const taxId = normalizeCreditCode(text);
@@ -63,15 +70,15 @@ function parseTaxId(match: TextMatch): { taxId: string; confidence: number } | n
   }
   const repairedTaxId = repairCreditCode(taxId);
   return repairedTaxId === null
-    ? { taxId, confidence: INVALID_CHECKSUM_CONFIDENCE }
+    ? { taxId, confidence: INVALID_ID_CONFIDENCE }
     : { taxId: repairedTaxId, confidence: REPAIRED_CONFIDENCE };
 }
 
 /** A taxpayer ID. The check character of an 18-character ID confirms or repairs OCR text. */
 export const TAX_ID_FORMAT: ValueFormat<string> = {
-  // OCR may insert spaces. A check code (校验码) has the same length as some tax IDs.
+  // OCR may insert spaces. A check code (校验码) or a masked ID may have the length of a tax ID.
   pattern:
-    /(?<![0-9A-Z.]|验码:?\s?[\d ]*)(?=[0-9A-Z]*\d{4})(?:[0-9A-Z]{18,21}|[0-9A-Z](?: ?[0-9A-Z]){17}|[0-9A-Z]{14,17})(?![0-9A-Z])/i,
+    /(?<![0-9A-Z.*]|验码:?\s?[\d ]*)(?=[0-9A-Z]*\d{4})(?:[0-9A-Z]{18,21}|[0-9A-Z](?: ?[0-9A-Z]){17}|[0-9A-Z]{14,17})(?![0-9A-Z]|\*\*)/i,
   parse: (match) => parseTaxId(match)?.taxId ?? null,
   getConfidence: (match) => parseTaxId(match)?.confidence ?? 0,
 };

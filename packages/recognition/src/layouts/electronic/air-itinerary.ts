@@ -22,6 +22,7 @@ import {
   type Candidate,
   type Layout,
   type Locator,
+  type TextMatch,
   type TextPage,
   type ValueFormat,
 } from '../../extraction/toolkit';
@@ -35,10 +36,16 @@ const CHARGE_ROW_HEIGHT = 2.5;
 const MAX_CHARGE_CELL_WIDTH = 14;
 
 /** Words of one cell, with an optional terminal number, that are not a label. */
-const AIRPORT_FORMAT: ValueFormat<string> = {
+const AIRPORT_FORMAT: Omit<ValueFormat<string>, 'parse'> = {
   pattern: /(?<=[自至][:;]?\s?|^|\t)(?![自至](?:[:;\s]|$))\p{L}[\p{L}\d ()-]*/u,
-  parse: ({ text }) => parseAirportName(text),
   getConfidence: ({ characters }) => getCharacterConfidence(characters),
+};
+
+/** An exempt flight prints its tax as "***". */
+const TAX_FORMAT: ValueFormat<number> = {
+  ...AMOUNT_FORMAT,
+  pattern: new RegExp(String.raw`${AMOUNT_FORMAT.pattern.source}|\*{3}`),
+  parse: (match) => (match.text.startsWith('*') ? 0 : AMOUNT_FORMAT.parse(match)),
 };
 
 /** The headings of the charges row, from left to right. Endorsements may use the same words. */
@@ -85,10 +92,17 @@ const locateNameBeforeId = locateInRegion((page) => {
 function findStops(page: TextPage, label: RegExp): Candidate<string>[] {
   const [carrierHeading] = findLabels(page, /承.人/);
   const columnRight = carrierHeading?.box.x ?? Infinity;
-  return locateAfterLabel(
-    label,
-    AIRPORT_FORMAT,
-  )(page).filter(({ value, box }) => value !== null && getCenterX(box) < columnRight);
+  // A long stop runs into the carrier in the next column.
+  const parseStop = ({ characters }: TextMatch): string | null =>
+    parseAirportName(
+      characters
+        .filter(({ box }) => getCenterX(box) < columnRight)
+        .map(({ separator, text }) => separator + text)
+        .join(''),
+    );
+  return locateAfterLabel(label, { ...AIRPORT_FORMAT, parse: parseStop })(page).filter(
+    ({ value }) => value !== null,
+  );
 }
 
 /** The columns further right hold the ticket's period of validity. */
@@ -123,7 +137,7 @@ export const AIR_ITINERARY_LAYOUT: Layout = {
     fareAmount: [locateCharge(/票价|退票费/)],
     fuelSurcharge: [locateCharge(/燃油/)],
     taxRate: [locateCharge(/税率/, PERCENTAGE_FORMAT)],
-    taxAmount: [locateCharge(/税额/)],
+    taxAmount: [locateCharge(/税额/, TAX_FORMAT)],
     totalAmount: [locateTotal],
     sellerName: [locateName(/填开单位/)],
     passengerName: [

@@ -31,6 +31,12 @@ function locateValue<Value>(label: RegExp, format: ValueFormat<Value>): Locator<
   return locateAfterLabel(label, format, { maxRowOffset: MAX_ROW_OFFSET });
 }
 
+/** A payment form (缴款书) labels both parties 全称, and the payer is on the left. */
+const locatePayerFullName: Locator<string> = (page) =>
+  locateName(/全称/)(page)
+    .sort((left, right) => left.box.x - right.box.x)
+    .slice(0, 1);
+
 /** 财政电子票据: the receipts of hospitals, schools, charities and authorities. They bear no VAT. */
 export const FISCAL_RECEIPT_LAYOUT: Layout = {
   name: 'fiscal-receipt',
@@ -47,8 +53,9 @@ export const FISCAL_RECEIPT_LAYOUT: Layout = {
     { test: (page) => !hasLabel(page, /[交缴付]款人|收款单位|执收单位/), weight: -8 },
   ],
   fields: {
-    invoiceCode: [locateValue(/(?:票据|缴款书)代码/, createDigitsFormat(8))],
-    invoiceNumber: [locateValue(/(?:票据|缴款书)号码/, createDigitsFormat(10))],
+    // A red receipt also prints 相关票据代码 and 相关票据号码, which identify the original.
+    invoiceCode: [locateValue(/(?<!相关|原)(?:票据|缴款书)代码/, createDigitsFormat(8))],
+    invoiceNumber: [locateValue(/(?<!相关|原)(?:票据|缴款书)号码/, createDigitsFormat(10))],
     issueDate: [locateValue(/(?:开票|填制)日期/, DATE_FORMAT)],
     checkCodeLast6: [locateValue(/校验码/, CHECK_CODE_FORMAT)],
     totalAmount: [locateValue(/小写/, AMOUNT_FORMAT), locateValue(/大写/, AMOUNT_IN_WORDS_FORMAT)],
@@ -58,7 +65,7 @@ export const FISCAL_RECEIPT_LAYOUT: Layout = {
         applyWeight(0.6, locateAnywhere(NAME_BEFORE_REVIEWER_FORMAT)),
       ),
     ],
-    buyerName: [locateName(/[交缴]款人(?!统)/, MAX_ROW_OFFSET)],
+    buyerName: [locateFirst(locateName(/[交缴]款人(?!统)/, MAX_ROW_OFFSET), locatePayerFullName)],
     buyerTaxId: [locateValue(/信用代码/, TAX_ID_FORMAT)],
   },
   requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount', 'buyerName'],

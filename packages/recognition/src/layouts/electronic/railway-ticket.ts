@@ -1,4 +1,4 @@
-import { DIGITAL_TICKET_LOCATORS, PERCENTAGE_FORMAT } from './shared-locators';
+import { DIGITAL_TICKET_LOCATORS, PERCENTAGE_FORMAT, requireTaxLabel } from './shared-locators';
 import {
   AMOUNT_FORMAT,
   applyWeight,
@@ -34,10 +34,18 @@ const STATION_FORMAT = createHanNameFormat(
 
 const PASSENGER_NAME_FORMAT: ValueFormat<string> = {
   ...NAME_FORMAT,
-  pattern: /[\p{Script=Han}·]{2,}|(?<![\w*])[A-Za-z][A-Za-z /.-]*[A-Za-z](?![\w*])/u,
+  pattern:
+    /[\p{Script=Han}·]{2,}|(?<![\w*])\p{Script=Latin}[\p{Script=Latin} /.'-]*\p{Script=Latin}(?![\w*])/u,
 };
 
-const locateIssueDate = locateAfterLabel(/开票日期/, DATE_FORMAT);
+/** Without its label, the issue date is the date in the row of the invoice number. */
+const locateIssueDate = locateFirst(
+  locateAfterLabel(/开票日期/, DATE_FORMAT),
+  applyWeight(
+    0.9,
+    locateAfterLabel(/(?<!原)发票号码/, DATE_FORMAT, { maxGap: Infinity, maxRowOffset: 1.2 }),
+  ),
+);
 
 /** The travel date has no label. It is the first date under the row of the invoice number. */
 function locateTravelDate(page: TextPage): Candidate<string>[] {
@@ -85,7 +93,7 @@ export const RAILWAY_TICKET_LAYOUT: Layout = {
         applyWeight(0.8, (page) => findCandidates(page, AMOUNT_FORMAT).slice(0, 1)),
       ),
     ],
-    amountExclTax: [locateAfterLabel(/金额/, AMOUNT_FORMAT)],
+    amountExclTax: [requireTaxLabel(locateAfterLabel(/金额/, AMOUNT_FORMAT))],
     taxAmount: [locateAfterLabel(/税额/, AMOUNT_FORMAT)],
     taxRate: [locateAfterLabel(/税率/, PERCENTAGE_FORMAT)],
     passengerName: [locateAfterLabel(MASKED_ID, PASSENGER_NAME_FORMAT, { maxGap: 14 })],

@@ -1,6 +1,12 @@
 import {
   applyWeight,
   createDigitsFormat,
+  findCandidates,
+  getCenterY,
+  getRight,
+  hasLabel,
+  isExactMatch,
+  joinLines,
   locateAfterLabel,
   locateAnywhere,
   locateFirst,
@@ -16,16 +22,18 @@ const TWENTY_DIGITS_FORMAT = createDigitsFormat(20);
 /** A number of another length is an OCR error, but in exact text it is what the issuer printed. */
 const DIGITAL_NUMBER_FORMAT: ValueFormat<string> = {
   ...TWENTY_DIGITS_FORMAT,
-  parse: (match) =>
-    match.characters.every(({ confidence }) => confidence === 1)
-      ? match.text
-      : TWENTY_DIGITS_FORMAT.parse(match),
+  parse: (match) => (isExactMatch(match) ? match.text : TWENTY_DIGITS_FORMAT.parse(match)),
 };
 
 export const PERCENTAGE_FORMAT: ValueFormat<number> = {
-  pattern: /(?<![\d.])(\d\d?) ?%/,
-  parse: ({ groups: [percentage] }) => Number(percentage) / 100,
+  pattern: /(?<![\d.])(\d\d?) ?%|免税|不征税/,
+  parse: ({ groups: [percentage = '0'] }) => Number(percentage) / 100,
 };
+
+/** On a form that does not print the tax, other amounts are not the net amount and the tax. */
+export function requireTaxLabel(locate: Locator<number>): Locator<number> {
+  return (page) => (hasLabel(page, /税[率额]|价税合计/) ? locate(page) : []);
+}
 
 /** A long name may run into one of these labels. */
 const FOLLOWING_LABEL = '统一社会|填开日期|开票日期|复核人|收款人';
@@ -40,6 +48,20 @@ export function locateName(label: RegExp, maxRowOffset?: number): Locator<string
   return locateAfterLabel(label, { ...NAME_FORMAT, pattern }, { maxRowOffset });
 }
 
+/** In line heights. */
+const MAX_WRAPPED_LINE_OFFSET = 1.3;
+
+/** A long name continues on the next line. OCR boxes are too coarse to tell that from the next row. */
+const locateBuyerName: Locator<string> = (page) =>
+  locateName(/购买方名称/)(page).map((name) => {
+    if (!page.isExact || name.value === null) return name;
+    const nextLines = findCandidates(page, NAME_FORMAT).filter(({ box }) => {
+      const offset = (getCenterY(box) - getCenterY(name.box)) / name.box.height;
+      return offset > 1 / 2 && offset < MAX_WRAPPED_LINE_OFFSET && box.x < getRight(name.box);
+    });
+    return joinLines([name, ...nextLines]) ?? name;
+  });
+
 /** The fields that railway and air e-invoices label alike. */
 export const DIGITAL_TICKET_LOCATORS: FieldLocators = {
   invoiceNumber: [
@@ -49,6 +71,6 @@ export const DIGITAL_TICKET_LOCATORS: FieldLocators = {
       applyWeight(0.8, (page) => locateAnywhere(TWENTY_DIGITS_FORMAT)(page).slice(0, 1)),
     ),
   ],
-  buyerName: [locateName(/购买方名称/)],
+  buyerName: [locateBuyerName],
   buyerTaxId: [locateAfterLabel(/信用代码(?!.?纳)|识别号/, TAX_ID_FORMAT)],
 };

@@ -1,5 +1,5 @@
 import { hasCurrencySign, VAT_AMOUNT_FORMAT } from './amount-format';
-import { findTotalRow } from './form-sections';
+import { findHeader, findTotalRow } from './form-sections';
 import { restoreMinusSign } from './red-invoice';
 import {
   AMOUNT_IN_WORDS_FORMAT,
@@ -88,16 +88,22 @@ function findSubtotalRow(page: TextPage): Candidate<number>[] {
   if (totalY === null) return [];
 
   const getDistance = (box: Rect): number => (totalY - getCenterY(box)) / page.lineHeight;
-  const amountsAbove = findAmounts(page).filter(({ box }) => getDistance(box) > SAME_ROW_OFFSET);
-  const nearest = selectBest(
-    amountsAbove.filter(
-      ({ box, text }) => hasCurrencySign(text) || getDistance(box) <= MAX_SUBTOTAL_DISTANCE,
-    ),
-    getDistance,
+  const formTop = findHeader(page)?.y ?? 0;
+  const amountsAbove = findAmounts(page).filter(
+    ({ box }) => box.y > formTop && getDistance(box) > SAME_ROW_OFFSET,
   );
+  const nearest =
+    selectBest(
+      amountsAbove.filter(({ text }) => hasCurrencySign(text)),
+      getDistance,
+    ) ??
+    selectBest(
+      amountsAbove.filter(({ box }) => getDistance(box) <= MAX_SUBTOTAL_DISTANCE),
+      getDistance,
+    );
   if (!nearest) return [];
   return amountsAbove
-    .filter(({ box }) => getDistance(box) - getDistance(nearest.box) <= SAME_ROW_OFFSET)
+    .filter(({ box }) => Math.abs(getDistance(box) - getDistance(nearest.box)) <= SAME_ROW_OFFSET)
     .sort((first, second) => first.box.x - second.box.x);
 }
 
@@ -157,8 +163,8 @@ export function createAmountLocators(...locators: Locator<number>[]): Locator<nu
   return locators.map((locate) => requireConfirmation(restoreMinusSign(locate)));
 }
 
-export const AMOUNT_LOCATORS: FieldLocators = {
+export const AMOUNT_LOCATORS = {
   totalAmount: createAmountLocators(locateTotalInFigures, locateTotalInWords),
   amountExclTax: createAmountLocators(locateNetAmount),
   taxAmount: createAmountLocators((page) => findSubtotals(page).tax),
-};
+} satisfies FieldLocators;

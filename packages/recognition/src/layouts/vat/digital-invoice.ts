@@ -6,12 +6,17 @@ import {
   locateIssueDate,
   REPEATED_DIGIT_RETRY_OPTIONS,
 } from './header-locators';
-import { createTitleTest, hasDigitalNumber, hasInvoiceCode, TABLE_MARKERS } from './markers';
+import {
+  createTitleTest,
+  hasDigitalNumber,
+  hasInvoiceCode,
+  ITEM_CATEGORY_PATTERN,
+  TABLE_MARKERS,
+} from './markers';
 import { SIDE_BY_SIDE_PARTY_LOCATORS } from './party-locators';
 import { PASSENGER_FLAG_LOCATORS, TRAVELER_LOCATORS } from './passenger-locators';
 import { locateTaxRate } from './tax-rate';
-
-import type { Layout } from '../../extraction/toolkit';
+import { hasLabel, type Layout } from '../../extraction/toolkit';
 
 /** The fully digital form (数电发票): a 20-digit number and no code. */
 const DIGITAL_FORM = {
@@ -21,6 +26,8 @@ const DIGITAL_FORM = {
     { test: /信用代码.?纳税人/, weight: 3 },
     { test: /征收率/, weight: 1 },
     { test: hasDigitalNumber, weight: 3 },
+    // On a pale print, the values outlast the labels.
+    { test: (page) => hasDigitalNumber(page) && hasLabel(page, ITEM_CATEGORY_PATTERN), weight: 3 },
     { test: hasInvoiceCode, weight: -6 },
     { test: PREPRINTED_NUMBER_PATTERN, weight: -3 },
     { test: /货物或应税/, weight: -3 },

@@ -28,12 +28,18 @@ const HEADER_HEIGHT_BELOW_DATE = 1.5;
 const HEADER_HEIGHT_ABOVE_TAX_ID = 9;
 const HEADER_MARGIN_AROUND_NUMBER = 3;
 const MAX_WORDS_ROW_OFFSET = 1.5;
+const EXACT_ROW_PITCH = 1.5;
+
+/** An OCR box is padded to about the distance between rows, while exact text has no padding. */
+export function getRowPitch({ lineHeight, isExact }: TextPage): number {
+  return lineHeight * (isExact ? EXACT_ROW_PITCH : 1);
+}
 
 /** The band above the party blocks. It excludes the remark and most other paper in a photo. */
 export const findHeader = memoizeByPage((page): Rect | null => {
-  const { lineHeight, width, isExact } = page;
+  const { lineHeight, width } = page;
   const createBand = (top: number, bottom: number): Rect =>
-    createRect({ left: 0, right: width, top: isExact ? 0 : top, bottom });
+    createRect({ left: 0, right: width, top, bottom });
 
   const taxIdTop = findLabels(page, TAX_ID_LABEL)[0]?.box.y;
   const isAboveParties = ({ box }: TextMatch): boolean => box.y < (taxIdTop ?? Infinity);
@@ -44,7 +50,7 @@ export const findHeader = memoizeByPage((page): Rect | null => {
     findText(page, DATE_FORMAT.pattern).find(isAboveParties);
   if (date) {
     return createBand(
-      date.box.y - HEADER_HEIGHT_ABOVE_DATE * lineHeight,
+      date.box.y - HEADER_HEIGHT_ABOVE_DATE * getRowPitch(page),
       getBottom(date.box) + HEADER_HEIGHT_BELOW_DATE * lineHeight,
     );
   }
@@ -54,7 +60,10 @@ export const findHeader = memoizeByPage((page): Rect | null => {
     return createBand(number.box.y - margin, getBottom(number.box) + margin);
   }
   if (taxIdTop === undefined) return null;
-  return createBand(taxIdTop - HEADER_HEIGHT_ABOVE_TAX_ID * lineHeight, taxIdTop - lineHeight);
+  return createBand(
+    taxIdTop - HEADER_HEIGHT_ABOVE_TAX_ID * getRowPitch(page),
+    taxIdTop - lineHeight,
+  );
 });
 
 export function isInHeader(page: TextPage, box: Rect): boolean {

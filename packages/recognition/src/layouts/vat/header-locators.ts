@@ -12,6 +12,7 @@ import {
   containsCenter,
   createDigitsFormat,
   DATE_FORMAT,
+  findCandidates,
   findText,
   getDigitConfidence,
   locateAfterLabel,
@@ -19,7 +20,9 @@ import {
   locateInRegion,
   memoizeByPage,
   requireConfirmation,
+  type Candidate,
   type Locator,
+  type TextPage,
   type ValueFormat,
 } from '../../extraction/toolkit';
 
@@ -121,28 +124,51 @@ export const locateInvoiceNumber = locateFirst(
   ]),
 );
 
-export const locateLabeledDigitalNumber = memoizeByPage(
-  restrictToHeader(locateAfterLabel(NUMBER_LABEL, DIGITAL_NUMBER_FORMAT)),
-);
-
-export const locateDigitalNumber = locateFirst(
-  locateLabeledDigitalNumber,
-  applyWeight(UNLABELED_WEIGHT, locateUnlabeled(DIGITAL_NUMBER_FORMAT)),
-);
-
 export const locateIssueDate = locateFirst(
   restrictToHeader(locateAfterLabel(ISSUE_DATE_LABEL, DATE_FORMAT, DRIFT_TOLERANCE)),
   applyWeight(UNLABELED_WEIGHT, locateInRegion(findHeader, DATE_FORMAT)),
 );
 
+/** Without its label, the number is known by its first two digits, which are the year of issue. */
+const locateUnlabeledDigitalNumber: Locator<string> = (page) =>
+  locateUnlabeled(DIGITAL_NUMBER_FORMAT)(page).filter(
+    ({ text }) =>
+      !text || locateIssueDate(page).some(({ value }) => text.slice(0, 2) === value?.slice(2, 4)),
+  );
+
+export const locateDigitalNumber = memoizeByPage(
+  locateFirst(
+    restrictToHeader(locateAfterLabel(NUMBER_LABEL, DIGITAL_NUMBER_FORMAT)),
+    applyWeight(UNLABELED_WEIGHT, locateUnlabeledDigitalNumber),
+  ),
+);
+
 /** A seal often hides the end of the code, so a partial match is widened to the full length. */
-export const locateCheckCode: Locator<string> = (page) =>
+const locateLabeledCheckCode: Locator<string> = (page) =>
   locateAfterLabel(
     CHECK_CODE_LABEL,
     CHECK_CODE_FORMAT,
+    DRIFT_TOLERANCE,
   )(page).map((candidate) => {
     const digitCount = candidate.text.replace(/\s/g, '').length;
     if (digitCount === 0 || digitCount >= CHECK_CODE_LENGTH) return candidate;
     const width = (candidate.box.width * (CHECK_CODE_LENGTH + 1)) / digitCount;
     return { ...candidate, box: { ...candidate.box, width } };
   });
+
+/** The large number runs into the reprint of the code, which also makes 20 digits. */
+function isUnlabeledCheckCode(page: TextPage, { value, text, box }: Candidate<string>): boolean {
+  const containsCode = locateInvoiceCode(page).some(
+    (code) => code.value && text.includes(code.value),
+  );
+  return value !== null && !containsCode && (isInHeader(page, box) || /^\d{5} /.test(text));
+}
+
+export const locateCheckCode = locateFirst(
+  locateLabeledCheckCode,
+  applyWeight(UNLABELED_WEIGHT, (page) =>
+    findCandidates(page, CHECK_CODE_FORMAT).filter((candidate) =>
+      isUnlabeledCheckCode(page, candidate),
+    ),
+  ),
+);

@@ -1,7 +1,8 @@
+import { PROVINCE_CODE } from '../../extraction/toolkit';
+
 import type { InvoiceType } from '@shipiao/domain';
 
-const PROVINCE = '(?:1[1-5]|2[1-3]|3[1-7]|4[1-6]|5[0-4]|6[1-5])';
-const REGION_AND_YEAR = String.raw`${PROVINCE}\d\d([0-3]\d)`;
+const REGION_AND_YEAR = String.raw`${PROVINCE_CODE}\d\d([0-3]\d)`;
 
 interface InvoiceCodeStructure {
   variant: Extract<InvoiceType, 'vat_special' | 'vat_ordinary'> | 'roll' | 'unknown';

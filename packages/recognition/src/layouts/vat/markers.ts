@@ -5,7 +5,7 @@ import {
   PREPRINTED_NUMBER_PATTERN,
   TAX_ID_LABEL,
 } from './form-sections';
-import { locateInvoiceCode, locateLabeledDigitalNumber } from './header-locators';
+import { locateDigitalNumber, locateInvoiceCode } from './header-locators';
 import { parseInvoiceCode } from './invoice-code';
 import { findLabels, hasLabel, type Marker, type TextPage } from '../../extraction/toolkit';
 
@@ -13,6 +13,9 @@ const VETO_WEIGHT = -20;
 
 /** A line of the cipher block (密码区). */
 export const CIPHER_PATTERN = /[<>][\d<>*+/-]{12}|[\d<>*+/-]{12}[<>]/;
+
+/** The tax category that starts an item name, as in "*住宿服务*住宿费". */
+export const ITEM_CATEGORY_PATTERN = /\*\p{Script=Han}{2,}\*/u;
 
 type PageTest = (page: TextPage) => boolean;
 
@@ -35,7 +38,7 @@ export function hasPreprintedHeader(page: TextPage): boolean {
 }
 
 export function hasDigitalNumber(page: TextPage): boolean {
-  return !hasInvoiceCode(page) && locateLabeledDigitalNumber(page).some(({ text }) => text !== '');
+  return !hasInvoiceCode(page) && locateDigitalNumber(page).some(({ text }) => text !== '');
 }
 
 /**
@@ -52,6 +55,7 @@ function isOtherDocument(page: TextPage): boolean {
       /规格型号|征收率|货物或应税/,
       /开户行及|地址.?电话|代码.?纳税人/,
       TAX_ID_LABEL,
+      ITEM_CATEGORY_PATTERN,
     ].map((label) => hasLabel(page, label)),
   ];
   const hasHeader =
@@ -69,7 +73,7 @@ export const TABLE_MARKERS: Marker[] = [
   { test: ISSUE_DATE_LABEL, weight: 0.5 },
   { test: isOtherDocument, weight: VETO_WEIGHT },
   {
-    test: createTitleTest(/电子客票|行程单|销售统一|通用.?(?:机打|电子|定额|手工)|票据/),
+    test: createTitleTest(/电子客票|行程单|销售统一|通用.?(?:机打|电子|定额|手工)|票据|申请[表单]/),
     weight: VETO_WEIGHT,
   },
   { test: /发动机号码|转入地车辆管理所/, weight: -6 },

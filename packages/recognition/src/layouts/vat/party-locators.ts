@@ -1,3 +1,4 @@
+import { locateCheckCode } from './header-locators';
 import {
   findSideBySideLabels,
   findStackedLabels,
@@ -5,10 +6,11 @@ import {
   type PartyLabels,
 } from './party-labels';
 import {
+  containsCenter,
   findCandidates,
   findValueAfter,
-  getBoundingRect,
   getCenterY,
+  joinLines,
   locateAfterLabel,
   locateFirst,
   NAME_FORMAT,
@@ -23,11 +25,14 @@ import {
 type LabelFinder = (page: TextPage, party: Party) => PartyLabels;
 
 // Distances are in label heights.
-const VALUE_TOLERANCE = { maxRowOffset: 1.1, maxGap: 7 };
+const ROW_TOLERANCE = { maxRowOffset: 1.1, maxGap: 7 };
+const DRIFT_TOLERANCE = { maxRowOffset: 1.6, maxGap: 7 };
 const MAX_WRAPPED_LINE_OFFSET = 1.6;
 
-const NAME_START = String.raw`(?<=^|[\t:;] ?|名称|(?:^|\t)称|识别号)`;
-const FORM_TEXT = String.raw`[^\t:]{0,5}名称|称|[^\t:]*(?:纳税人|识别号|验码|机器编|信用代码|[拾佰仟]圆|[圆角]整)|地.?址`;
+const DRIFTED_NAME_WEIGHT = 0.8;
+
+const NAME_START = String.raw`(?<=^|[\t:;] ?|名称|(?:^|(?<!:)\t)称|识别号)`;
+const FORM_TEXT = String.raw`[^\t:]{0,5}名称|(?<!:\s?)称|[^\t:]*(?:纳税人|识别号|验码|机器编|信用代码|[拾佰仟]圆|[圆角]整)|地.?址`;
 // A long name reaches the vertical caption of the next block: 销售方信息, 密码区 or 备注.
 const NAME_END = String.raw`(?=$|\t|(?<=[司店站部厂所院心)])[销售密码备注](?!\p{Script=Han})|[销售]?名称:)`;
 
@@ -43,66 +48,82 @@ export const PARTY_NAME_FORMAT: ValueFormat<string> = {
 const WRAPPED_NAME_FORMAT: ValueFormat<string> = {
   ...NAME_FORMAT,
   pattern: new RegExp(
-    String.raw`${PARTY_NAME_FORMAT.pattern.source}|(?<=^|\t)[\p{Script=Han})](?=$|\t)`,
+    String.raw`${PARTY_NAME_FORMAT.pattern.source}|(?<=^|[\t:])[\p{Script=Han})](?=$|\t)`,
     'u',
   ),
 };
 
-/** Joins the lines of a name that wraps inside its cell. */
-function joinWrappedName(page: TextPage, name: Candidate<string>): Candidate<string> {
+/** Joins the lines of a name that wraps inside its cell, which ends at `bottom`. */
+function joinWrappedName(
+  page: TextPage,
+  name: Candidate<string>,
+  bottom: number,
+): Candidate<string> {
   const lines = findCandidates(page, WRAPPED_NAME_FORMAT).filter(
     ({ box }) =>
       Math.abs(box.x - name.box.x) < name.box.height / 2 &&
-      Math.abs(getCenterY(box) - getCenterY(name.box)) < MAX_WRAPPED_LINE_OFFSET * name.box.height,
+      Math.abs(getCenterY(box) - getCenterY(name.box)) <
+        MAX_WRAPPED_LINE_OFFSET * name.box.height &&
+      getCenterY(box) < bottom,
   );
-  if (name.value === null || lines.length < 2) return name;
-  lines.sort((first, second) => first.box.y - second.box.y);
-  return {
-    ...name,
-    value: lines.map(({ value }) => value).join(''),
-    confidence: Math.min(...lines.map(({ confidence }) => confidence)),
-    box: getBoundingRect(lines.map(({ box }) => box)),
-  };
+  return joinLines(lines) ?? name;
 }
 
-function locatePartyValue(
-  findPartyLabels: LabelFinder,
-  party: Party,
-  field: keyof PartyLabels,
-): Locator<string> {
-  const format = field === 'name' ? PARTY_NAME_FORMAT : TAX_ID_FORMAT;
+function locateTaxId(findPartyLabels: LabelFinder, party: Party): Locator<string> {
   return (page) => {
-    const label = findPartyLabels(page, party)[field];
-    return label ? [findValueAfter(page, label, format, VALUE_TOLERANCE)] : [];
+    const label = findPartyLabels(page, party).taxId;
+    if (!label) return [];
+    const taxId = findValueAfter(page, label, TAX_ID_FORMAT, DRIFT_TOLERANCE);
+    const isCheckCode = locateCheckCode(page).some(
+      ({ text, box }) => text && containsCenter(box, taxId.box),
+    );
+    return isCheckCode ? [] : [taxId];
   };
 }
 
-function locateWrappedName(party: Party): Locator<string> {
-  const locateName = locatePartyValue(findSideBySideLabels, party, 'name');
-  return (page) => locateName(page).map((name) => joinWrappedName(page, name));
+/**
+ * The values of a block drift together, so the address may be closer to the name's label than the
+ * name is. The tax ID is recognizable by its shape and gives the drift.
+ */
+function locateName(findPartyLabels: LabelFinder, party: Party): Locator<string> {
+  return (page) => {
+    const labels = findPartyLabels(page, party);
+    if (!labels.name) return [];
+    const [taxId] = locateTaxId(findPartyLabels, party)(page);
+    const drift = taxId && labels.taxId ? getCenterY(taxId.box) - getCenterY(labels.taxId) : 0;
+    const shiftedLabel = { ...labels.name, y: labels.name.y + drift };
+    const name = findValueAfter(page, shiftedLabel, PARTY_NAME_FORMAT, ROW_TOLERANCE);
+    if (name.value === null) {
+      const nearbyName = findValueAfter(page, labels.name, PARTY_NAME_FORMAT, DRIFT_TOLERANCE);
+      return nearbyName.value === null
+        ? [name]
+        : [name, { ...nearbyName, weight: DRIFTED_NAME_WEIGHT }];
+    }
+    return [joinWrappedName(page, name, taxId ? getCenterY(taxId.box) : Infinity)];
+  };
 }
 
 /** When a tax office issues the invoice for a seller (代开), the remark names the real seller. */
-export const STACKED_PARTY_LOCATORS: FieldLocators = {
-  buyerName: [locatePartyValue(findStackedLabels, 'buyer', 'name')],
-  buyerTaxId: [locatePartyValue(findStackedLabels, 'buyer', 'taxId')],
+export const STACKED_PARTY_LOCATORS = {
+  buyerName: [locateName(findStackedLabels, 'buyer')],
+  buyerTaxId: [locateTaxId(findStackedLabels, 'buyer')],
   sellerName: [
     locateFirst(
       locateAfterLabel(/代开(?:企业|单位|个人)名称:?/, PARTY_NAME_FORMAT),
-      locatePartyValue(findStackedLabels, 'seller', 'name'),
+      locateName(findStackedLabels, 'seller'),
     ),
   ],
   sellerTaxId: [
     locateFirst(
       locateAfterLabel(/代开(?:企业|单位|个人)税号:?/, TAX_ID_FORMAT),
-      locatePartyValue(findStackedLabels, 'seller', 'taxId'),
+      locateTaxId(findStackedLabels, 'seller'),
     ),
   ],
-};
+} satisfies FieldLocators;
 
 export const SIDE_BY_SIDE_PARTY_LOCATORS: FieldLocators = {
-  buyerName: [locateWrappedName('buyer')],
-  buyerTaxId: [locatePartyValue(findSideBySideLabels, 'buyer', 'taxId')],
-  sellerName: [locateWrappedName('seller')],
-  sellerTaxId: [locatePartyValue(findSideBySideLabels, 'seller', 'taxId')],
+  buyerName: [locateName(findSideBySideLabels, 'buyer')],
+  buyerTaxId: [locateTaxId(findSideBySideLabels, 'buyer')],
+  sellerName: [locateName(findSideBySideLabels, 'seller')],
+  sellerTaxId: [locateTaxId(findSideBySideLabels, 'seller')],
 };
