@@ -15,6 +15,9 @@ export interface ContrastLevels {
 const REGION_LEVELS: ContrastLevels = { blackFraction: 0.02, whiteFraction: 0.3, maxGain: 8 };
 /** Dot pitch grows with the line height, and so does the blur that joins the dots. */
 const LINE_HEIGHT_PER_BLUR = 16;
+const HIGHLIGHT_QUANTILE = 0.97;
+/** As a fraction of the contrast between ink and paper. */
+const MAX_CLIPPED_CONTRAST = 0.6;
 const HISTOGRAM_BIN_COUNT = 256;
 /** Gives about 1,500 samples for a line and 15,000 for a page. */
 const HISTOGRAM_SAMPLES_PER_ROW = 20;
@@ -50,7 +53,11 @@ function scaleValues(values: Float32Array, gain: number, offset: number): void {
 export function stretchContrast(image: PlanarImage, levels: ContrastLevels): void {
   const histogram = computeHistogram(image);
   const black = getQuantile(histogram, levels.blackFraction);
-  const white = getQuantile(histogram, 1 - levels.whiteFraction);
+  const paper = getQuantile(histogram, 1 - levels.whiteFraction);
+  const highlight = getQuantile(histogram, HIGHLIGHT_QUANTILE);
+  // Where most of the paper is in shadow, making it white would erase the print on the lit rest.
+  const isPartlyLit = highlight - paper > MAX_CLIPPED_CONTRAST * (paper - black);
+  const white = isPartlyLit ? highlight : paper;
   const gain = Math.min(2 / (white - black), levels.maxGain);
   scaleValues(image.data, gain, 1 - white * gain);
 }

@@ -3,7 +3,7 @@ import { runFirstPass, type FirstPass } from './first-pass';
 import { mergeAttempts } from './merge-attempts';
 import { toPhotoInvoice, type FramedInvoice, type PhotoInvoice } from './photo-invoice';
 import { findSheetParts, recognizeSheet } from './recognize-sheet';
-import { getTextBounds, openPhoto, zoomToText } from './zoom';
+import { openPhoto, zoomToText } from './zoom';
 import { MIN_IMAGE_SIDE } from '../ocr/image-sampler';
 import { isLegible } from '../ocr/line-recognizer';
 
