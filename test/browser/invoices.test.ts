@@ -81,7 +81,7 @@ it('sticks the first month header after the list changed while covered', async (
   await expect.poll(() => page.getByRole('heading', { name: 'March 2025' }).count()).toBe(2);
 });
 
-it('shows search results from the top of a list that was scrolled', async () => {
+async function openLongList() {
   const client = await getServer().signIn();
   const olderRows = Array.from({ length: 200 }, () => ({ sellerName: 'Older cafe' }));
   const newestRow = { sellerName: 'Newest cafe', issueDate: '2025-07-01' };
@@ -89,6 +89,24 @@ it('shows search results from the top of a list that was scrolled', async () => 
   const page = await openPage({ client, path: '/invoices' });
   const firstRow = page.getByRole('button', { name: /^Newest cafe/ });
   await firstRow.hover();
+  return { page, firstRow };
+}
+
+it('keeps its position when it is covered in the middle of a scroll', async () => {
+  const { page } = await openLongList();
+  await page.getByRole('button', { name: 'Import' }).evaluate((button) => {
+    const options = { capture: true, once: true };
+    document.addEventListener('scroll', () => setTimeout(() => button.click()), options);
+  });
+  await page.mouse.wheel(0, 8000);
+  await clickControl(page, 'Close');
+
+  const mountedRow = page.getByRole('button', { name: /^Older cafe/ }).first();
+  await expect.poll(async () => Math.abs((await mountedRow.boundingBox()).y)).toBeLessThan(2000);
+});
+
+it('shows search results from the top of a list that was scrolled', async () => {
+  const { page, firstRow } = await openLongList();
   await page.mouse.wheel(0, 8000);
   await firstRow.waitFor({ state: 'detached' });
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Suspense, type PropsWithChildren, type ReactNode } from 'react';
+import { Suspense, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 
 // React suspends on a promise that is rendered as a child.
 const PENDING_FOREVER = new Promise<never>(() => undefined);
@@ -11,11 +11,25 @@ const PENDING_FOREVER = new Promise<never>(() => undefined);
  */
 export function ListHost({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
+  const scrollerRef = useRef<EventTarget>(null);
+
+  useEffect(() => {
+    // react-native-web repeats the last scroll event after 100 ms. If the list is hidden by then,
+    // it reports offset 0, so the real offset is reported again when the list returns.
+    if (isFocused) scrollerRef.current?.dispatchEvent(new Event('scroll'));
+  }, [isFocused]);
 
   return (
-    <Suspense>
-      {isFocused ? null : PENDING_FOREVER}
-      {children}
-    </Suspense>
+    <div
+      style={{ display: 'contents' }}
+      onScrollCapture={(event) => {
+        scrollerRef.current = event.target;
+      }}
+    >
+      <Suspense>
+        {isFocused ? null : PENDING_FOREVER}
+        {children}
+      </Suspense>
+    </div>
   );
 }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListHost } from '@/components/list-host';
@@ -46,6 +46,15 @@ export function InvoiceList({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const { refresh } = useInvoices();
   const listProps = useListProps(listRef, { refresh, scrollResetKey });
+
+  // A new upload is listed first, so the list scrolls there to show that it was queued.
+  const uploadCount = uploads?.length ?? 0;
+  const previousUploadCountRef = useRef(uploadCount);
+  useEffect(() => {
+    if (uploadCount > previousUploadCountRef.current)
+      listRef.current?.scrollToTop({ animated: false });
+    previousUploadCountRef.current = uploadCount;
+  }, [uploadCount]);
 
   const { items, headerIndices } = createListItems(invoices, uploads);
   const toggle = selection?.toggle;
