@@ -50,6 +50,13 @@ describe('text', () => {
     expect(await recognizeFields(bytes)).toEqual([fields]);
   });
 
+  test('A printed tax ID of 17 characters is kept with low confidence', async () => {
+    const sample = createSampleInvoice('vat_electronic', { sellerTaxId: '52010372031548201' });
+    const [invoice] = await recognizeFile(await renderPdf(sample));
+    expect(invoice.fields).toEqual(sample.fields);
+    expect(getLowConfidenceFields(invoice.confidence)).toEqual(['sellerTaxId']);
+  });
+
   test('A red invoice keeps its sign and names the invoice that it reverses', async () => {
     const reversedInvoice = { invoiceCode: null, invoiceNumber };
     const sample = createSampleInvoice('digital_special', { reversedInvoice });
@@ -98,6 +105,30 @@ describe('several invoices and pages', () => {
     expect(invoices).toMatchObject([{ fields }]);
     expect(getPageIndexes(invoices[0])).toEqual([0, 1]);
   });
+
+  test('A sales list before its invoice is previewed after it', async () => {
+    const salesList = drawTextDocument('销售货物或者提供应税劳务、服务清单', quotedLines);
+    const invoices = await recognizeFile(await renderTextPdf([salesList, drawing]));
+    expect(invoices.map(getPageIndexes)).toEqual([[1, 0]]);
+  });
+
+  test('Two railway e-tickets whose titles share a row are read separately', async () => {
+    const tickets = [1, 2].map((seed) => createSampleInvoice('train_electronic', { seed }));
+    const bytes = await renderTextPdf([arrangeInGrid(tickets.map(drawSampleInvoice), 2)]);
+    expect(await recognizeFields(bytes)).toEqual(tickets.map((ticket) => ticket.fields));
+  });
+
+  test.each(['train_electronic', 'digital_ordinary'])(
+    'A %s under a trip list on the same page is read',
+    async (template) => {
+      const sample = createSampleInvoice(template);
+      const page = arrangeInGrid(
+        [drawTextDocument('出行行程单', []), drawSampleInvoice(sample)],
+        1,
+      );
+      expect(await recognizeFields(await renderTextPdf([page]))).toEqual([sample.fields]);
+    },
+  );
 
   test.each([
     ['repeats', 30],
@@ -190,10 +221,22 @@ describe('other documents', () => {
     '云栖酒店结账单',
     '增值税电子普通发票汇总单',
     '尊敬的客户',
+    'ETC通行记录',
+    '网上银行电子回单',
+    '电子客票行程单',
+    '增值税专用发票开票申请表',
   ])('A page titled %s is no invoice although it quotes one', async (title) => {
     const bytes = await renderTextPdf([drawTextDocument(title, quotedLines)]);
     await expect(recognizeFile(bytes)).rejects.toMatchObject({ code: 'no_invoice' });
   });
+
+  test.each(['本单据不作为报销凭证', '尊敬的客户：', '序号 发票号码 开票日期 金额'])(
+    'A page with the line %s is no invoice although its title mentions one',
+    async (line) => {
+      const bytes = await renderTextPdf([drawTextDocument('您的电子发票', [line, ...quotedLines])]);
+      await expect(recognizeFile(bytes)).rejects.toMatchObject({ code: 'no_invoice' });
+    },
+  );
 
   test('With allowUnrecognized, a bill gives an empty invoice with all its pages', async () => {
     const bytes = await renderTextPdf(Array(2).fill(drawTextDocument('结账单', quotedLines)));

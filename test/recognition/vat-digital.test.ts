@@ -39,6 +39,35 @@ describe('digital invoices', () => {
     expect(getLowConfidenceFields(invoice.confidence)).toEqual(['type']);
   });
 
+  test('The values are found when no title or label is legible', async () => {
+    const labels = [
+      'title',
+      'specificationHeading',
+      'taxRateHeading',
+      'subtotalLabel',
+      'wordsLabel',
+      'figuresLabel',
+    ];
+    const invoice = await extractPhoto({
+      ...Object.fromEntries(labels.map((name) => [name, null])),
+      ...BUYER,
+      ...SELLER,
+      number: '25362000000048151623',
+      date: '2025年11月14日',
+    });
+    expect(invoice.fields).toEqual((await extractPhoto()).fields);
+  });
+
+  test('A quantity in the freight table is not the subtotal', async () => {
+    const invoice = await extractFile({
+      subtotalLabel: { row: 12 },
+      net: { row: 12 },
+      tax: { row: 12 },
+      cargo: { text: '钢材32.50吨', column: 70, row: 14 },
+    });
+    expect(invoice.fields).toMatchObject(AMOUNTS);
+  });
+
   test('The subtotal and the total may be on different pages', async () => {
     const pages = [
       createFormPage(

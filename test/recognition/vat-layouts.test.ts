@@ -244,3 +244,19 @@ describe('documents that are not invoices', () => {
     expect(await extractInvoice(createPage(rows))).toBeNull();
   });
 });
+
+test('A check code is found without its label', async () => {
+  const page = createFormPage(PAPER_FORM, { checkCode: '27182 81828 45904 52353' });
+  expect((await extractInvoice(page)).fields.checkCodeLast6).toBe('452353');
+});
+
+test('The reversed invoice is found in a remark that wraps beside the seller block', async () => {
+  const page = createFormPage(PAPER_FORM, {
+    remark: '退货 对应正数发票代码:52001',
+    secondLine: { text: '92320号码:03141592', column: 60, row: 17.5 },
+  });
+  expect((await extractInvoice(page)).reversedInvoice).toEqual({
+    invoiceCode: '5200192320',
+    invoiceNumber: '03141592',
+  });
+});

@@ -3,6 +3,8 @@ import { getPixelColor } from '@shipiao/test/fixtures/files/pixels';
 import { expect, test } from 'vitest';
 
 import { countPdfPages, renderPdfPage } from './open-pdf';
+import { writePdf } from './write-pdf';
+import { createPrintPdf } from '../print/create-print-pdf';
 import { withDocument } from '../with-document';
 
 const page = drawTextDocument('国', []);
@@ -32,6 +34,24 @@ test('Positions on a rotated page are those of the displayed page', async () => 
   expect(await extractText({ rotationDegrees: 90 })).toMatchObject({
     width: expect.closeTo(842, 0),
     glyphs: [{ angleDegrees: 90, box: { x: expect.closeTo(769, 0), y: expect.closeTo(289, 0) } }],
+  });
+});
+
+test('An /ActualText character stays in its line when its page is placed on a sheet', async () => {
+  const bytes = await writePdf((pdf) => {
+    pdf.addPage().fontSize(20).text('电', 100, 100);
+    pdf.markContent('Span', { actual: '子' }).text('子', 120, 100).endMarkedContent();
+  });
+  const sheet = await createPrintPdf([
+    { slotCount: 1, sources: [{ type: 'pdf', bytes, pageIndex: 0 }] },
+  ]);
+  const { glyphs } = await withDocument({ bytes: sheet, format: 'pdf' }, (document) =>
+    document.extractText(0),
+  );
+  const [{ box }, secondGlyph] = glyphs;
+  expect(secondGlyph.box).toMatchObject({
+    x: expect.closeTo(box.x + box.width, 0),
+    y: expect.closeTo(box.y, 0),
   });
 });
 

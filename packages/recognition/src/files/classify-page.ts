@@ -12,10 +12,19 @@ export type PageCategory = 'invoice' | 'other_document' | 'unreadable' | 'unknow
 
 const INVOICE_TITLE =
   /电子发票\([^)]{2,16}\)|(?:增值税(?:电子)?)?(?:普通|专用|统一|机打|定额|电子)发票(?![代号])|航空运输电子客票行程单|[票收]据\(电子\)/;
-const OTHER_DOCUMENT_TITLE =
-  /(?:(?<!运输电子客票)行程|报销|结算|确认|通知|报价|[送发销]货|[出入]库|[账帐水清订运回保])单|(?:汇总|明细|申请|审批|信息)[单表]|(?:行程|乘车|通行|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录)|(?:查验|转账|支付|付款)(?:电子)?(?:结果|证明|凭证|平台)|合同|folio|statement|(?:information|proforma)invoice/i;
-/** A disclaimer such as 不作为报销凭证, or the salutation of a letter. */
-const OTHER_DOCUMENT_TEXT = /不[可能得]?[作做]为?.{0,6}报销|^尊敬的/;
+const OTHER_DOCUMENT_TITLE = new RegExp(
+  [
+    '(?:(?<!运输电子客票)行程|报销|结算|确认|通知|报价|[送发销]货|[出入]库|[账帐水清订运回保])单',
+    '(?:汇总|明细|申请|审批|信息)[单表]',
+    '(?:行程|乘车|通行|消费|费用|收费|订单|交易|查验)(?:明细|详情|记录|信息)',
+    '(?:查验|转账|支付|付款)(?:电子)?(?:结果|证明|凭证|平台)',
+    '合同|关于.+的|folio|statement|(?:information|proforma)invoice',
+  ].join('|'),
+  'i',
+);
+/** A disclaimer such as 不作为报销凭证, a salutation, or the headings of a table of invoices. */
+const OTHER_DOCUMENT_TEXT =
+  /不[可能得]?[作做]为?.{0,6}报销|^尊敬的|序号.*(?:发票|票据)号码(?![:\d])/;
 const INVOICE_WORD = /(?:发票|票据)(?![代号])|收据|[客车船]票|invoice|receipt/i;
 export const NUMBER_LABEL = /(?:发票|票据)号码/;
 /** Tells a form from a letter or bill that only quotes an invoice's number. */

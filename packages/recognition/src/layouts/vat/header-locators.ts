@@ -136,11 +136,13 @@ const locateUnlabeledDigitalNumber: Locator<string> = (page) =>
       !text || locateIssueDate(page).some(({ value }) => text.slice(0, 2) === value?.slice(2, 4)),
   );
 
-export const locateDigitalNumber = memoizeByPage(
-  locateFirst(
-    restrictToHeader(locateAfterLabel(NUMBER_LABEL, DIGITAL_NUMBER_FORMAT)),
-    applyWeight(UNLABELED_WEIGHT, locateUnlabeledDigitalNumber),
-  ),
+export const locateLabeledDigitalNumber = memoizeByPage(
+  restrictToHeader(locateAfterLabel(NUMBER_LABEL, DIGITAL_NUMBER_FORMAT)),
+);
+
+export const locateDigitalNumber = locateFirst(
+  locateLabeledDigitalNumber,
+  applyWeight(UNLABELED_WEIGHT, locateUnlabeledDigitalNumber),
 );
 
 /** A seal often hides the end of the code, so a partial match is widened to the full length. */

@@ -5,7 +5,11 @@ import {
   PREPRINTED_NUMBER_PATTERN,
   TAX_ID_LABEL,
 } from './form-sections';
-import { locateDigitalNumber, locateInvoiceCode } from './header-locators';
+import {
+  locateDigitalNumber,
+  locateInvoiceCode,
+  locateLabeledDigitalNumber,
+} from './header-locators';
 import { parseInvoiceCode } from './invoice-code';
 import { findLabels, hasLabel, type Marker, type TextPage } from '../../extraction/toolkit';
 
@@ -37,8 +41,11 @@ export function hasPreprintedHeader(page: TextPage): boolean {
   return hasInvoiceCode(page) && hasLabel(page, PREPRINTED_NUMBER_PATTERN);
 }
 
+/** Reimbursement forms also list such numbers without a label, but no item categories. */
 export function hasDigitalNumber(page: TextPage): boolean {
-  return !hasInvoiceCode(page) && locateDigitalNumber(page).some(({ text }) => text !== '');
+  const hasItems = hasLabel(page, ITEM_CATEGORY_PATTERN);
+  const numbers = hasItems ? locateDigitalNumber(page) : locateLabeledDigitalNumber(page);
+  return !hasInvoiceCode(page) && numbers.some(({ text }) => text !== '');
 }
 
 /**

@@ -25,7 +25,7 @@ const NAME_LABEL = /(?<![务目业物位人]名)称:?/;
 const FORM_EDGE_LABEL = new RegExp(
   `${ISSUE_DATE_LABEL.source}|名称|统一社会|价税合计|小写|税额|^\\*|¥`,
 );
-const ORGANIZATION_NAME_PATTERN =
+export const ORGANIZATION_NAME_PATTERN =
   /(?<=^|[\t:])(?![^\t]*税务总?局)(?:[\p{Script=Han}()]{3,}(?:公司|中心|[所院学店厂会社局部馆])|个人)(?=$|\t)/u;
 
 const CREDIT_CODE_PATTERN = /(?<![0-9A-Z])[159][1-3]\d{6}[0-9A-Z]{10}(?![0-9A-Z])/;
@@ -100,7 +100,7 @@ export function findSideBySideLabels(page: TextPage, party: Party): PartyLabels 
   const form = getBoundingRect(findLabels(page, FORM_EDGE_LABEL).map(({ box }) => box));
   const isOnLeft = ({ x }: Rect): boolean => x < form.x + RIGHT_BLOCK_START * form.width;
   const taxIds = findLabelBoxes(page, TAX_ID_LABEL);
-  const bottom = (taxIds[0]?.y ?? getUpperBlockBottom(page)) + page.lineHeight;
+  const bottom = (taxIds[0]?.y ?? getUpperBlockBottom(page)) + getRowPitch(page);
   // OCR misreads the vertical captions, so on a photo they count only beside the 收购 mark.
   const isSellerOnLeft =
     (page.isExact || hasLabel(page, /收购/)) &&
@@ -120,6 +120,7 @@ export function findSideBySideLabels(page: TextPage, party: Party): PartyLabels 
       findLabelBoxes(page, NAME_LABEL).find(isInBlock) ??
       inferLabel(page, ORGANIZATION_NAME_PATTERN, isInBlock) ??
       nameAboveCreditCode,
-    taxId: taxIds.find(isInBlock) ?? inferLabel(page, CREDIT_CODE_PATTERN, isInBlock),
+    // A credit code that does not fit beside its label is printed under it.
+    taxId: inferLabel(page, CREDIT_CODE_PATTERN, isInBlock) ?? taxIds.find(isInBlock),
   };
 }

@@ -2,6 +2,7 @@ import { locateCheckCode } from './header-locators';
 import {
   findSideBySideLabels,
   findStackedLabels,
+  ORGANIZATION_NAME_PATTERN,
   type Party,
   type PartyLabels,
 } from './party-labels';
@@ -29,7 +30,7 @@ const ROW_TOLERANCE = { maxRowOffset: 1.1, maxGap: 7 };
 const DRIFT_TOLERANCE = { maxRowOffset: 1.6, maxGap: 7 };
 const MAX_WRAPPED_LINE_OFFSET = 1.6;
 
-const DRIFTED_NAME_WEIGHT = 0.8;
+const UNCERTAIN_NAME_WEIGHT = 0.8;
 
 const NAME_START = String.raw`(?<=^|[\t:;] ?|名称|(?:^|(?<!:)\t)称|识别号)`;
 const FORM_TEXT = String.raw`[^\t:]{0,5}名称|(?<!:\s?)称|[^\t:]*(?:纳税人|识别号|验码|机器编|信用代码|[拾佰仟]圆|[圆角]整)|地.?址`;
@@ -97,22 +98,35 @@ function locateName(findPartyLabels: LabelFinder, party: Party): Locator<string>
       const nearbyName = findValueAfter(page, labels.name, PARTY_NAME_FORMAT, DRIFT_TOLERANCE);
       return nearbyName.value === null
         ? [name]
-        : [name, { ...nearbyName, weight: DRIFTED_NAME_WEIGHT }];
+        : [name, { ...nearbyName, weight: UNCERTAIN_NAME_WEIGHT }];
     }
     return [joinWrappedName(page, name, taxId ? getCenterY(taxId.box) : Infinity)];
   };
 }
 
+/** The remark wraps at any character, so a name without a known ending may be incomplete. */
+const locateRemarkSellerName: Locator<string> = (page) =>
+  locateAfterLabel(
+    /代开(?:企业|单位|个人)名称:?/,
+    WRAPPED_NAME_FORMAT,
+  )(page).map((name) =>
+    ORGANIZATION_NAME_PATTERN.test(name.text) ? name : { ...name, weight: UNCERTAIN_NAME_WEIGHT },
+  );
+
+/** A tax office in the seller block is an agent, even if the real seller was not found. */
+const locateBlockSellerName: Locator<string> = (page) =>
+  locateName(
+    findStackedLabels,
+    'seller',
+  )(page).map((name) =>
+    /税务.?局/.test(name.text) ? { ...name, weight: UNCERTAIN_NAME_WEIGHT } : name,
+  );
+
 /** When a tax office issues the invoice for a seller (代开), the remark names the real seller. */
 export const STACKED_PARTY_LOCATORS = {
   buyerName: [locateName(findStackedLabels, 'buyer')],
   buyerTaxId: [locateTaxId(findStackedLabels, 'buyer')],
-  sellerName: [
-    locateFirst(
-      locateAfterLabel(/代开(?:企业|单位|个人)名称:?/, PARTY_NAME_FORMAT),
-      locateName(findStackedLabels, 'seller'),
-    ),
-  ],
+  sellerName: [locateFirst(locateRemarkSellerName, locateBlockSellerName)],
   sellerTaxId: [
     locateFirst(
       locateAfterLabel(/代开(?:企业|单位|个人)税号:?/, TAX_ID_FORMAT),
