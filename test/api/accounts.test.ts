@@ -12,7 +12,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { startFakeAppleServer } from '../fakes/apple-server';
 import { signIn } from '../support/api-client';
 import { sendMail } from '../support/mail-client';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
 function createVerifier({ env }) {
   return createAppleTokenVerifier({ appleUrl: env.APPLE_URL, appleClientId: env.APPLE_CLIENT_ID });
@@ -25,7 +25,7 @@ const keyPath = path.join(keyDirectory, 'key.p8');
 await writeFile(keyPath, await exportPKCS8(developerKeyPair.privateKey));
 afterAll(() => Promise.all([apple.stop(), rm(keyDirectory, { recursive: true })]));
 
-const getServer = useTestServer({
+const getServer = setUpTestServer({
   verifyAppleToken: createVerifier(apple),
   env: {
     ...apple.env,

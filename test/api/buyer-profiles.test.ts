@@ -1,9 +1,9 @@
 import { buyerProfileEndpoints } from '@shipiao/domain';
 import { beforeEach, expect, it } from 'vitest';
 
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 let client;
 
 beforeEach(async () => {

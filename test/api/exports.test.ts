@@ -6,9 +6,9 @@ import { createSampleInvoice, renderPdf } from '../fixtures';
 import { createZip, renderXml } from '../fixtures/files';
 import { seedInvoices } from '../support/database-seed';
 import { readPdfPageTexts, readWorksheetRecords } from '../support/document-readers';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const EXCLUSION_SHEET = '未纳入清单';
 const TRIP = { isPassengerTransport: true, passengerName: '林晓' };

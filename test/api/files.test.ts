@@ -6,9 +6,9 @@ import { MAX_UPLOAD_BYTES } from '@shipiao/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { listStoredPaths } from '../support/test-server-files';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer({ env: { LOG_LEVEL: 'silent' } });
+const getServer = setUpTestServer({ env: { LOG_LEVEL: 'silent' } });
 
 let client;
 beforeEach(async () => {

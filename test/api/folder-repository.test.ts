@@ -9,12 +9,12 @@ import { getIds } from '@/features/invoices/model/collections';
 import { createInvoiceStore } from '@/features/sync/invoice-store';
 
 import { seedInvoices } from '../support/database-seed';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
 const AMOUNTS = [1, 20, 300, 4000, 50_000, 600_000];
 const EMPTY_CACHE = { load: async () => null, save: async () => {} };
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const commandArbitrary = fc.record({
   type: fc.constantFrom('create', 'move', 'move', 'move', 'delete', 'undo', 'undo'),

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { seedInvoices } from '../support/database-seed';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const INVOICE_COUNT = 6;
 

@@ -4,9 +4,9 @@ import { folderEndpoints, invoiceEndpoints } from '@shipiao/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { seedInvoices } from '../support/database-seed';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 const NAME_TAKEN_ERROR = { status: 409, code: 'folder_name_taken' };
 
 let client;

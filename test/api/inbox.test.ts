@@ -13,14 +13,14 @@ import { createSampleInvoice, renderPdf } from '../fixtures';
 import { createZip, renderOfd, renderXml } from '../fixtures/files';
 import { sendMail } from '../support/mail-client';
 import { listStoredPaths } from '../support/test-server-files';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
 // The host name "localhost" plays a public server, and the same server by address a private one.
 const linkAddressFilter = {
   allowPrivateIPAddress: true,
   filter: (_address, { host }) => host === 'localhost',
 };
-const getServer = useTestServer({
+const getServer = setUpTestServer({
   linkAddressFilter,
   verificationSource: null,
   env: { LOG_LEVEL: 'silent' },

@@ -5,9 +5,9 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createSampleInvoice, renderPdf, renderPhoto } from '../fixtures';
 import { createZip, renderOfd, renderXml } from '../fixtures/files';
 import { listStoredPaths } from '../support/test-server-files';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const sample = createSampleInvoice('digital_ordinary');
 const otherSample = createSampleInvoice('digital_special', { seed: 2 });

@@ -4,9 +4,9 @@ import { getLowConfidenceFields, invoiceEndpoints } from '@shipiao/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { seedInvoices } from '../support/database-seed';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer({ verificationSource: null });
+const getServer = setUpTestServer({ verificationSource: null });
 const invoiceNumber = '25339000000000000010';
 
 let client;

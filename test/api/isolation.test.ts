@@ -12,9 +12,9 @@ import { createJsonRequest } from '../support/api-client';
 import { seedInvoices } from '../support/database-seed';
 import { sendMail } from '../support/mail-client';
 import { listStoredPaths } from '../support/test-server-files';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const PUBLIC_ROUTES = ['GET /health', 'POST /auth/apple', 'POST /auth/apple/callback'];
 /** These take no id and act on the caller's own account. */

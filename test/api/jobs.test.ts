@@ -9,9 +9,9 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { terminateConnections } from '../support/database';
 import { seedInvoices } from '../support/database-seed';
 import { listStoredPaths } from '../support/test-server-files';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer({ env: { LOG_LEVEL: 'silent' } });
+const getServer = setUpTestServer({ env: { LOG_LEVEL: 'silent' } });
 const content = Buffer.from('content');
 
 let client;

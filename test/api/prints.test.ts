@@ -9,9 +9,9 @@ import { createSampleInvoice } from '../fixtures';
 import { seedInvoices } from '../support/database-seed';
 import { readPdfPageTexts } from '../support/document-readers';
 import { seedSampleFiles, type SampleFile } from '../support/file-seed';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 async function printFiles(files: SampleFile[]) {
   const client = await getServer().signIn();

@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { createJsonRequest } from '../support/api-client';
 import { sendMail } from '../support/mail-client';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer({
+const getServer = setUpTestServer({
   env: { SIGN_INS_PER_MINUTE: '5', UPLOADS_PER_HOUR: '1', INBOX_MESSAGES_PER_HOUR: '1' },
 });
 

@@ -3,9 +3,9 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { readPdfPageTexts, readWorksheetRecords } from '../support/document-readers';
 import { createReimbursement, seedReimbursement } from '../support/reimbursement-seed';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const PAID_ERROR = { status: 409, code: 'reimbursement_paid' };
 const VOIDED_NUMBER = '25339000000000009003';

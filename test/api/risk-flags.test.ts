@@ -2,7 +2,7 @@ import { buyerProfileEndpoints } from '@shipiao/domain';
 import { importSellerList } from '@shipiao/server/verification/import-seller-list';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 import { createVerificationScenario } from '../support/verification-scenario';
 
 const PARTIES = {
@@ -13,7 +13,7 @@ const PARTIES = {
 };
 const PROFILE_WITH_OTHER_TAX_ID = { title: PARTIES.buyerName, taxId: '330000000000009' };
 
-const getServer = useTestServer();
+const getServer = setUpTestServer();
 
 const createScenario = (overrides) =>
   createVerificationScenario(getServer(), { ...PARTIES, ...overrides });

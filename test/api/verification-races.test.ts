@@ -3,11 +3,11 @@ import { verificationRecords } from '@shipiao/server/verification/tables';
 import { expect, it } from 'vitest';
 
 import { createDeferredVerificationSource } from '../support/deferred-verification-source';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 import { createVerificationScenario } from '../support/verification-scenario';
 
 const verificationSource = createDeferredVerificationSource();
-const getServer = useTestServer({ verificationSource });
+const getServer = setUpTestServer({ verificationSource });
 
 async function startPendingCheck() {
   const scenario = await createVerificationScenario(getServer());

@@ -4,11 +4,11 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createFakeVerificationSource } from '../fakes/verification-source';
-import { useTestServer } from '../support/test-server-hooks';
+import { setUpTestServer } from '../support/test-server-hooks';
 import { createVerificationScenario } from '../support/verification-scenario';
 
 const verificationSource = createFakeVerificationSource();
-const getServer = useTestServer({ verificationSource });
+const getServer = setUpTestServer({ verificationSource });
 
 const createScenario = (overrides) => createVerificationScenario(getServer(), overrides);
 
@@ -138,7 +138,7 @@ describe('daily limit', () => {
 });
 
 describe('without a verification source', () => {
-  const getUnconfiguredServer = useTestServer({ verificationSource: null });
+  const getUnconfiguredServer = setUpTestServer({ verificationSource: null });
 
   it('a check fails, says why and spends none of the five', async () => {
     const { verifyInvoice } = await createVerificationScenario(getUnconfiguredServer());

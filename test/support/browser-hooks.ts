@@ -1,7 +1,7 @@
 import { afterEach, beforeAll, expect } from 'vitest';
 
 import { startBrowserApp, type BrowserApp } from './browser-app';
-import { useTestServer } from './test-server-hooks';
+import { setUpTestServer } from './test-server-hooks';
 
 import type { TestServer, TestServerOptions } from './test-server';
 import type { Locator } from 'playwright-core';
@@ -19,7 +19,7 @@ export function setUpBrowserTest({
   createCameraFeed,
   ...serverOptions
 }: BrowserTestOptions = {}): BrowserTest {
-  const getServer = useTestServer(serverOptions);
+  const getServer = setUpTestServer(serverOptions);
   let app: BrowserApp;
 
   beforeAll(async () => {

@@ -3,7 +3,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
 /** Runs one test server for the enclosing file or suite, and returns a getter for it. */
-export function useTestServer(options?: TestServerOptions): () => TestServer {
+export function setUpTestServer(options?: TestServerOptions): () => TestServer {
   let server: TestServer | undefined;
   beforeAll(async () => {
     server = await startTestServer(options);
