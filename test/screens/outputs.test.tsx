@@ -211,6 +211,18 @@ describe('export', () => {
     );
   });
 
+  test('folders are offered in the order of their names', async () => {
+    const folders = ['Trip B', 'Trip A'].map((name) => createFolder({ name }));
+    await renderApp({
+      backend: createBackend({ invoices: [createInvoice()], folders }),
+      url: '/export',
+    });
+
+    await pressControl('All invoices');
+
+    expect(screen.getAllByText(/^Trip/)[0]).toHaveTextContent('Trip A');
+  });
+
   test('the summary opens the reasons for exclusions', async () => {
     const invoices = [
       createInvoice({ type: 'vat_special', verifyStatus: 'genuine' }),

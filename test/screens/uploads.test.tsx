@@ -63,6 +63,31 @@ describe('batch review', () => {
     expect(await screen.findByText('2 saved, 1 left as a draft')).toBeOnTheScreen();
   });
 
+  it('a red invoice is not reported as a draft that is left to review', async () => {
+    backend.handle(invoiceEndpoints.recognize, () => ({
+      invoices: [11_300, -11_300].map((totalAmount) =>
+        backend.putInvoice(createInvoice({ status: 'draft', totalAmount })),
+      ),
+    }));
+    await importFiles(createAsset('invoices.zip'));
+
+    await pressControl('Save & next');
+    await pressControl('Save & finish');
+
+    expect(await screen.findByText('2 saved')).toBeOnTheScreen();
+  });
+
+  it("the next step's preview is downloaded in advance", async () => {
+    await importFiles(createAsset(), createAsset());
+    backend.isReachable = false;
+    setOnline(false);
+
+    await pressControl('Skip');
+
+    // The footer has this note. A preview that is not cached would show it too.
+    expect(screen.getAllByText('Needs a connection')).toHaveLength(1);
+  });
+
   it('the chosen folder carries forward', async () => {
     const folder = backend.putFolder(createFolder());
     await importFiles(createAsset(), createAsset());

@@ -1,6 +1,6 @@
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
-import { useCachedImage } from '@/features/sync/hooks/use-server-files';
+import { useCachedImage } from '@/features/sync/hooks/use-cached-image';
 import { commonTranslations, useTranslations } from '@/i18n';
 
 import { DocumentProgress } from './document-progress';

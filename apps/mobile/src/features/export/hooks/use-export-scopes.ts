@@ -1,6 +1,7 @@
 import { groupBy, type Invoice } from '@shipiao/domain';
 
 import { useFolders } from '@/features/folders/hooks/use-folders';
+import { sortFoldersByName } from '@/features/folders/model/folder-order';
 import { folderTranslations } from '@/features/folders/translations';
 import { useInvoices } from '@/features/sync/hooks/use-invoices';
 import { useTranslations } from '@/i18n';
@@ -35,7 +36,7 @@ export function useExportScopes(invoiceSet?: InvoiceSet): [ExportScope, ...Expor
       icon: 'file-tray-outline',
       invoices: invoicesByFolderId.get(null) ?? [],
     },
-    ...folders.map(({ id, name }): ExportScope => ({
+    ...sortFoldersByName(folders).map(({ id, name }): ExportScope => ({
       id,
       label: name,
       icon: 'folder-outline',

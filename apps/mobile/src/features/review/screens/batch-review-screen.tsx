@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Screen } from '@/components/screen';
 import { showToast } from '@/components/toast';
+import { needsReview } from '@/features/invoices/model/invoice-sections';
 import { useTranslations } from '@/i18n';
 import { goBack } from '@/navigation/go-back';
 
@@ -28,8 +29,9 @@ export function BatchReviewScreen({ batchId, initialUploadId }: BatchReviewScree
 
   const closeScreen = useEffectEvent(() => {
     goBack();
-    const savedCount = steps.filter((step) => step.invoice?.status === 'saved').length;
-    const draftCount = steps.filter((step) => step.invoice?.status === 'draft').length;
+    const invoices = steps.flatMap((step) => step.invoice ?? []);
+    const draftCount = invoices.filter(needsReview).length;
+    const savedCount = invoices.length - draftCount;
     if (draftCount > 0) {
       showToast({ message: t('batch.partlySaved', { savedCount, count: draftCount }) });
     } else if (savedCount > 0) {

@@ -1,13 +1,12 @@
-import { formatMoney, type Invoice } from '@shipiao/domain';
+import { type Invoice } from '@shipiao/domain';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { RowLabel } from '@/components/row-label';
-import { MARK_APPEARANCE } from '@/features/invoices/appearance';
 import { TypeTile } from '@/features/invoices/components/type-tile';
-import { invoiceTranslations } from '@/features/invoices/translations';
-import { useCachedImage } from '@/features/sync/hooks/use-server-files';
+import { useInvoiceDescription } from '@/features/invoices/hooks/use-invoice-description';
+import { useCachedImage } from '@/features/sync/hooks/use-cached-image';
 import { THUMBNAIL_STYLE } from '@/features/uploads/components/upload-thumbnail';
 import { useTranslations } from '@/i18n';
 
@@ -18,7 +17,7 @@ import type { ReactNode } from 'react';
 
 export function InvoiceStepSummary({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useTranslations(reviewTranslations);
-  const tInvoice = useTranslations(invoiceTranslations);
+  const { title, amount, status } = useInvoiceDescription(invoice);
   const { uri } = useCachedImage(getPreviewPagePath(invoice.id, 0));
   return (
     <>
@@ -27,15 +26,12 @@ export function InvoiceStepSummary({ invoice }: { invoice: Invoice }): ReactNode
       ) : (
         <TypeTile type={invoice.type} />
       )}
-      <RowLabel
-        label={invoice.totalAmount === null ? '—' : formatMoney(invoice.totalAmount)}
-        description={invoice.sellerName ?? tInvoice(`types.${invoice.type}`)}
-      />
+      <RowLabel label={amount} description={title} />
       <View>
         {invoice.status === 'saved' ? (
           <Badge tone="success" icon="checkmark" label={t('batch.savedMark')} />
         ) : (
-          <Badge {...MARK_APPEARANCE.draft} label={tInvoice('marks.draft')} />
+          <Badge {...status} />
         )}
       </View>
     </>

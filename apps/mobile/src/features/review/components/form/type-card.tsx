@@ -43,14 +43,16 @@ export function TypeCard(): ReactNode {
             {tInvoice(`types.${type}`)}
           </Text>
           {lockedFields.includes('type') ? (
-            <LockIcon />
+            <View style={styles.accessory}>
+              <LockIcon />
+            </View>
           ) : (
             <Button
               variant="text"
               label={t('change')}
               accessibilityLabel={t('changeType')}
               onPress={() => setIsSheetVisible(true)}
-              style={styles.button}
+              style={styles.accessory}
             />
           )}
         </View>
@@ -68,5 +70,5 @@ export function TypeCard(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1, marginLeft: SPACING.md },
-  button: { marginRight: -SPACING.sm },
+  accessory: { marginRight: -SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useMeasuredSize } from '@/components/use-measured-size';
 import { FullScreenViewer } from '@/features/documents/components/full-screen-viewer';
-import { useCachedImage } from '@/features/sync/hooks/use-server-files';
+import { useCachedImage } from '@/features/sync/hooks/use-cached-image';
 import { useTranslations } from '@/i18n';
 
 import { OriginalFileButton } from './original-file-button';

@@ -9,7 +9,7 @@ import { SPACING, useTheme } from '@/theme';
 import { useReviewContext } from '../../hooks/use-review-context';
 import { reviewTranslations } from '../../translations';
 
-import type { CachedImage } from '@/features/sync/hooks/use-server-files';
+import type { CachedImage } from '@/features/sync/hooks/use-cached-image';
 import type { ReactNode } from 'react';
 
 export function PreviewFallback({ image }: { image: CachedImage }): ReactNode {

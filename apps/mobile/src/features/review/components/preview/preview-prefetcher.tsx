@@ -1,4 +1,4 @@
-import { useCachedImage } from '@/features/sync/hooks/use-server-files';
+import { useCachedImage } from '@/features/sync/hooks/use-cached-image';
 
 import { useFieldBoxes } from '../../hooks/use-field-boxes';
 import { getPreviewPagePath } from '../../model/invoice-files';
