@@ -50,8 +50,10 @@ export async function createModel(modelBytes: Uint8Array, threadCount: number): 
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const session = await InferenceSession.create(modelBytes, {
     intraOpNumThreads: threadCount,
-    // A memory pattern is kept for each input size, and nearly every input has a new size.
+    // Nearly every input has a new size. A memory pattern would be kept for each, and the arena
+    // would never return the memory of the largest.
     enableMemPattern: false,
+    enableCpuMemArena: false,
     logSeverityLevel: 3,
     // Threads spin between the operators of one run, but not while the worker is idle.
     extra: { session: { force_spinning_stop: '1' } },

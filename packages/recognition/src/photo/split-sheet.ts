@@ -76,6 +76,10 @@ async function getFields(
 
 /** Two pieces of one invoice hold different fields, or repeat the same number as a stub does. */
 async function joinsDifferentInvoices(firstPass: FirstPass, link: Link): Promise<boolean> {
+  const hasForm = ({ boxes }: Cluster): boolean =>
+    firstPass.forms.some(({ totalLabel }) => boxes.includes(totalLabel));
+  if (hasForm(link.smaller) && hasForm(link.larger)) return true;
+
   const first = await getFields(firstPass, link.smaller);
   const second = first && (await getFields(firstPass, link.larger));
   if (!first || !second) return false;
