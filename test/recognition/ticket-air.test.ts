@@ -57,6 +57,13 @@ test('Labels and values on paper under the itinerary are ignored', async () => {
   expect((await extractItinerary({}, otherPaper)).fields).toMatchObject(FIELDS);
 });
 
+test('A ticket number outside its cell is filled and highlighted', async () => {
+  const strayNumber = [FIELDS.invoiceNumber, 36, 71];
+  const { fields, confidence } = await extractItinerary({ ticketNumber: '-' }, [strayNumber]);
+  expect(fields.invoiceNumber).toBe(FIELDS.invoiceNumber);
+  expect(confidence.invoiceNumber).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
 test('Another tax in the fuel column is not a fuel surcharge', async () => {
   const { fields } = await extractItinerary({ fund: '50.00BP', fuel: '40.00XT' });
   expect(fields.fuelSurcharge).toBeNull();

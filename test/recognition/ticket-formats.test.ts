@@ -50,6 +50,7 @@ test.each([
   '11·05-11·25',
   '00:12:05',
   '135012470321',
+  '29160312',
   '2024.03(12000001-14000000)',
   '2024年3月印12万卷',
 ])('%s is not a date', (text) => {
@@ -82,6 +83,13 @@ test.each([
       expect(findValues(text, METER_AMOUNT_FORMAT)).toEqual([jiao * 10]);
     }),
   );
+});
+
+test.each([
+  ['2 7.50元', 2750],
+  ['2758元', 2750],
+])('The misrecognized meter amount %s is repaired', (text, expectedAmount) => {
+  expect(findValues(text, METER_AMOUNT_FORMAT)).toEqual([expectedAmount]);
 });
 
 test.each(['00:11.20', '00·03·20', '12.50km', '8.50公里', '4.50元/公里', '16.4'])(

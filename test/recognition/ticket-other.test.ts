@@ -1,7 +1,7 @@
 import { CONFIDENCE_THRESHOLD } from '@shipiao/domain';
 import { expect, test } from 'vitest';
 
-import { createPage } from './text-page';
+import { createFakeRegionReader, createPage } from './text-page';
 import { extractInvoice } from '../../packages/recognition/src/extraction';
 
 const IDENTIFIER_ROWS = ['发票代码 135012470321', '发票号码 60417392'];
@@ -10,6 +10,22 @@ const IDENTIFIERS = { type: 'other', invoiceCode: '135012470321', invoiceNumber:
 function extractLocalInvoice(title, rows) {
   return extractInvoice(createPage([title, ...IDENTIFIER_ROWS, ...rows]));
 }
+
+/** Extracts an invoice in which the first pass misses the lines that match `hiddenText`. */
+function extractWithHiddenLines(hiddenText, title, rows) {
+  const page = createPage([title, ...IDENTIFIER_ROWS, ...rows]);
+  const lines = page.lines.filter(({ text }) => !hiddenText.test(text));
+  return extractInvoice({ ...page, lines }, createFakeRegionReader(page));
+}
+
+test('A code above a number is an invoice even if no word is legible', async () => {
+  const { fields } = await extractInvoice(createPage(['135012470321', '60417392']));
+  expect(fields).toMatchObject(IDENTIFIERS);
+});
+
+test('A fixed-amount invoice may print its denomination in figures', async () => {
+  expect((await extractLocalInvoice('停车定额发票', ['金额: 5元'])).fields.totalAmount).toBe(500);
+});
 
 test.each([
   ['伍   拾   元', 5000],
@@ -77,6 +93,35 @@ test('A toll receipt may print its amount as a bare integer', async () => {
   expect(fields).toMatchObject({ ...IDENTIFIERS, totalAmount: 1500, isPassengerTransport: false });
 });
 
+test('A card balance in the same row is not the toll', async () => {
+  const { fields } = await extractLocalInvoice('车辆通行费发票', ['通行费: 15    余额: 382.50']);
+  expect(fields.totalAmount).toBe(1500);
+});
+
+test('Values that are undetected along with their labels are found under the code', async () => {
+  const rows = ['入口: 城东', '金额: 15.00元', '日期: 2024-08-06'];
+  const { fields } = await extractWithHiddenLines(/金额|日期/, '车辆通行费发票', rows);
+  expect(fields).toMatchObject({ issueDate: '2024-08-06', totalAmount: 1500 });
+});
+
+test.each(['票价含站务费2.00元', '保险: 2.00元'])(
+  '%s is not the price of a coach ticket',
+  async (fee) => {
+    expect(
+      (await extractLocalInvoice('汽车客票', ['座号: 12', fee])).fields.totalAmount,
+    ).toBeNull();
+  },
+);
+
+test('An undetected price beside its label is preferred to an unlabeled amount', async () => {
+  const rows = ['票价:  88.00', '', '', '', '行李  5.00'];
+  expect((await extractWithHiddenLines(/88/, '汽车客票', rows)).fields.totalAmount).toBe(8800);
+});
+
+test('A coach ticket may print its price as a bare integer', async () => {
+  expect((await extractLocalInvoice('汽车客票', ['票价(元): 20'])).fields.totalAmount).toBe(2000);
+});
+
 test('A parking receipt is dated by the time of leaving', async () => {
   const { fields } = await extractLocalInvoice('停车场通用机打发票', [
     '车号: A-12345',
@@ -142,6 +187,26 @@ test('A vehicle sale invoice is not a VAT invoice, although it states tax', asyn
   });
 });
 
+test('A used-vehicle invoice names the buyer and seller, and not their addresses', async () => {
+  const { fields } = await extractLocalInvoice('二手车销售统一发票', [
+    '开票日期  2024-08-06',
+    '买方单位/个人      周明',
+    '买方单位/个人住址  青禾路十八号',
+    '卖方单位/个人      星澜设计有限公司',
+    '卖方单位/个人住址  望江路六号',
+    '登记证号  3300123    厂牌型号  远行牌',
+    '车价合计(大写)  伍万捌仟圆整    小写 ¥58000.00',
+  ]);
+  expect(fields).toMatchObject({
+    ...IDENTIFIERS,
+    issueDate: '2024-08-06',
+    totalAmount: 5_800_000,
+    taxAmount: null,
+    buyerName: '周明',
+    sellerName: '星澜设计有限公司',
+  });
+});
+
 test('A paper fiscal receipt has a number and no code', async () => {
   const page = createPage([
     '医疗门诊收费票据        No 0417392651',
@@ -162,6 +227,7 @@ test.each([
     'till slip',
     ['青禾便利店', '单号: 135012470321', '时间: 2024-08-06', '合计: 23.50', '凭小票开发票'],
   ],
+  ['toll record', ['ETC通行记录', '发票代码 035012470321', '入口: 城东', '金额: 15.00元']],
   ['boarding pass', ['登机牌', '航班 CF5831    座位号 12F', '目的地 青岛', '票号 8123456789012']],
   ['cinema ticket', ['星光影城', '2024-08-06 19:30', '座位号 7排5座', '票价: 45.00元', '检票口 3']],
   [

@@ -68,9 +68,12 @@ test('Stations and names may start with a character that is also a unit', async 
   expect(fields).toMatchObject({ origin: '开封', destination: '日照', passengerName: '车明' });
 });
 
-test('A serial number keeps the prefix that the footer leaves out', async () => {
-  expect((await extractTicket({ serial: 'Z46B052817' })).fields.invoiceNumber).toBe('Z46B052817');
-});
+test.each(['46B052817', 'Z4B052817', 'Z46B052817', 'Z146B052817'])(
+  'The serial number %s keeps the prefix that the footer leaves out',
+  async (serial) => {
+    expect((await extractTicket({ serial })).fields.invoiceNumber).toBe(serial);
+  },
+);
 
 test('A serial number that the footer contradicts has low confidence', async () => {
   const { confidence } = await extractTicket({ serial: 'B052317' });
@@ -83,10 +86,21 @@ test('A faded serial number is taken from the footer, with low confidence', asyn
   expect(confidence.invoiceNumber).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 
-test('A garbled date is recognized again beside the departure time', async () => {
-  const page = createPage(Object.values({ ...ROWS, departure: '2c24年o3月u9日 14:25开' }));
+test.each([
+  ['garbled date', { departure: '2c24年o3月u9日 14:25开' }],
+  ['date in two pieces', { departure: '2024年0 3月09日14:25开' }],
+  ['missing departure row', { departure: '' }],
+  ['price in two pieces', { price: '¥5 7.5元                       二等座' }],
+])('A %s is recognized again', async (_description, rows) => {
+  const page = createPage(Object.values({ ...ROWS, ...rows }));
   const reader = createFakeRegionReader(createPage(Object.values(ROWS)));
-  expect((await extractInvoice(page, reader)).fields).toMatchObject(FIELDS);
+  const { invoiceNumber, issueDate, totalAmount } = FIELDS;
+  const { fields } = await extractInvoice(page, reader);
+  expect(fields).toMatchObject({ invoiceNumber, issueDate, totalAmount });
+});
+
+test('A trip reminder that is not valid for reimbursement is not a ticket', async () => {
+  expect(await extractTicket({ notice: '本提示不可作为乘车及报销使用', advert: '' })).toBeNull();
 });
 
 test('A ticket sold on board may name no passenger', async () => {

@@ -3,6 +3,7 @@ import { parseYuan } from '@shipiao/domain';
 import {
   getCharacterConfidence,
   NAME_FORMAT,
+  repairDigits,
   type TextMatch,
   type ValueFormat,
 } from '../../extraction/toolkit';
@@ -30,6 +31,12 @@ export const MARKED_PRICE_FORMAT: ValueFormat<number> = {
 export const PRICE_FORMAT: ValueFormat<number> = {
   ...MARKED_PRICE_FORMAT,
   pattern: new RegExp(String.raw`${MARKED_PRICE}|(?<![\d.,-])(\d[\d,]*\. ?\d\d?)(?![\d.%])`),
+};
+
+/** Toll booths print whole yuan without a sign or unit. */
+export const BARE_INTEGER_FORMAT: ValueFormat<number> = {
+  pattern: /(?<![\w.-])[\dSB][\dO]{0,2}(?![\w.:-])/,
+  parse: ({ text }) => parseYuan(repairDigits(text)),
 };
 
 function getHanCharacters({ characters }: TextMatch): TextMatch['characters'] {

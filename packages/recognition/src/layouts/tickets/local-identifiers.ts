@@ -1,17 +1,17 @@
 // The code and number of a locally printed invoice: taxi, bus, toll, fixed-amount and the like.
-import { getCenterDistance, isWithinRows, overlapsHorizontally } from './positions';
+import { CODE_FORMAT, NUMBER_FORMAT, trimLeadingDigits } from './identifier-formats';
+import { getCenterDistance, getRowOffset, isWithinRows, overlapsHorizontally } from './positions';
 import {
   checkPlausibility,
   createSearchRegion,
   findCandidates,
   findLabels,
-  getDigitConfidence,
   getRight,
   memoizeByPage,
-  repairDigits,
   type Candidate,
   type CrossCheck,
   type FieldLocators,
+  type Locator,
   type TextPage,
   type ValueFormat,
 } from '../../extraction/toolkit';
@@ -22,39 +22,14 @@ import type { Rect } from '@shipiao/documents';
 /** Tax authority, province, city and print year. A few cities put a letter in the batch number. */
 const CODE_STRUCTURE = /^[012](?:1[1-5]|2[1-3]|3[1-7]|4[1-6]|5[0-4]|6[1-5])\d\d[0-3]\d\w{5}$/;
 const MAX_STOCK_AGE_YEARS = 5;
+const MAX_ROWS_UNDER_CODE = 2.8;
 
 const CODE_LABEL = /[发票]代码|发.代码|发票代|(?<!\p{Script=Han})代码/u;
 const NUMBER_LABEL = /[发票]号码|发.号码|发票号|(?<!\p{Script=Han})号码|^N[oO]/u;
-const PARTIAL_NUMBER_LABEL = /(?<!代)码/;
 /** The labels of other values that may have 8 or 12 digits. */
 const DECOY_LABEL = /电话|Tel|[证税工编账]号|注册号|识别[号码]|查询码|校验码|密码|单位/;
 
 const WEIGHTS = { certain: 1, likely: 0.99, possible: 0.9, guessed: 0.7, unlikely: 0.2 };
-/** A value assembled from separately detected pieces may repeat or lack a digit at the joint. */
-const JOINED_CONFIDENCE_FACTOR = 0.8;
-
-// Rejects a part of an amount, a print run ("00000001-02000000") or a masked or lettered number.
-const RUN_START = String.raw`(?<![\d*~-]|\d\.|[A-Z]{3})`;
-const RUN_END = String.raw`(?![\d*~-]|\.\d)`;
-
-function createIdentifierFormat(length: number, valuePattern: RegExp): ValueFormat<string> {
-  const findWholePiece = (text: string): string | undefined =>
-    text.split(' ').find((piece) => piece.length === length);
-  // Accepts two characters too few or too many, single letters, and spaces between detected pieces.
-  const digitRun = String.raw`[\dO](?: ?[\dA-Z](?<![A-Z] ?[A-Z])){${length - 4},${length}} ?[\dO]`;
-  return {
-    pattern: new RegExp(`${RUN_START}${digitRun}${RUN_END}`),
-    parse: ({ text }) => {
-      const value = findWholePiece(text) ?? text.replaceAll(' ', '');
-      return [value, repairDigits(value)].find((variant) => valuePattern.test(variant)) ?? null;
-    },
-    getConfidence: (match) =>
-      getDigitConfidence(match) * (findWholePiece(match.text) ? 1 : JOINED_CONFIDENCE_FACTOR),
-  };
-}
-
-const CODE_FORMAT = createIdentifierFormat(12, /^\d{8}[\dA-HJ-NP-Z]\d{3}$/);
-const NUMBER_FORMAT = createIdentifierFormat(8, /^\d{8}$/);
 
 function isBesideLabel(page: TextPage, box: Rect, label: RegExp): boolean {
   return findLabels(page, label).some(({ box: labelBox }) => {
@@ -90,13 +65,29 @@ function rankCandidates(
 
 /** Keeps the best candidate and its reprints. A stub may also show the next invoice's number. */
 function selectWithReprints(
-  best: Candidate<string>,
+  best: Candidate<string> | undefined,
   candidates: Candidate<string>[],
 ): Candidate<string>[] {
-  return [
-    best,
-    ...candidates.filter(({ value, box }) => value && value === best.value && box !== best.box),
-  ];
+  if (!best) return [];
+  if (best.value === null)
+    return best.weight > WEIGHTS.guessed ? [best, ...trimLeadingDigits(best)] : [best];
+  return [best, ...candidates.filter(({ value, box }) => value === best.value && box !== best.box)];
+}
+
+/** Covers the two rows above (-1) or under (1) the other identifier, which is in `box`. */
+function createAdjacentSearchRegion(
+  page: TextPage,
+  { x, y, height }: Rect,
+  direction: -1 | 1,
+  format: ValueFormat<string>,
+): Candidate<string> {
+  const region = {
+    x: x - 4 * height,
+    y: y + (1.5 * direction - 1) * height,
+    width: 15 * height,
+    height: 3 * height,
+  };
+  return createSearchRegion(page, region, format);
 }
 
 function createLabelSearchRegions(
@@ -124,14 +115,28 @@ const locateCode = memoizeByPage((page): Candidate<string>[] => {
     if (hasNumber) return hasStructure ? WEIGHTS.certain : WEIGHTS.possible;
     return hasStructure ? WEIGHTS.likely : WEIGHTS.unlikely;
   });
-  return best
-    ? selectWithReprints(best, codes)
-    : createLabelSearchRegions(page, CODE_LABEL, CODE_FORMAT);
+  const numberBox = numbers.find(({ value }) => value !== null)?.box;
+  return [
+    ...selectWithReprints(best, codes),
+    ...createLabelSearchRegions(page, CODE_LABEL, CODE_FORMAT),
+    ...(numberBox ? [createAdjacentSearchRegion(page, numberBox, -1, CODE_FORMAT)] : []),
+  ];
 });
 
 /** Returns the box of the printed code, which heads the invoice. */
 export function findCodeBox(page: TextPage): Rect | undefined {
   return locateCode(page).find(({ text }) => text !== '')?.box;
+}
+
+/** The last resort for a value whose label is illegible too: the rows under the code. */
+export function locateInBody<Value>(format: ValueFormat<Value>): Locator<Value> {
+  return (page) => {
+    const codeBox = findCodeBox(page);
+    if (!codeBox) return [];
+    const { x, y, height } = codeBox;
+    const region = { x: x - 25 * height, y: y + height, width: 50 * height, height: 18 * height };
+    return [{ ...createSearchRegion(page, region, format), weight: WEIGHTS.guessed }];
+  };
 }
 
 export function hasLocalCode(page: TextPage): boolean {
@@ -152,23 +157,23 @@ const locateNumber = memoizeByPage((page): Candidate<string>[] => {
     if (isBesideLabel(page, box, DECOY_LABEL)) return WEIGHTS.unlikely;
     const isUnderCode = codeBox !== undefined && isStacked(codeBox, box);
     if (isUnderCode || isLabeled(page, box, NUMBER_LABEL)) return WEIGHTS.certain;
-    return isBesideLabel(page, box, PARTIAL_NUMBER_LABEL) ? WEIGHTS.guessed : WEIGHTS.unlikely;
+    // Phone and license numbers, which may be off their labels, come after the invoice number.
+    const isInHeader = codeBox && getRowOffset(box, codeBox) < MAX_ROWS_UNDER_CODE;
+    return isInHeader ? WEIGHTS.guessed : WEIGHTS.unlikely;
   });
-  if (best) return selectWithReprints(best, numbers);
-  if (!codeBox) return createLabelSearchRegions(page, NUMBER_LABEL, NUMBER_FORMAT);
-
-  const { x, y, width, height } = codeBox;
-  const region = {
-    x: x - height,
-    y: y + height / 2,
-    width: width + 2 * height,
-    height: 2.5 * height,
-  };
-  return [createSearchRegion(page, region, NUMBER_FORMAT)];
+  return [
+    ...selectWithReprints(best, numbers),
+    ...(codeBox
+      ? [createAdjacentSearchRegion(page, codeBox, 1, NUMBER_FORMAT)]
+      : createLabelSearchRegions(page, NUMBER_LABEL, NUMBER_FORMAT)),
+  ];
 });
 
 export function hasLocalCodeAndNumber(page: TextPage): boolean {
-  return hasLocalCode(page) && locateNumber(page).some(({ value }) => value !== null);
+  return (
+    hasLocalCode(page) &&
+    locateNumber(page).some(({ value, weight }) => value !== null && weight === WEIGHTS.certain)
+  );
 }
 
 function isDateWithinStockAge(code: string, isoDate: string): boolean {
@@ -194,6 +199,8 @@ export const RED_PRINT_RETRIES: readonly RegionOptions[] = [
   { channel: 'green', normalizeContrast: true },
   { channel: 'green', strokeFilter: 'dotMatrix', widthScale: 0.85 },
   { normalizeContrast: true, widthScale: 1.3 },
+  // For black digits under a stamp.
+  { channel: 'red', normalizeContrast: true },
 ];
 
 export const LOCAL_IDENTIFIER_RETRIES = {

@@ -12,6 +12,11 @@ export function isWithinRows(box: Rect, anchor: Rect, [min, max]: [number, numbe
   return rowOffset >= min && rowOffset <= max;
 }
 
+/** Returns true if `box` is in a lower row than `anchor`. Either may be a region of several rows. */
+export function isBelow(box: Rect, anchor: Rect): boolean {
+  return getCenterY(box) - getCenterY(anchor) > Math.min(box.height, anchor.height) / 2;
+}
+
 export function overlapsHorizontally(first: Rect, second: Rect): boolean {
   return first.x < getRight(second) && second.x < getRight(first);
 }

@@ -120,7 +120,7 @@ function getPageRect({ toPage }: FormTransforms, name: FormRegionName): Rect {
   });
 }
 
-/** Locates every value in a region, from top to bottom. Uses `fallback` if the form is not found. */
+/** Locates every value in a region, from top to bottom. Uses `fallback` if there is none. */
 export function locateInForm<Value>(
   name: FormRegionName,
   format: ValueFormat<Value>,
@@ -132,10 +132,11 @@ export function locateInForm<Value>(
     const candidates = findCandidates(page, format)
       .filter(({ box }) => isInFormRegion(page, name, box))
       .sort((first, second) => first.box.y - second.box.y);
-    if (candidates.length > 0) return candidates;
+    if (candidates.some(({ value }) => value !== null)) return candidates;
 
-    // A value that the first pass missed is faded or struck through by a rule.
+    // A value that the first pass missed is faded, struck through by a rule, or off its cell.
     const search = createSearchRegion(page, getPageRect(transforms, name), format);
-    return requireConfirmation(() => [search])(page);
+    const strays = fallback?.(page).filter(({ value }) => value !== null) ?? [];
+    return [...candidates, ...requireConfirmation(() => [...strays, search])(page)];
   };
 }

@@ -19,13 +19,13 @@ const DATE_PATTERNS = [
   String.raw`(2[0689日OD])(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(${SEPARATOR})(${DIGIT}{2})(?!\d\d(?!:))`,
   // "2026·3·1"
   String.raw`(2[089])(\d\d)(${PUNCTUATION})(\d\d?)(${PUNCTUATION})(\d\d?)(?!\d\d)`,
-  // "20264038018" and "20260301"
-  String.raw`(?<!\d\d)(2[089日])(${DIGIT}{2})(${MISREAD_SEPARATOR})(${DIGIT}{2})(${MISREAD_SEPARATOR})(${DIGIT}{2})(?!\d\d)`,
+  // "20264038018" and "20260301", but not the invoice or phone number "28160301"
+  String.raw`(?<!\d\d)(?!2[89]\d{6}(?!\d))(2[089日])(${DIGIT}{2})(${MISREAD_SEPARATOR})(${DIGIT}{2})(${MISREAD_SEPARATOR})(${DIGIT}{2})(?!\d\d)`,
   // "26-03-01", but not a part of the time range "11·05-11·25"
   String.raw`(?<!\d|\d[·.:-])()([12]\d)(${PUNCTUATION})(${DIGIT}{2})(${PUNCTUATION})(${DIGIT}{2})(?![·.:]?\d(?!\d:))`,
 ];
 
-const UNPADDED_CONFIDENCE_FACTOR = 0.8;
+const UNPADDED_CONFIDENCE_FACTOR = 0.5;
 const DIGIT_SEPARATOR_CONFIDENCE_FACTOR = 0.95;
 
 interface DateParts {
@@ -68,8 +68,8 @@ function getDateConfidence(match: TextMatch): number {
   let confidence = getCharacterConfidence(getSignificantCharacters(match));
   if (Object.values(restoreZeros(parts)).join('') !== digits)
     confidence *= REPAIRED_CONFIDENCE_FACTOR;
-  // Few meters print a one-digit month or day, so a digit may have been lost.
-  if (digits.length < 'YYMMDD'.length) confidence *= UNPADDED_CONFIDENCE_FACTOR;
+  // Few meters omit leading zeros, so unless both are missing, a digit may have been lost.
+  if (parts.month.length !== parts.day.length) confidence *= UNPADDED_CONFIDENCE_FACTOR;
   if (/\d/.test(firstSeparator + secondSeparator)) confidence *= DIGIT_SEPARATOR_CONFIDENCE_FACTOR;
   // Without a separator, a 月 or 日 that was recognized as 8 may have been taken for a digit.
   if (secondSeparator === '') confidence *= REPAIRED_CONFIDENCE_FACTOR;

@@ -1,15 +1,21 @@
-import { locateByLabel, locatePrintedDate, locateUnlabeled } from './locators';
+import { locateByLabel, locateOrGuess, locatePrintedDate } from './locators';
 import {
-  applyWeight,
+  locateAfterLabel,
   locateAnywhere,
   locateBelowLabel,
   locateFirst,
   locateFlag,
+  requireConfirmation,
   type Layout,
   type ValueFormat,
 } from '../../../extraction/toolkit';
 import { discountUnfiltered, MIXED_PRINT_RETRIES } from '../dot-matrix/retries';
-import { createHanNameFormat, MASKED_ID_PATTERN, PRICE_FORMAT } from '../formats';
+import {
+  BARE_INTEGER_FORMAT,
+  createHanNameFormat,
+  MASKED_ID_PATTERN,
+  PRICE_FORMAT,
+} from '../formats';
 import {
   LOCAL_IDENTIFIER_CHECKS,
   LOCAL_IDENTIFIER_FIELDS,
@@ -38,9 +44,14 @@ function createRouteFormat(nameIndex: number): ValueFormat<string> {
   };
 }
 
-const locatePrice = locateFirst(
-  locateByLabel(/票价(?!含)(?:\(元\))?|价\(元\)|金额/, PRICE_FORMAT),
-  applyWeight(0.8, locateUnlabeled(PRICE_FORMAT)),
+const PRICE_LABEL = /票[价款](?!含)(?:\(元\))?|价\(元\)|金额|[全半]票:/;
+
+const locatePrice = locateOrGuess(
+  locateFirst(
+    locateByLabel(PRICE_LABEL, PRICE_FORMAT),
+    requireConfirmation(locateAfterLabel(/价\(元\):|票价:/, BARE_INTEGER_FORMAT, { maxGap: 2 })),
+  ),
+  PRICE_FORMAT,
 );
 
 export const COACH_AND_FERRY_LAYOUT: Layout = {

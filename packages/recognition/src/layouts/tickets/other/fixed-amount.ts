@@ -1,3 +1,4 @@
+import { locateOrGuess } from './locators';
 import {
   createSearchRegion,
   findCandidates,
@@ -8,6 +9,7 @@ import {
   type TextPage,
   type ValueFormat,
 } from '../../../extraction/toolkit';
+import { MARKED_PRICE_FORMAT } from '../formats';
 import {
   findCodeBox,
   LOCAL_IDENTIFIER_CHECKS,
@@ -54,7 +56,10 @@ export const FIXED_AMOUNT_LAYOUT: Layout = {
     { test: /加盖/, weight: 1 },
     { test: /机打/, weight: -3 },
   ],
-  fields: { ...LOCAL_IDENTIFIER_FIELDS, totalAmount: [locateDenomination] },
+  fields: {
+    ...LOCAL_IDENTIFIER_FIELDS,
+    totalAmount: [locateOrGuess(locateDenomination, MARKED_PRICE_FORMAT)],
+  },
   crossChecks: LOCAL_IDENTIFIER_CHECKS,
   requiredFields: ['invoiceCode', 'invoiceNumber', 'totalAmount'],
   retryOptions: {

@@ -1,4 +1,5 @@
 import {
+  applyWeight,
   findCandidates,
   findLabels,
   containsCenter,
@@ -10,13 +11,15 @@ import {
 } from '../../../extraction/toolkit';
 import { TICKET_DATE_FORMAT } from '../dot-matrix/date';
 import { discountUnfiltered } from '../dot-matrix/retries';
-import { findCodeBox } from '../local-identifiers';
+import { findCodeBox, locateInBody } from '../local-identifiers';
 import { getRowOffset } from '../positions';
 
-/** Small print that names a date or an amount: "…前开具有效" and "超过…无效". */
-const VALIDITY_NOTICE = /[\d年月]+日?.?前|在20[\d年月日]+|有效期.{0,13}|超过.{1,8}/;
+/** Text that names another date or amount: "…前开具有效", "超过…无效", an included fee or a balance. */
+const DECOY_TEXT =
+  /[\d年月]+日?.?前|在20[\d年月日]+|有效期.{0,13}|超过.{1,8}|(?:含\D{1,8}|保险费?|余额|[总限]重):?¥?[\d.]+/;
 
 const UNLABELED_WEIGHTS = { onlyValue: 0.95, oneOfSeveral: 0.6 };
+const GUESS_WEIGHT = 0.8;
 
 /** Some forms are lists with labels and others are tables with headings. */
 export function locateByLabel<Value>(label: RegExp, format: ValueFormat<Value>): Locator<Value> {
@@ -30,16 +33,34 @@ export function locateByLabel<Value>(label: RegExp, format: ValueFormat<Value>):
 export function locateUnlabeled<Value>(format: ValueFormat<Value>): Locator<Value> {
   return (page) => {
     const codeBox = findCodeBox(page);
-    const notices = findLabels(page, VALIDITY_NOTICE);
+    const decoys = findLabels(page, DECOY_TEXT);
     const candidates = findCandidates(page, format).filter(
       ({ value, box }) =>
         value !== null &&
         (!codeBox || getRowOffset(box, codeBox) > -1) &&
-        !notices.some((notice) => containsCenter(notice.box, box)),
+        !decoys.some((decoy) => containsCenter(decoy.box, box)),
     );
     const isOnlyValue = new Set(candidates.map(({ value }) => value)).size === 1;
     const weight = isOnlyValue ? UNLABELED_WEIGHTS.onlyValue : UNLABELED_WEIGHTS.oneOfSeveral;
     return candidates.slice(0, 1).map((candidate) => ({ ...candidate, weight }));
+  };
+}
+
+/**
+ * If `locate` finds no value, keeps its regions to search, which `locateFirst` would drop, and adds
+ * an unlabeled value or else a search of the whole ticket.
+ */
+export function locateOrGuess<Value>(
+  locate: Locator<Value>,
+  format: ValueFormat<Value>,
+): Locator<Value> {
+  return (page) => {
+    const candidates = locate(page);
+    if (candidates.some(({ value }) => value !== null)) return candidates;
+    // A search would only find the decoys again.
+    const hasValues = findCandidates(page, format).some(({ value }) => value !== null);
+    const locateGuess = hasValues ? locateUnlabeled(format) : locateInBody(format);
+    return [...candidates, ...applyWeight(GUESS_WEIGHT, locateGuess)(page)];
   };
 }
 
@@ -49,5 +70,5 @@ export function locatePrintedDate(...labels: RegExp[]): Locator<string> {
     ...labels.map((label) => locateByLabel(label, TICKET_DATE_FORMAT)),
     locateUnlabeled(TICKET_DATE_FORMAT),
   );
-  return (page) => locate(page).map(discountUnfiltered);
+  return (page) => locateOrGuess(locate, TICKET_DATE_FORMAT)(page).map(discountUnfiltered);
 }

@@ -1,3 +1,4 @@
+import { locateOrGuess } from './locators';
 import {
   AMOUNT_FORMAT,
   AMOUNT_IN_WORDS_FORMAT,
@@ -42,7 +43,7 @@ export const VEHICLE_SALE_LAYOUT: Layout = {
   ],
   fields: {
     ...LOCAL_IDENTIFIER_FIELDS,
-    issueDate: [locateAfterLabel(/开票日期/, DATE_FORMAT, TALL_LABEL)],
+    issueDate: [locateOrGuess(locateAfterLabel(/开票日期/, DATE_FORMAT, TALL_LABEL), DATE_FORMAT)],
     totalAmount: [
       locateAfterLabel(/价税合计|车价合计/, AMOUNT_FORMAT, { maxRowOffset: 1, maxGap: 35 }),
       locateAnywhere(AMOUNT_IN_WORDS_FORMAT),
@@ -51,10 +52,14 @@ export const VEHICLE_SALE_LAYOUT: Layout = {
     taxAmount: [locateAfterLabel(/税额/, AMOUNT_FORMAT, TALL_LABEL)],
     taxRate: [locateAfterLabel(/税率/, PERCENTAGE_FORMAT, TALL_LABEL)],
     buyerName: [
-      locateAfterLabel(/购买方名称及?|购货单位(?:\(人\))?|买方单位\/个人/, NAME_FORMAT, TALL_LABEL),
+      locateAfterLabel(
+        /购买方名称及?|购货单位(?:\(人\))?|买方单位\/个人(?!住址)/,
+        NAME_FORMAT,
+        TALL_LABEL,
+      ),
     ],
     buyerTaxId: [locateTaxId(0)],
-    sellerName: [locateAfterLabel(/销货单位名称|卖方单位\/个人/, NAME_FORMAT, TALL_LABEL)],
+    sellerName: [locateAfterLabel(/销货单位名称|卖方单位\/个人(?!住址)/, NAME_FORMAT, TALL_LABEL)],
     sellerTaxId: [locateTaxId(1)],
   },
   crossChecks: [checkSum('totalAmount', ['amountExclTax', 'taxAmount'])],

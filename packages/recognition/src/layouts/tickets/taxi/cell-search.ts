@@ -16,6 +16,7 @@ import type { Rect } from '@shipiao/documents';
 
 // In cell heights.
 const MAX_CELL_OFFSET = 0.6;
+const USUAL_ROW_PITCH = 1.25;
 const SEARCH_MARGINS = { calibrated: 0.7, uncalibrated: 2 };
 
 /** `obscured` is for a value that the first pass missed, because it is faint or under a stamp. */
@@ -43,6 +44,12 @@ export function findInCell<Value>(
       isWithinRows(box, cell, [-MAX_CELL_OFFSET, MAX_CELL_OFFSET]),
   );
   return findNearestRow(inCell, cell);
+}
+
+export function guessCellBelow({ x, y, width, height }: Rect, rowCount: number): MeterCell {
+  const top = y + rowCount * USUAL_ROW_PITCH * height;
+  const box = { x: x - height, y: top, width: width + 1.3 * height, height };
+  return { box, isCalibrated: false };
 }
 
 /** Searches the cell itself, which needs no text detection, and then the rows around it. */

@@ -18,6 +18,8 @@ const MAX_FARE_WITHOUT_DISTANCE = 60_000;
 const MIN_DISTANCE_CONFIDENCE = 0.9;
 /** The usual surcharges, by which a total exceeds the sum if one was not recognized. In fen. */
 const MISSED_SURCHARGES = [0, 100, 200, 300];
+/** A sum may lack an illegible surcharge, so it must not outweigh a clearly printed total. */
+const CONTRADICTED_SUM_FACTOR = 0.4;
 
 function findDistanceKm(page: TextPage): number | null {
   const match = findText(page, DISTANCE_PATTERN).find(({ groups: [integer] }) => integer);
@@ -34,7 +36,7 @@ function isFarePlausible(fare: number, { pages: [page] }: CrossCheckContext): bo
 }
 
 function sumSurcharges({ getAmountEstimates }: CrossCheckContext): number {
-  return ['fuelSurcharge', 'bookingFee', 'otherSurcharge'].reduce(
+  return ['firstSurcharge', 'secondSurcharge', 'thirdSurcharge'].reduce(
     (sum, name) => sum + (getAmountEstimates(name)[0]?.value ?? 0),
     0,
   );
@@ -60,14 +62,14 @@ function checkRoundedSum(context: CrossCheckContext): Finding[] {
   return context.getAmountEstimates('fareAmount').flatMap((fare): Finding[] => {
     const expectedTotals = listExpectedTotals(fare.value, context);
     const total = totals.find(({ value }) => expectedTotals.includes(value));
-    return [
-      {
-        field: 'totalAmount',
-        value: total?.value ?? expectedTotals[0],
-        confidence: fare.confidence,
-      },
-      ...(total ? [{ field: 'fareAmount', value: fare.value, confidence: total.confidence }] : []),
-    ];
+    if (total) {
+      return [
+        { field: 'totalAmount', value: total.value, confidence: fare.confidence },
+        { field: 'fareAmount', value: fare.value, confidence: total.confidence },
+      ];
+    }
+    const confidence = fare.confidence * (totals.length > 0 ? CONTRADICTED_SUM_FACTOR : 1);
+    return [{ field: 'totalAmount', value: expectedTotals[0], confidence }];
   });
 }
 

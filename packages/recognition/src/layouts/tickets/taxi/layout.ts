@@ -1,8 +1,9 @@
-import { locateFare, locateFee, locateSurcharge, locateTotal } from './charge-locators';
+import { locateCharges, locateFuelSurcharge, locateSurcharge } from './charge-locators';
 import { TAXI_CROSS_CHECKS } from './cross-checks';
 import { locateDate } from './date-locator';
 import { DISTANCE_LABEL, findWaitingTimeBox, WAITING_LABEL } from './meter-grid';
 import {
+  findText,
   hasLabel,
   locateAfterLabel,
   type Layout,
@@ -17,10 +18,17 @@ import {
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
 
+/** The times of getting in and out end two rows. */
+function hasRideTimes(page: TextPage): boolean {
+  return findText(page, /(?<![\d:] ?)\d\d:\d\d$/).length >= 2;
+}
+
 /** Tells a taxi receipt from a coach ticket, which also says 车号, 工号 and 上车. */
 function hasMeterText(page: TextPage): boolean {
   return (
-    hasLabel(page, /租|程|[候侯]|下车|单价|km|Taxi/i) || findWaitingTimeBox(page) !== undefined
+    hasLabel(page, /租|程|[候侯]|下车|单价|^证号|km|Taxi/i) ||
+    hasRideTimes(page) ||
+    findWaitingTimeBox(page) !== undefined
   );
 }
 
@@ -30,7 +38,8 @@ export const TAXI_LAYOUT: Layout = {
   markers: [
     ...LOCAL_INVOICE_MARKERS,
     { test: /出租|租汽?车|TAXI|TaxiNo/, weight: 2 },
-    { test: /车号|车牌/, weight: 1 },
+    { test: /车号|车牌|[A-Z][-.·][A-Z\d]{5}$/, weight: 1 },
+    { test: hasRideTimes, weight: 1 },
     { test: /[证工]号/, weight: 0.5 },
     { test: /上车(?!地|站)|Geton|\d[:·]\d\d-\d\d[:·]\d\d/, weight: 1.5 },
     { test: /下车|Getoff|Priceper/, weight: 1.5 },
@@ -45,14 +54,15 @@ export const TAXI_LAYOUT: Layout = {
   fields: {
     ...LOCAL_IDENTIFIER_FIELDS,
     issueDate: [locateDate],
-    totalAmount: [locateTotal],
-    fareAmount: [locateFare],
-    fuelSurcharge: [locateSurcharge(/燃[油料气]|油附加/)],
+    totalAmount: [(page) => locateCharges(page).total],
+    fareAmount: [(page) => locateCharges(page).fare],
+    fuelSurcharge: [locateFuelSurcharge],
     sellerName: [locateAfterLabel(/单位名称:?/, COMPANY_NAME_FORMAT)],
   },
   auxiliaryAmounts: {
-    bookingFee: [locateFee(/预约|叫车|电[召调]费/)],
-    otherSurcharge: [locateFee(/^(?:另收)?附加费|路桥费|过[路桥]费/)],
+    firstSurcharge: [locateSurcharge(0)],
+    secondSurcharge: [locateSurcharge(1)],
+    thirdSurcharge: [locateSurcharge(2)],
   },
   crossChecks: [...LOCAL_IDENTIFIER_CHECKS, ...TAXI_CROSS_CHECKS],
   requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount', 'fareAmount'],
@@ -64,7 +74,8 @@ export const TAXI_LAYOUT: Layout = {
     totalAmount: DOT_MATRIX_RETRIES,
     fareAmount: DOT_MATRIX_RETRIES,
     fuelSurcharge: DOT_MATRIX_RETRIES.slice(0, 2),
-    bookingFee: DOT_MATRIX_RETRIES.slice(0, 1),
-    otherSurcharge: DOT_MATRIX_RETRIES.slice(0, 1),
+    firstSurcharge: DOT_MATRIX_RETRIES.slice(0, 2),
+    secondSurcharge: DOT_MATRIX_RETRIES.slice(0, 1),
+    thirdSurcharge: DOT_MATRIX_RETRIES.slice(0, 1),
   },
 };

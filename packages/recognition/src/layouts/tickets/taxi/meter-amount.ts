@@ -10,7 +10,8 @@ const CURRENCY_SIGN = String.raw`[¥#羊半]\s?`;
 const POINT = String.raw` ?[.·,。] ?`;
 /** The point is a square of four dots, which OCR takes for all sorts of characters. */
 const MISREAD_POINT = String.raw`[^\d\t](?=${DIGIT}{2})`;
-const YUAN = String.raw`(?:\d${DIGIT}{0,3}|[日O])`;
+/** A space is the joint of two separately detected pieces. */
+const YUAN = String.raw`(?:\d${DIGIT}{0,3}|[1-9]\d? \d\d?|[日O])`;
 const START = String.raw`(?<![\d.·]|\d:)`;
 const END = String.raw`(?!\d|[.:·]\d|\s?[kK公]|元\/)`;
 
@@ -24,6 +25,8 @@ const AMOUNT_PATTERNS = [
 ];
 
 const MISSING_POINT_CONFIDENCE_FACTOR = 0.6;
+const BARE_NUMBER_CONFIDENCE_FACTOR = 0.7;
+const JOINED_CONFIDENCE_FACTOR = 0.3;
 const NONZERO_FEN_CONFIDENCE_FACTOR = 0.3;
 
 interface MeterAmount {
@@ -33,8 +36,9 @@ interface MeterAmount {
 
 function interpretDigits(yuan: string, fraction: string): MeterAmount {
   // "2600元" is 26.00 with an unrecognized point far more often than a 2,600 yuan ride.
-  if (fraction === '' && /^\d{2,}0$/.test(yuan)) {
-    return { fen: Number(yuan), confidenceFactor: MISSING_POINT_CONFIDENCE_FACTOR };
+  if (fraction === '' && /^(?:\d\d0|\d{4,})$/.test(yuan)) {
+    const { fen, confidenceFactor } = interpretDigits(yuan.slice(0, -2), yuan.slice(-2));
+    return { fen, confidenceFactor: confidenceFactor * MISSING_POINT_CONFIDENCE_FACTOR };
   }
   const digits = yuan + fraction.padEnd(2, '0');
   if (digits.endsWith('0')) return { fen: Number(digits), confidenceFactor: 1 };
@@ -46,17 +50,23 @@ function interpretDigits(yuan: string, fraction: string): MeterAmount {
 
 function interpretMatch({ groups }: TextMatch): MeterAmount {
   const [yuan = '', fraction = ''] = groups.filter((group) => group !== undefined);
-  return interpretDigits(repairDotMatrixDigits(yuan), repairDotMatrixDigits(fraction));
+  const amount = interpretDigits(
+    repairDotMatrixDigits(yuan.replace(' ', '')),
+    repairDotMatrixDigits(fraction),
+  );
+  return yuan.includes(' ') ? { ...amount, confidenceFactor: JOINED_CONFIDENCE_FACTOR } : amount;
+}
+
+function getAmountConfidence(match: TextMatch): number {
+  const digits = match.characters.filter(({ text }) => /\d/.test(repairDotMatrixDigits(text)));
+  return getCharacterConfidence(digits) * interpretMatch(match).confidenceFactor;
 }
 
 /** A charge as taximeters print it: "¥23.50", "23.5元", "#23·50" or "23元". */
 export const METER_AMOUNT_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(AMOUNT_PATTERNS.join('|')),
   parse: (match) => interpretMatch(match).fen,
-  getConfidence: (match) => {
-    const digits = match.characters.filter(({ text }) => /\d/.test(repairDotMatrixDigits(text)));
-    return getCharacterConfidence(digits) * interpretMatch(match).confidenceFactor;
-  },
+  getConfidence: getAmountConfidence,
 };
 
 /** The lowest flag-fall in use, in fen. Unit prices and surcharges are nearly always below it. */
@@ -69,4 +79,19 @@ export const FARE_FORMAT: ValueFormat<number> = {
     const { fen } = interpretMatch(match);
     return fen >= MIN_FARE ? fen : null;
   },
+};
+
+/** Also accepts "23.5" and "2350", which outside the fare's cell would be a distance and a time. */
+export const LOOSE_FARE_FORMAT: ValueFormat<number> = {
+  ...FARE_FORMAT,
+  pattern: new RegExp(
+    [
+      ...AMOUNT_PATTERNS,
+      String.raw`${START}(\d{1,3})${POINT}(\d)${END}`,
+      String.raw`${START}([1-9]\d{1,3}0)()${END}`,
+    ].join('|'),
+  ),
+  getConfidence: (match) =>
+    getAmountConfidence(match) *
+    (FARE_FORMAT.pattern.test(match.text) ? 1 : BARE_NUMBER_CONFIDENCE_FACTOR),
 };

@@ -11,10 +11,12 @@ const DECIMAL_WITHOUT_POINT = String.raw` ?([\dO])元`;
 /** A price always has a decimal, so "¥575元" is 57.5 with an unrecognized point. */
 export const TRAIN_PRICE_FORMAT: ValueFormat<number> = {
   pattern: new RegExp(
-    String.raw`${PRICE_START}(\d[\dO]{0,3}?)(?:${DECIMALS}|${DECIMAL_WITHOUT_POINT})`,
+    String.raw`${PRICE_START}(\d(?: ?[\dO]){0,3}?)(?:${DECIMALS}|${DECIMAL_WITHOUT_POINT})`,
     'u',
   ),
-  parse: ({ groups: [yuan, , ...jiao] }) => Number(repairDigits(`${yuan}${jiao.join('')}0`)),
+  // Separately detected pieces may repeat a digit at the joint, so they are recognized again as one.
+  parse: ({ groups: [yuan = '', , ...jiao] }) =>
+    yuan.includes(' ') ? null : Number(repairDigits(`${yuan}${jiao.join('')}0`)),
   getConfidence: (match) =>
     getDigitConfidence(match) * (match.groups[1] ? 1 : MISSING_POINT_CONFIDENCE_FACTOR),
 };

@@ -6,7 +6,12 @@ import {
   TRAIN_PRICE_FORMAT,
 } from './formats';
 import { checkSerialAgainstFooter, SERIAL_FORMAT } from './serial';
-import { findDeparture, findTicketRegion, type TicketRegionName } from './ticket-grid';
+import {
+  findDeparture,
+  findTicketRegion,
+  locateDeparture,
+  type TicketRegionName,
+} from './ticket-grid';
 import {
   applyWeight,
   checkPlausibility,
@@ -62,12 +67,12 @@ export const PAPER_TRAIN_LAYOUT: Layout = {
     { test: /[A-Z]\d{6}(?!\d)/, weight: 1 },
     { test: /¥\d+\.\d元/, weight: 1.5 },
     { test: MASKED_ID_PATTERN, weight: 1 },
-    { test: /电子客票|发票[代号]码|购买方|订单/, weight: -8 },
+    { test: /电子客票|发票[代号]码|购买方|订单|不可?作为.{0,6}报销/, weight: -8 },
     NOT_ELECTRONIC_MARKER,
   ],
   fields: {
     invoiceNumber: [locateInTicketOrAnywhere('serial', SERIAL_FORMAT)],
-    issueDate: [(page) => [findDeparture(page) ?? []].flat()],
+    issueDate: [locateDeparture],
     totalAmount: [locateInTicketOrAnywhere('price', TRAIN_PRICE_FORMAT)],
     origin: [
       locateFirst(

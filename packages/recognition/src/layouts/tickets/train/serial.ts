@@ -11,7 +11,7 @@ import {
   type ValueFormat,
 } from '../../../extraction/toolkit';
 
-/** The roll letter and six digits. Up to three characters may precede them. */
+/** The roll letter and six digits. Up to four characters may precede them. */
 const SUFFIX_LENGTH = 7;
 const LETTER_BY_LOOKALIKE: Record<string, string> = { 1: 'I', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' };
 const REPAIRED_CONFIDENCE_FACTOR = 0.7;
@@ -23,11 +23,11 @@ const MIN_CONTRADICTING_CONFIDENCE = 0.8;
 function parseSerial(text: string): string | null {
   const characters = text.replaceAll(' ', '').toUpperCase();
   if (characters.length < SUFFIX_LENGTH) return null;
-  const prefix = characters.slice(0, -SUFFIX_LENGTH).replace(/.{1,2}$/, repairDigits);
+  const prefix = characters.slice(0, -SUFFIX_LENGTH).replace(/(?!^Z).{1,2}$/, repairDigits);
   const recognizedLetter = characters.charAt(characters.length - SUFFIX_LENGTH);
   const letter = LETTER_BY_LOOKALIKE[recognizedLetter] ?? recognizedLetter;
   const serial = prefix + letter + repairDigits(characters.slice(1 - SUFFIX_LENGTH));
-  return /^(?:\w?\d\d)?[A-Z]\d{6}$/.test(serial) ? serial : null;
+  return /^(?:\d{2,3}|[A-Z]\d{1,3})?[A-Z]\d{6}$/.test(serial) ? serial : null;
 }
 
 /** The red serial number: "A012345", "12A012345" or "Z12A012345". */

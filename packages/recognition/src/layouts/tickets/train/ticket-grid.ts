@@ -3,6 +3,7 @@
 import {
   createRect,
   createSearchLine,
+  createSearchRegion,
   DATE_FORMAT,
   findCandidates,
   findLabels,
@@ -35,7 +36,7 @@ export type TicketRegionName = keyof typeof REGIONS;
 const DATE_TO_TIME_WIDTH_RATIO = 2.2;
 
 function createDateSearch(page: TextPage): Candidate<string> | undefined {
-  const timeBox = findLabels(page, /\d\d:\d\d开/)[0]?.box;
+  const timeBox = findLabels(page, /\d\d:?\d\d开|(?<=日)\d\d:\d\d.?/)[0]?.box;
   if (!timeBox) return undefined;
   const width = DATE_TO_TIME_WIDTH_RATIO * timeBox.width;
   return createSearchLine(page, { ...timeBox, x: timeBox.x - width, width }, DATE_FORMAT);
@@ -46,8 +47,25 @@ export const findDeparture = memoizeByPage((page): Candidate<string> | undefined
   const landmarks = findLabels(page, /\d开|¥\d|\d元|限乘/);
   const getLandmarkDistance = (box: Rect): number =>
     Math.min(page.width, ...landmarks.map((landmark) => getCenterDistance(box, landmark.box)));
-  return selectBest(dates, getLandmarkDistance) ?? createDateSearch(page);
+  const date = selectBest(dates, getLandmarkDistance);
+  // A near miss may be only a part of the date, which would shrink all regions.
+  return date?.value ? date : (createDateSearch(page) ?? date);
 });
+
+/** If the whole departure row is illegible, it is searched for in the rows above the price. */
+export function locateDeparture(page: TextPage): Candidate<string>[] {
+  const departure = findDeparture(page);
+  if (departure) return [departure];
+  return findLabels(page, /¥\d/).map(({ box: { x, y, height } }) => {
+    const region = {
+      x: x - 4 * height,
+      y: y - 3.5 * height,
+      width: 15 * height,
+      height: 4 * height,
+    };
+    return createSearchRegion(page, region, DATE_FORMAT);
+  });
+}
 
 export function findTicketRegion(page: TextPage, name: TicketRegionName): Rect | null {
   const dateBox = findDeparture(page)?.box;
