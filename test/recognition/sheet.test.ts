@@ -73,3 +73,17 @@ test('The preview of a receipt on a sheet shows that receipt alone', async () =>
   const preview = await renderPreviewPage(photo, invoice, 0);
   expect(await recognizeKeyFields(preview)).toEqual([pickKeyFields(secondTrain)]);
 });
+
+test('Two invoices with the same date and total in a phone screenshot stay separate', async () => {
+  const samples = [1, 2].map((seed) =>
+    createSampleInvoice('digital_ordinary', { seed, issueDate: '2025-03-04', totalAmount: 56_500 }),
+  );
+  const placements = samples.map((sample, index) => ({
+    sample,
+    left: 0,
+    top: 500 + index * 800,
+    paperSize: 1170,
+  }));
+  const photo = await renderScene({ width: 1170, height: 2532 }, placements);
+  expect(await recognizeKeyFields(photo)).toEqual(samples.map(pickKeyFields));
+});

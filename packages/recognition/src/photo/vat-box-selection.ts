@@ -7,7 +7,8 @@ import type { Rect } from '@shipiao/documents';
 
 const TAX_ID = /[0-9A-Z]{15}/;
 const ITEM_HEADING = /项目名称|货物或|服务名称/;
-const TRAVELER_HEADING = /出行人/;
+/** Passenger and freight invoices print a table between the subtotals and the total. */
+const TRANSPORT_HEADING = /出行人|运输工具/;
 /** A digital invoice has the seller where a paper invoice has its cipher block. */
 const DIGITAL_TAX_ID_LABEL = /信用|代码/;
 const MIN_CIPHER_ASPECT_RATIO = 8;
@@ -62,13 +63,13 @@ async function selectItemTable(page: OcrPage, form: VatForm): Promise<Rect[]> {
   const keptBoxes = heading
     ? labels.slice(labels.indexOf(heading)).slice(0, KEPT_ITEM_LINE_COUNT)
     : labels;
-  const travelerHeading = await findLine(
+  const transportHeading = await findLine(
     page,
     labels.slice(-KEPT_ITEM_LINE_COUNT),
-    TRAVELER_HEADING,
+    TRANSPORT_HEADING,
   );
   const bottom =
-    getCenterY(travelerHeading ?? form.totalLabel) - SUBTOTAL_DISTANCE * page.lineHeight;
+    getCenterY(transportHeading ?? form.totalLabel) - SUBTOTAL_DISTANCE * page.lineHeight;
   const boxes = await selectBelowTaxId(page, form, form.buyerTaxIdLabel);
   return selectBetween(boxes, 0, bottom).filter((box) => !keptBoxes.includes(box));
 }

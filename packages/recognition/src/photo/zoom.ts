@@ -6,7 +6,7 @@ import type { RasterImage, Rect } from '@shipiao/documents';
 
 // Heights of a typical line's box, in detector pixels.
 /** Below this height the detector starts to miss and to merge lines. */
-const MIN_DETECTED_LINE_HEIGHT = 15;
+const MIN_DETECTED_LINE_HEIGHT = 17;
 const MIN_DETECTED_TITLE_HEIGHT = 30;
 const ZOOMED_LINE_HEIGHT = 26;
 
