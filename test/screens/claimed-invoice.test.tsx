@@ -31,6 +31,16 @@ describe('an invoice in a generated reimbursement', () => {
 
     expect(screen.getByText(/Shanghai trip” goes back to Draft/)).toBeOnTheScreen();
   });
+
+  it('names the reimbursement when it is deleted from a selection', async () => {
+    await renderClaimedInvoice('generated', { url: '/invoices' });
+    await pressControl('Select');
+    await pressControl('Select all');
+
+    await pressControl('Delete');
+
+    expect(screen.getByText(/Shanghai trip” goes back to Draft/)).toBeOnTheScreen();
+  });
 });
 
 describe('an invoice in a submitted reimbursement', () => {
