@@ -66,6 +66,14 @@ describe('fiscal receipts', () => {
     expect(fields.buyerName).toBe(BUYER.buyerName);
   });
 
+  test.each(['520103********0027', '数量/单位'])(
+    '%s beside the label is not the payer',
+    async (text) => {
+      const { fields } = await extractRows([...HEADER, `交款人：${text}`]);
+      expect(fields.buyerName).toBeNull();
+    },
+  );
+
   test('The original that a red receipt names does not compete with its own number', async () => {
     const { confidence } = await extractRows([
       ...HEADER,

@@ -58,6 +58,11 @@ describe('digital invoices', () => {
     expect(invoice.fields).toEqual((await extractPhoto()).fields);
   });
 
+  test('The amounts are found on a total row that slopes', async () => {
+    const invoice = await extractPhoto({ wordsLabel: { row: 17 }, words: { row: 16.2 } });
+    expect(invoice.fields).toMatchObject(AMOUNTS);
+  });
+
   test('A quantity in the freight table is not the subtotal', async () => {
     const invoice = await extractFile({
       subtotalLabel: { row: 12 },

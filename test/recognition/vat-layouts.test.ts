@@ -260,3 +260,8 @@ test('The reversed invoice is found in a remark that wraps beside the seller blo
     invoiceNumber: '03141592',
   });
 });
+
+test('A photo of a toll summary is no invoice', async () => {
+  const page = createFormPage(PAPER_FORM, { title: '电子普通发票汇总单' });
+  expect(await extractInvoice(page)).toBeNull();
+});

@@ -40,7 +40,7 @@ const FOLLOWING_LABEL = '统一社会|填开日期|开票日期|复核人|收款
 
 /** Locates the name after `label`, whose colon OCR may have missed. */
 export function locateName(label: RegExp, maxRowOffset?: number): Locator<string> {
-  const start = String.raw`(?<=^|[\t:;] ?|${label.source})(?!${label.source}|${FOLLOWING_LABEL})`;
+  const start = String.raw`(?<=^|[\t:;] ?|${label.source})(?!${label.source}|${FOLLOWING_LABEL}|\d{6}\d*\*)`;
   const pattern = new RegExp(
     String.raw`${start}[\p{L}\d][^\t:;]*?[\p{L}\d).](?=$|\t|${FOLLOWING_LABEL})`,
     'u',

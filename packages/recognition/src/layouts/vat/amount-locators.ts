@@ -51,8 +51,11 @@ function getExpectedTotalY(page: TextPage): number | null {
   if (!row) return null;
   const { words, wordsLabel, figuresLabel, anchor } = row;
   if (!words) return getCenterY(figuresLabel ?? anchor);
-  const rise = wordsLabel && figuresLabel ? getCenterY(figuresLabel) - getCenterY(wordsLabel) : 0;
-  return getCenterY(words.box) + rise;
+  if (!wordsLabel || !figuresLabel || figuresLabel.x < getRight(wordsLabel))
+    return getCenterY(words.box);
+  const getRunToFigures = (box: Rect): number => getCenterX(figuresLabel) - getCenterX(box);
+  const slope = (getCenterY(figuresLabel) - getCenterY(wordsLabel)) / getRunToFigures(wordsLabel);
+  return getCenterY(words.box) + slope * getRunToFigures(words.box);
 }
 
 const findTotal = memoizeByPage((page): Candidate<number> | undefined => {

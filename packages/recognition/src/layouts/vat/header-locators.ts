@@ -46,6 +46,13 @@ export const REPEATED_DIGIT_RETRY_OPTIONS: readonly RegionOptions[] = [
   { channel: 'red', strokeFilter: 'dotMatrix' },
 ];
 
+/** The check code is small print that loses digits, and the red seal may cover its end. */
+export const CHECK_CODE_RETRY_OPTIONS: readonly RegionOptions[] = [
+  { normalizeContrast: true, widthScale: 1.3 },
+  { channel: 'red', normalizeContrast: true },
+  { normalizeContrast: true, widthScale: 1.8 },
+];
+
 /** Only 12-digit codes start with 0, so ten such digits are a code that lost two. */
 export const CODE_FORMAT: ValueFormat<string> = {
   pattern: createDigitsFormat(10, 12).pattern,

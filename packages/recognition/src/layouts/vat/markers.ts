@@ -80,7 +80,9 @@ export const TABLE_MARKERS: Marker[] = [
   { test: ISSUE_DATE_LABEL, weight: 0.5 },
   { test: isOtherDocument, weight: VETO_WEIGHT },
   {
-    test: createTitleTest(/电子客票|行程单|销售统一|通用.?(?:机打|电子|定额|手工)|票据|申请[表单]/),
+    test: createTitleTest(
+      /电子客票|(?:行程|汇总)单|销售统一|通用.?(?:机打|电子|定额|手工)|票据|申请[表单]/,
+    ),
     weight: VETO_WEIGHT,
   },
   { test: /发动机号码|转入地车辆管理所/, weight: -6 },

@@ -33,7 +33,7 @@ const MAX_WRAPPED_LINE_OFFSET = 1.6;
 const UNCERTAIN_NAME_WEIGHT = 0.8;
 
 const NAME_START = String.raw`(?<=^|[\t:;] ?|名称|(?:^|(?<!:)\t)称|识别号)`;
-const FORM_TEXT = String.raw`[^\t:]{0,5}名称|(?<!:\s?)称|[^\t:]*(?:纳税人|识别号|验码|机器编|信用代码|[拾佰仟]圆|[圆角]整)|地.?址`;
+const FORM_TEXT = String.raw`[^\t:]{0,5}名称|(?<!:\s?)称|[^\t:]*(?:纳税人|识别号|验码|机器编|信用代码|[拾佰仟]圆|[圆角]整|\d{7})|地.?址`;
 // A long name reaches the vertical caption of the next block: 销售方信息, 密码区 or 备注.
 const NAME_END = String.raw`(?=$|\t|(?<=[司店站部厂所院心)])[销售密码备注](?!\p{Script=Han})|[销售]?名称:)`;
 

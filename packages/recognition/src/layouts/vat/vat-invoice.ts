@@ -3,6 +3,7 @@ import { KEY_FIELD_NAMES } from '@shipiao/domain';
 import { AMOUNT_LOCATORS } from './amount-locators';
 import { AMOUNT_CHECKS, CODE_CHECKS } from './cross-checks';
 import {
+  CHECK_CODE_RETRY_OPTIONS,
   locateCheckCode,
   locateInvoiceCode,
   locateInvoiceNumber,
@@ -48,7 +49,10 @@ const VAT_FORM = {
   },
   crossChecks: [...AMOUNT_CHECKS, ...CODE_CHECKS],
   requiredFields: [...KEY_FIELD_NAMES, 'amountExclTax', 'buyerName', 'sellerName', 'sellerTaxId'],
-  retryOptions: { issueDate: REPEATED_DIGIT_RETRY_OPTIONS },
+  retryOptions: {
+    issueDate: REPEATED_DIGIT_RETRY_OPTIONS,
+    checkCodeLast6: CHECK_CODE_RETRY_OPTIONS,
+  },
 } satisfies Partial<Layout>;
 
 export const VAT_SPECIAL_LAYOUT: Layout = {
