@@ -23,6 +23,11 @@ test('A code above a number is an invoice even if no word is legible', async () 
   expect(fields).toMatchObject(IDENTIFIERS);
 });
 
+test('An undetected denomination is found anywhere under the code', async () => {
+  const { fields } = await extractWithHiddenLines(/伍/, '通用定额发票', ['伍元'.padStart(40)]);
+  expect(fields.totalAmount).toBe(500);
+});
+
 test('A fixed-amount invoice may print its denomination in figures', async () => {
   expect((await extractLocalInvoice('停车定额发票', ['金额: 5元'])).fields.totalAmount).toBe(500);
 });
@@ -80,8 +85,13 @@ test('A general invoice that borrows the labels of a VAT invoice is not one', as
 });
 
 test('A bare total, which may be on paper behind the invoice, has low confidence', async () => {
-  const { confidence } = await extractLocalInvoice('通用机打发票', ['', '总计    72.40    0.00']);
+  const { confidence } = await extractLocalInvoice('通用机打发票', ['', '合计    72.40    0.00']);
   expect(confidence.totalAmount).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test('An unlabeled price is preferred to a bare 总计 on paper behind the ticket', async () => {
+  const { fields } = await extractLocalInvoice('通用机打发票', ['88.00', '', '总计    72.40']);
+  expect(fields.totalAmount).toBe(8800);
 });
 
 test('A toll receipt may print its amount as a bare integer', async () => {

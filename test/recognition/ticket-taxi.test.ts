@@ -87,7 +87,7 @@ describe('code and number', () => {
 
   test('A phone number does not replace an illegible invoice number', async () => {
     const header = ['发票代码 135012470321', '电话 87654321'];
-    expect((await extractFields({ header })).invoiceNumber).toBeNull();
+    expect((await extractWithHiddenLines(/发票号码/, { header })).fields.invoiceNumber).toBeNull();
   });
 });
 

@@ -116,3 +116,7 @@ test('A passenger with a passport has a name in Latin letters', async () => {
 test('A ticket for a refund fee is marked as one', async () => {
   expect((await extractTicket({ notice: '退票费' })).fields.isRefundFee).toBe(true);
 });
+
+test('A refund fee without a currency sign is the total', async () => {
+  expect((await extractTicket({ price: '退票费11.5元' })).fields.totalAmount).toBe(1150);
+});

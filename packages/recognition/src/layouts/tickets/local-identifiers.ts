@@ -1,5 +1,6 @@
 // The code and number of a locally printed invoice: taxi, bus, toll, fixed-amount and the like.
 import { CODE_FORMAT, NUMBER_FORMAT, trimLeadingDigits } from './identifier-formats';
+import { createAdjacentSearches, createLabelSearches } from './identifier-searches';
 import { getCenterDistance, getRowOffset, isWithinRows, overlapsHorizontally } from './positions';
 import {
   checkPlausibility,
@@ -74,36 +75,6 @@ function selectWithReprints(
   return [best, ...candidates.filter(({ value, box }) => value === best.value && box !== best.box)];
 }
 
-/** Covers the two rows above (-1) or under (1) the other identifier, which is in `box`. */
-function createAdjacentSearchRegion(
-  page: TextPage,
-  { x, y, height }: Rect,
-  direction: -1 | 1,
-  format: ValueFormat<string>,
-): Candidate<string> {
-  const region = {
-    x: x - 4 * height,
-    y: y + (1.5 * direction - 1) * height,
-    width: 15 * height,
-    height: 3 * height,
-  };
-  return createSearchRegion(page, region, format);
-}
-
-function createLabelSearchRegions(
-  page: TextPage,
-  label: RegExp,
-  format: ValueFormat<string>,
-): Candidate<string>[] {
-  return findLabels(page, label).map(({ box: { x, y, height } }) =>
-    createSearchRegion(
-      page,
-      { x, y: y - height / 2, width: 13 * height, height: 3 * height },
-      format,
-    ),
-  );
-}
-
 const locateCode = memoizeByPage((page): Candidate<string>[] => {
   const numbers = findCandidates(page, NUMBER_FORMAT);
   const codes = findCandidates(page, CODE_FORMAT);
@@ -118,8 +89,8 @@ const locateCode = memoizeByPage((page): Candidate<string>[] => {
   const numberBox = numbers.find(({ value }) => value !== null)?.box;
   return [
     ...selectWithReprints(best, codes),
-    ...createLabelSearchRegions(page, CODE_LABEL, CODE_FORMAT),
-    ...(numberBox ? [createAdjacentSearchRegion(page, numberBox, -1, CODE_FORMAT)] : []),
+    ...createLabelSearches(page, CODE_LABEL, CODE_FORMAT),
+    ...(numberBox ? createAdjacentSearches(page, numberBox, -1, CODE_FORMAT) : []),
   ];
 });
 
@@ -135,7 +106,7 @@ export function locateInBody<Value>(format: ValueFormat<Value>): Locator<Value> 
     if (!codeBox) return [];
     const { x, y, height } = codeBox;
     const region = { x: x - 25 * height, y: y + height, width: 50 * height, height: 18 * height };
-    return [{ ...createSearchRegion(page, region, format), weight: WEIGHTS.guessed }];
+    return [createSearchRegion(page, region, format)];
   };
 }
 
@@ -164,8 +135,8 @@ const locateNumber = memoizeByPage((page): Candidate<string>[] => {
   return [
     ...selectWithReprints(best, numbers),
     ...(codeBox
-      ? [createAdjacentSearchRegion(page, codeBox, 1, NUMBER_FORMAT)]
-      : createLabelSearchRegions(page, NUMBER_LABEL, NUMBER_FORMAT)),
+      ? createAdjacentSearches(page, codeBox, 1, NUMBER_FORMAT)
+      : createLabelSearches(page, NUMBER_LABEL, NUMBER_FORMAT)),
   ];
 });
 

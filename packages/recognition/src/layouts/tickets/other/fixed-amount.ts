@@ -1,20 +1,18 @@
 import { locateOrGuess } from './locators';
 import {
-  createSearchRegion,
-  findCandidates,
   getCharacterConfidence,
+  locateAnywhere,
+  locateFirst,
   parseAmountInWords,
-  type Candidate,
   type Layout,
-  type TextPage,
   type ValueFormat,
 } from '../../../extraction/toolkit';
 import { MARKED_PRICE_FORMAT } from '../formats';
 import {
-  findCodeBox,
   LOCAL_IDENTIFIER_CHECKS,
   LOCAL_IDENTIFIER_FIELDS,
   LOCAL_IDENTIFIER_RETRIES,
+  locateInBody,
 } from '../local-identifiers';
 import { LOCAL_INVOICE_MARKERS } from '../markers';
 
@@ -35,16 +33,11 @@ const DENOMINATION_FORMAT: ValueFormat<number> = {
     ) * (/\w|[拾佰]$/.test(text) ? STAMPED_CONFIDENCE_FACTOR : 1),
 };
 
-function locateDenomination(page: TextPage): Candidate<number>[] {
-  const candidates = findCandidates(page, DENOMINATION_FORMAT);
-  const codeBox = findCodeBox(page);
-  if (candidates.length > 0 || !codeBox) return candidates;
-
-  // The denomination is centered under the code and number, often beneath the stamp.
-  const { x, y, width, height } = codeBox;
-  const region = { x: x - 1.2 * width, y: y + 2 * height, width: 2.4 * width, height: 6 * height };
-  return [createSearchRegion(page, region, DENOMINATION_FORMAT)];
-}
+/** The denomination is often beneath the stamp. */
+const locateDenomination = locateFirst(
+  locateAnywhere(DENOMINATION_FORMAT),
+  locateInBody(DENOMINATION_FORMAT),
+);
 
 export const FIXED_AMOUNT_LAYOUT: Layout = {
   name: 'fixed-amount',

@@ -29,8 +29,8 @@ const CHARGE_LABEL = /(?:金额|[实应][收付]|票价|收费|通行费|停车�
 
 const locateTotalInFigures = locateFirst(
   locateAfterLabel(TOTAL_LABEL, MARKED_PRICE_FORMAT, WIDE_ROW),
-  // A table on paper behind the invoice may have a total too, but rarely a currency sign.
-  requireConfirmation(locateAfterLabel(TOTAL_LABEL, PRICE_FORMAT, WIDE_ROW)),
+  // A table on paper behind the invoice may have a total (often 总计), but rarely a currency sign.
+  requireConfirmation(locateAfterLabel(/小写|合计|总金?额/, PRICE_FORMAT, WIDE_ROW)),
   locateAfterLabel(CHARGE_LABEL, PRICE_FORMAT, SAME_CELL),
   applyWeight(0.95, locateAfterLabel(CHARGE_LABEL, BARE_INTEGER_FORMAT, SAME_CELL)),
   locateUnlabeled(MARKED_PRICE_FORMAT),

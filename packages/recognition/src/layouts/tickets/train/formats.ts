@@ -4,7 +4,7 @@ import { createHanNameFormat } from '../formats';
 const MISSING_POINT_CONFIDENCE_FACTOR = 0.55;
 
 /** Without a currency sign, a price must not follow a label such as 手续费. */
-const PRICE_START = String.raw`(?:[¥价]\s?|(?<![\d.:\p{Script=Han}])(?=[\d. ]+元))`;
+const PRICE_START = String.raw`(?:(?:[¥价]|(?:退票|改签)费:?)\s?|(?<![\d.:\p{Script=Han}])(?=[\d. ]+元))`;
 const DECIMALS = String.raw` ?([.,·]) ?([\dO])[0O]?元?`;
 const DECIMAL_WITHOUT_POINT = String.raw` ?([\dO])元`;
 
