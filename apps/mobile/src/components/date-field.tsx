@@ -73,7 +73,7 @@ export function DateField({
         <Text color={value ? 'textPrimary' : 'textTertiary'} style={styles.value}>
           {value || t('chooseDate')}
         </Text>
-        <Icon name="calendar-outline" />
+        {!disabled && <Icon name="calendar-outline" />}
       </Touchable>
       <Sheet
         isVisible={isSheetVisible}
@@ -87,6 +87,7 @@ export function DateField({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
+  // A read-only date must stay legible, so it does not take the disabled opacity.
+  button: { opacity: 1, flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
   value: { flex: 1 },
 });

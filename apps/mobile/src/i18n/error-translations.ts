@@ -2,14 +2,12 @@ import { defineTranslations } from './define-translations';
 
 import type { ErrorCode } from '@shipiao/domain';
 
-type ClientErrorCode =
-  'network_error' | 'download_failed' | 'storage_full' | 'link_unavailable' | 'unknown';
+type ClientErrorCode = 'network_error' | 'download_failed' | 'link_unavailable' | 'unknown';
 
 export const errorTranslations = defineTranslations('errors', {
   en: {
     network_error: 'Can’t reach the server. Check your connection and try again.',
     download_failed: 'The file couldn’t be downloaded. Try again.',
-    storage_full: 'This device is out of storage. Free some space and try again.',
     link_unavailable: 'The link didn’t lead to a file. Download the invoice and import it.',
     unknown: 'Something went wrong. Try again.',
     unauthorized: 'You have been signed out. Sign in again.',
@@ -54,7 +52,6 @@ export const errorTranslations = defineTranslations('errors', {
   zh: {
     network_error: '无法连接服务器，请检查网络后重试。',
     download_failed: '文件下载失败，请重试。',
-    storage_full: '设备存储空间不足，请清理后重试。',
     link_unavailable: '链接未指向文件，请下载发票后导入。',
     unknown: '出了点问题，请重试。',
     unauthorized: '登录已失效，请重新登录。',

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { useTranslations } from '@/i18n';
@@ -9,14 +8,20 @@ import { useLayout } from '@/theme';
 import { folderTranslations } from '../translations';
 
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 interface FilingButtonsProps {
   folderId: string;
   primaryAction: 'add' | 'scan';
+  buttonStyle?: StyleProp<ViewStyle>;
 }
 
 /** The two ways to fill a folder. Scanning works offline, because photos queue for upload. */
-export function FilingButtons({ folderId, primaryAction }: FilingButtonsProps): ReactNode {
+export function FilingButtons({
+  folderId,
+  primaryAction,
+  buttonStyle,
+}: FilingButtonsProps): ReactNode {
   const t = useTranslations(folderTranslations);
   const isOnline = useIsOnline();
   const { isNarrow, isLargeText } = useLayout();
@@ -29,16 +34,14 @@ export function FilingButtons({ folderId, primaryAction }: FilingButtonsProps): 
         label={t('detail.addInvoices')}
         disabled={!isOnline}
         onPress={() => router.navigate({ pathname: '/add-to-folder', params })}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         variant={primaryAction === 'scan' ? 'filled' : 'outlined'}
         label={t(isNarrow || isLargeText ? 'detail.scanShort' : 'detail.scan')}
         onPress={() => router.navigate({ pathname: '/capture', params })}
-        style={styles.button}
+        style={buttonStyle}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

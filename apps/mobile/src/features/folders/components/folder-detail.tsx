@@ -123,7 +123,11 @@ export function FolderDetail({ folder, contents, loadState }: FolderDetailProps)
       </DataBoundary>
       {folder && hasData && !selection.isActive && (
         <Footer note={isOnline ? undefined : t('detail.addNeedsConnection')}>
-          <FilingButtons folderId={folder.id} primaryAction="scan" />
+          <FilingButtons
+            folderId={folder.id}
+            primaryAction="scan"
+            buttonStyle={styles.footerButton}
+          />
         </Footer>
       )}
       <SelectionActionBar
@@ -145,4 +149,5 @@ export function FolderDetail({ folder, contents, loadState }: FolderDetailProps)
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   search: { flex: 1 },
+  footerButton: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/sheet';
 import { showErrorToast } from '@/components/toast';
 import { useOutputActions } from '@/features/invoices/hooks/use-output-actions';
 import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { FolderNameForm } from './folder-name-form';
 import { useFolderRepository } from '../hooks/use-folder-repository';
@@ -34,7 +34,7 @@ export function FolderMenu({
 }: FolderMenuProps): ReactNode {
   const t = useTranslations(folderTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const repository = useFolderRepository();
   const outputActions = useOutputActions(invoices, folder?.name);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -54,7 +54,7 @@ export function FolderMenu({
   }
 
   function requireConnection(item: MenuItem): MenuItem {
-    return isOnline ? item : { ...item, disabled: true, description: tCommon('needsConnection') };
+    return offlineReason ? { ...item, disabled: true, description: offlineReason } : item;
   }
 
   const outputItems = [outputActions.claim, outputActions.print, outputActions.export].map(

@@ -10,7 +10,7 @@ import { useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { TextField } from '@/components/text-field';
 import { commonTranslations, translateError, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 import { useFolderRepository } from '../hooks/use-folder-repository';
 import { folderTranslations } from '../translations';
@@ -27,7 +27,7 @@ interface FolderNameFormProps {
 export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormProps): ReactNode {
   const t = useTranslations(folderTranslations);
   const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const repository = useFolderRepository();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(folderEndpoints.create.schema.body),
@@ -47,7 +47,7 @@ export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormP
   }
 
   function submitForm(): void {
-    if (isOnline && !isSubmitting) void handleSubmit(saveName)();
+    if (!offlineReason && !isSubmitting) void handleSubmit(saveName)();
   }
 
   const nameLength = getFolderNameLength(value);
@@ -70,7 +70,7 @@ export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormP
         onChangeText={onChange}
         counter={`${nameLength} / ${MAX_FOLDER_NAME_LENGTH}`}
         error={getErrorText()}
-        hint={isOnline ? undefined : tCommon('needsConnection')}
+        hint={offlineReason}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={submitForm}
@@ -78,7 +78,7 @@ export function FolderNameForm({ folder, initialName, onSaved }: FolderNameFormP
       <Button
         size="large"
         label={tCommon('save')}
-        disabled={!isOnline}
+        disabled={offlineReason !== undefined}
         isBusy={isSubmitting}
         onPress={submitForm}
       />

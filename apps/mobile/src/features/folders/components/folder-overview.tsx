@@ -38,6 +38,9 @@ export function FolderOverview({ contents, filterState }: FolderOverviewProps): 
   const exclusionNote = useExclusionNote(totals);
 
   const shares = getTypeShares(invoices);
+  // While a filter is set, the other legend rows collapse to bring the results into view.
+  const isFiltered = filter.types.length > 0 || filterState.attentionReason !== null;
+  const legendShares = shares.filter(({ type }) => !isFiltered || filter.types.includes(type));
   const unclaimedAmount = formatMoney(getUnclaimedAmount(invoices));
   const span = getDateSpan(invoices.map((invoice) => invoice.issueDate));
   const countLabel = tCommon('invoiceCount', { count: invoices.length });
@@ -64,7 +67,7 @@ export function FolderOverview({ contents, filterState }: FolderOverviewProps): 
       <AttentionChips filterState={filterState} />
       <TypeBar shares={shares} height={12} />
       <View style={styles.legend}>
-        {shares.map((share) => (
+        {legendShares.map((share) => (
           <TypeLegendRow
             key={share.type}
             share={share}

@@ -4,8 +4,8 @@ import { FlatList } from 'react-native-gesture-handler';
 
 import { ErrorBanner } from '@/components/error-banner';
 import { SheetRow } from '@/components/sheet-row';
-import { commonTranslations, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useTranslations } from '@/i18n';
+import { useOfflineReason } from '@/services/use-offline-reason';
 import { SPACING } from '@/theme';
 
 import { useFolderOrderStore } from '../folder-order-store';
@@ -41,8 +41,7 @@ export function FolderPickerList({
   onCreate,
 }: FolderPickerListProps): ReactNode {
   const t = useTranslations(folderTranslations);
-  const tCommon = useTranslations(commonTranslations);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const order = useFolderOrderStore((state) => state.order);
   const { unfiled, summaries, isLoaded, loadState } = useFolderSummaries();
   // A move clears the selection, which must not reorder the rows while the sheet closes.
@@ -89,8 +88,8 @@ export function FolderPickerList({
           <SheetRow
             icon="add-circle-outline"
             label={t('newFolder')}
-            description={isOnline ? query.trim() : tCommon('needsConnection')}
-            disabled={!isOnline}
+            description={offlineReason ?? query.trim()}
+            disabled={offlineReason !== undefined}
             onPress={onCreate}
           />
           {query === '' && (

@@ -1,15 +1,14 @@
 import { MAX_BULK_INVOICE_COUNT } from '@shipiao/domain';
 
-import { commonTranslations, useErrorMessages, useTranslations } from '@/i18n';
-import { useIsOnline } from '@/services/connectivity';
+import { useErrorMessages } from '@/i18n';
+import { useOfflineReason } from '@/services/use-offline-reason';
 
 /** Returns why the server cannot act on `invoiceCount` invoices now, or undefined if it can. */
 export function useBulkActionBlocker(invoiceCount: number): string | undefined {
-  const t = useTranslations(commonTranslations);
   const { getErrorCodeMessage } = useErrorMessages();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
-  if (!isOnline) return t('needsConnection');
+  if (offlineReason) return offlineReason;
   if (invoiceCount > MAX_BULK_INVOICE_COUNT) return getErrorCodeMessage('too_many_invoices');
   return undefined;
 }

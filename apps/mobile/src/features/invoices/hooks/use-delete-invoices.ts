@@ -2,6 +2,7 @@ import { invoiceEndpoints, type Invoice } from '@shipiao/domain';
 
 import { requestConfirmation } from '@/components/confirm-dialog';
 import { showToast } from '@/components/toast';
+import { useDeletionWarning } from '@/features/reimbursements/hooks/use-deletion-warning';
 import { useInvoiceStore } from '@/features/sync/hooks/use-invoices';
 import { commonTranslations, translateError, useTranslations } from '@/i18n';
 import { useApi } from '@/providers/session-context';
@@ -15,12 +16,13 @@ export function useDeleteInvoices(): (invoices: readonly Invoice[]) => Promise<b
   const tCommon = useTranslations(commonTranslations);
   const api = useApi();
   const invoiceStore = useInvoiceStore();
+  const appendDeletionWarning = useDeletionWarning();
 
   return async (invoices) => {
     const count = invoices.length;
     const isConfirmed = await requestConfirmation({
       title: t('deletion.title', { count }),
-      message: t('deletion.message', { count }),
+      message: appendDeletionWarning(t('deletion.message', { count }), invoices),
       confirmLabel: tCommon('delete'),
       isDestructive: true,
     });
