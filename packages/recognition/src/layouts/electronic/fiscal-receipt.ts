@@ -37,13 +37,6 @@ function locateValue<Value>(
   return locateAfterLabel(label, format, { maxRowOffset: MAX_ROW_OFFSET, maxGap });
 }
 
-/** The headings of the item table are one row under the payer's label. */
-const locatePayerName: Locator<string> = (page) =>
-  locateName(
-    /(?:[交缴]款|捐赠)人(?!统)/,
-    MAX_ROW_OFFSET,
-  )(page).filter(({ text }) => !/^(?:项目|数量)/.test(text));
-
 /** A payment form (缴款书) labels both parties 全称, and the payer is on the left. */
 const locatePayerFullName: Locator<string> = (page) =>
   locateName(/全称/)(page)
@@ -81,7 +74,9 @@ export const FISCAL_RECEIPT_LAYOUT: Layout = {
         applyWeight(0.6, locateAnywhere(NAME_BEFORE_REVIEWER_FORMAT)),
       ),
     ],
-    buyerName: [locateFirst(locatePayerName, locatePayerFullName)],
+    buyerName: [
+      locateFirst(locateName(/(?:[交缴]款|捐赠)人(?!统)/, MAX_ROW_OFFSET), locatePayerFullName),
+    ],
     buyerTaxId: [locateValue(/信用代码/, TAX_ID_FORMAT)],
   },
   requiredFields: ['invoiceCode', 'invoiceNumber', 'issueDate', 'totalAmount', 'buyerName'],

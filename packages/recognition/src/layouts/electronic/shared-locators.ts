@@ -38,9 +38,12 @@ export function requireTaxLabel(locate: Locator<number>): Locator<number> {
 /** A long name may run into one of these labels. */
 const FOLLOWING_LABEL = '统一社会|填开日期|开票日期|复核人|收款人';
 
+/** A masked ID number or a table heading, one row from the label. */
+const NEIGHBORING_TEXT = String.raw`\d{6,}\*|项目(?:名称|编码)|数量`;
+
 /** Locates the name after `label`, whose colon OCR may have missed. */
 export function locateName(label: RegExp, maxRowOffset?: number): Locator<string> {
-  const start = String.raw`(?<=^|[\t:;] ?|${label.source})(?!${label.source}|${FOLLOWING_LABEL}|\d{6}\d*\*)`;
+  const start = String.raw`(?<=^|[\t:;] ?|${label.source})(?!${label.source}|${FOLLOWING_LABEL}|${NEIGHBORING_TEXT})`;
   const pattern = new RegExp(
     String.raw`${start}[\p{L}\d][^\t:;]*?[\p{L}\d).](?=$|\t|${FOLLOWING_LABEL})`,
     'u',
