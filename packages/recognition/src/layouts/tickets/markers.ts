@@ -22,6 +22,6 @@ export const LOCAL_INVOICE_MARKERS: Marker[] = [
   // Till slips and parking stubs use the same words, but have no code or number.
   { test: (page) => !hasLocalCode(page) && !hasLabel(page, INVOICE_WORDING), weight: -3 },
   // These quote the code and number of the invoice that they accompany.
-  { test: /行程单|汇总单|结账单|(?:通行|乘车)记录/, weight: -6 },
+  { test: /行程(?:单|信息)|汇总单|结账单|(?:通行|乘车)记录/, weight: -8 },
   NOT_ELECTRONIC_MARKER,
 ];

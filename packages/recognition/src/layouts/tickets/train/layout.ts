@@ -67,7 +67,8 @@ export const PAPER_TRAIN_LAYOUT: Layout = {
     { test: /[A-Z]\d{6}(?!\d)/, weight: 1 },
     { test: /¥\d+\.\d元/, weight: 1.5 },
     { test: MASKED_ID_PATTERN, weight: 1 },
-    { test: /电子客票|发票[代号]码|购买方|订单|不可?作为.{0,6}报销/, weight: -8 },
+    { test: /电子客票|发票[代号]码|购买方|订单/, weight: -8 },
+    { test: /不可?作为.{0,6}报销/, weight: -8 },
     NOT_ELECTRONIC_MARKER,
   ],
   fields: {
