@@ -13,7 +13,7 @@ module.exports = {
       ignoreDependencies: ['expo-application', 'expo-device'],
     },
     'apps/server': { entry: [TEST_FILES, 'src/*-worker.js'] },
-    'packages/*': { entry: [TEST_FILES], includeEntryExports: true },
+    'packages/*': { entry: [TEST_FILES, 'src/**/*-thread.js'], includeEntryExports: true },
     bench: { entry: [TEST_FILES] },
     dev: { ignoreDependencies: APP_PACKAGES },
     test: { entry: [TEST_FILES], ignoreDependencies: [...APP_PACKAGES, '@bugsnag/delivery-expo'] },

@@ -39,6 +39,7 @@ await build({
     main: './src/main.ts',
     'import-sellers': './src/verification/import-sellers-command.ts',
     'document-worker': './src/workers/document-tasks.ts',
+    'inference-thread': '../../packages/recognition/src/ocr/inference-thread.js',
     'recognition-worker': './src/workers/recognition-tasks.ts',
   },
 });

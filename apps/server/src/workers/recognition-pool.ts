@@ -28,8 +28,8 @@ function createPool(settings: Settings, workerCount: number, threadCount: number
 
 /**
  * Sends a lone file to a multi-threaded worker for latency, and concurrent files to single-threaded
- * workers for throughput. onnxruntime fixes the thread count when a model loads, and its threads
- * spin, so several multi-threaded workers would slow each other down.
+ * workers for throughput. A worker's thread count is fixed when its models load, and each thread
+ * holds a copy of the recognizer.
  */
 export class RecognitionPool {
   readonly #latencyPool: Pool;

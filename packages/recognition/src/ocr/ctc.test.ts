@@ -1,16 +1,21 @@
 import { expect, test } from 'vitest';
 
-import { createVocabulary, decodeGreedy, decodeWithAlphabet } from './ctc';
+import { createVocabulary, decodeGreedy, decodeWithAlphabet, TOP_CLASS_COUNT } from './ctc';
 
 const vocabulary = createVocabulary(['0', '8']);
 
+function createStep(probabilities, classes) {
+  return [probabilities, classes].flatMap((values) =>
+    Array.from({ length: TOP_CLASS_COUNT }, (_, index) => values[index] ?? 0),
+  );
+}
+
 /** Each character of `path` is the most probable class of one step; "-" is the blank. */
 function decodePath(path: string, stepProbabilities: number[] = []) {
-  const steps = [...path].flatMap((symbol, index) => {
-    const probability = stepProbabilities[index] ?? 1;
-    return [...'-08 '].map((each) => (each === symbol ? probability : (1 - probability) / 3));
-  });
-  return decodeGreedy({ probabilities: Float32Array.from(steps), vocabulary });
+  const steps = [...path].flatMap((symbol, index) =>
+    createStep([stepProbabilities[index] ?? 1], ['-08'.indexOf(symbol)]),
+  );
+  return decodeGreedy({ steps: Float32Array.from(steps), vocabulary });
 }
 
 test('repeated steps are one symbol unless a blank separates them', () => {
@@ -26,8 +31,13 @@ test('a symbol has the highest probability of its steps', () => {
 });
 
 test('an alphabet replaces a symbol with its most probable member, at that probability', () => {
-  const probabilities = Float32Array.from([0.125, 0.25, 0.625, 0, 1, 0, 0, 0]);
-  expect(decodeWithAlphabet({ probabilities, vocabulary }, '0')).toMatchObject([
+  const steps = Float32Array.from(createStep([0.625, 0.25], [2, 1]));
+  expect(decodeWithAlphabet({ steps, vocabulary }, '0')).toMatchObject([
     { text: '0', confidence: 0.25 },
   ]);
+});
+
+test('a symbol that resembles no member of the alphabet is kept with confidence 0', () => {
+  const steps = Float32Array.from(createStep([1], [2]));
+  expect(decodeWithAlphabet({ steps, vocabulary }, '0')).toMatchObject([{ confidence: 0 }]);
 });

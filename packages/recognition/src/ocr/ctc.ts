@@ -1,6 +1,16 @@
-/** The recognizer's output for one line: a distribution over `vocabulary` for each time step. */
-interface CtcOutput {
+/** How many classes the recognizer returns per time step. The others count as impossible. */
+export const TOP_CLASS_COUNT = 16;
+
+/** The most probable classes, in descending order. */
+interface TimeStep {
   probabilities: Float32Array;
+  classes: Float32Array;
+}
+
+/** The recognizer's output for one line. */
+interface CtcOutput {
+  /** The probabilities and then the classes of each time step. */
+  steps: Float32Array;
   vocabulary: Vocabulary;
 }
 
@@ -37,11 +47,15 @@ export function createVocabulary(dictionaryEntries: readonly string[]): Vocabula
   return { symbols, classesBySymbol };
 }
 
-function splitSteps({ probabilities, vocabulary }: CtcOutput): Float32Array[] {
-  const classCount = vocabulary.symbols.length;
-  return Array.from({ length: probabilities.length / classCount }, (_, stepIndex) =>
-    probabilities.subarray(stepIndex * classCount, (stepIndex + 1) * classCount),
-  );
+function splitSteps({ steps }: CtcOutput): TimeStep[] {
+  const stepLength = 2 * TOP_CLASS_COUNT;
+  return Array.from({ length: steps.length / stepLength }, (_, stepIndex) => {
+    const step = steps.subarray(stepIndex * stepLength, (stepIndex + 1) * stepLength);
+    return {
+      probabilities: step.subarray(0, TOP_CLASS_COUNT),
+      classes: step.subarray(TOP_CLASS_COUNT),
+    };
+  });
 }
 
 function getClasses(vocabulary: Vocabulary, symbol: string): number[] {
@@ -52,22 +66,15 @@ function getSeparatorClasses(vocabulary: Vocabulary): number[] {
   return [...getClasses(vocabulary, BLANK), ...getClasses(vocabulary, SPACE)];
 }
 
-function sumProbabilities(step: Float32Array, classes: readonly number[]): number {
-  return classes.reduce((sum, classIndex) => sum + (step[classIndex] ?? 0), 0);
+function sumProbabilities(step: TimeStep, classes: readonly number[]): number {
+  return classes.reduce(
+    (sum, classIndex) => sum + (step.probabilities[step.classes.indexOf(classIndex)] ?? 0),
+    0,
+  );
 }
 
-function findBestClass(step: Float32Array): number {
-  let bestClass = 0;
-  let bestProbability = 0;
-  // No class can beat a probability above 0.5, and most steps are blanks, which come first.
-  for (let classIndex = 0; classIndex < step.length && bestProbability <= 0.5; classIndex++) {
-    const probability = step[classIndex] ?? 0;
-    if (probability > bestProbability) {
-      bestClass = classIndex;
-      bestProbability = probability;
-    }
-  }
-  return bestClass;
+function getBestClass({ classes }: TimeStep): number {
+  return classes[0] ?? 0;
 }
 
 /** Merges repeated predictions and removes blanks. */
@@ -88,11 +95,10 @@ function collapsePredictions(predictions: readonly Prediction[]): DecodedSymbol[
 }
 
 export function decodeGreedy(output: CtcOutput): DecodedSymbol[] {
-  const predictions = splitSteps(output).map((step) => {
-    const classIndex = findBestClass(step);
-    const text = output.vocabulary.symbols[classIndex] ?? BLANK;
-    return { text, probability: step[classIndex] ?? 0 };
-  });
+  const predictions = splitSteps(output).map((step) => ({
+    text: output.vocabulary.symbols[getBestClass(step)] ?? BLANK,
+    probability: step.probabilities[0] ?? 0,
+  }));
   return collapsePredictions(predictions);
 }
 
@@ -106,10 +112,10 @@ export function decodeWithAlphabet(output: CtcOutput, alphabet: string): Decoded
   const candidates = [...alphabet].map((text) => ({ text, classes: getClasses(vocabulary, text) }));
   const predictions = splitSteps(output).map((step) => {
     let best = { text: BLANK, probability: 0 };
-    if (separatorClasses.includes(findBestClass(step))) return best;
+    if (separatorClasses.includes(getBestClass(step))) return best;
     for (const { text, classes } of candidates) {
       const probability = Math.min(sumProbabilities(step, classes), 1);
-      if (probability > best.probability) best = { text, probability };
+      if (best.text === BLANK || probability > best.probability) best = { text, probability };
     }
     return best;
   });

@@ -11,6 +11,7 @@ const BYTES_PER_PIXEL = 3;
 /** Positions and interpolation weights are fixed-point numbers with 8 fractional bits. */
 const FRACTION_BITS = 8;
 const FIXED_ONE = 1 << FRACTION_BITS;
+const FRACTION_MASK = FIXED_ONE - 1;
 
 /** From this many source pixels per output pixel, bilinear interpolation skips thin strokes. */
 const MIN_AVERAGING_STEP = 2.5;
@@ -30,7 +31,9 @@ interface SampleRow {
 }
 
 function clamp(value: number, maximum: number): number {
-  return Math.max(0, Math.min(value | 0, maximum));
+  const integer = value | 0;
+  if (integer < 0) return 0;
+  return integer > maximum ? maximum : integer;
 }
 
 function blendPixels(first: number, second: number, weight: number): number {
@@ -60,9 +63,9 @@ function interpolateRow(source: PixelSource, row: SampleRow, output: PlanarImage
     const x = clamp((startX + column * stepX - 0.5) * FIXED_ONE, maxX);
     const y = clamp((startY + column * stepY - 0.5) * FIXED_ONE, maxY);
     const offset = (y >> FRACTION_BITS) * stride + (x >> FRACTION_BITS) * BYTES_PER_PIXEL;
-    const top = blendWithNextPixel(view, offset, x % FIXED_ONE);
-    const bottom = blendWithNextPixel(view, offset + stride, x % FIXED_ONE);
-    const pixel = blendPixels(top, bottom, y % FIXED_ONE);
+    const top = blendWithNextPixel(view, offset, x & FRACTION_MASK);
+    const bottom = blendWithNextPixel(view, offset + stride, x & FRACTION_MASK);
+    const pixel = blendPixels(top, bottom, y & FRACTION_MASK);
     data[index] = (pixel >> 16) * scale - 1;
     data[planeSize + index] = ((pixel >> 8) & 0xff) * scale - 1;
     data[2 * planeSize + index] = (pixel & 0xff) * scale - 1;

@@ -63,7 +63,7 @@ export async function recognizeBox(
   const size = { width: getInputWidth(box, widthScale), height: inputHeight };
   const input = sampleBox(image, box, size);
   applyFilters(input, options);
-  const output = { probabilities: await recognizer.runInference(input), vocabulary };
+  const output = { steps: await recognizer.runInference(input), vocabulary };
   const rect = toLocalRect(frame, box);
   return {
     ...createTextLine(decodeGreedy(output), rect),

@@ -2,14 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { createVocabulary, type Vocabulary } from './ctc';
+import { createVocabulary, TOP_CLASS_COUNT, type Vocabulary } from './ctc';
 import { optimizeModel } from './graph/optimize-model';
-import { CHANNEL_COUNT, type PlanarImage } from './planar-image';
-
-export interface Model {
-  runInference(input: PlanarImage): Promise<Float32Array>;
-  dispose(): Promise<void>;
-}
+import { keepTopClasses } from './graph/top-classes';
+import { createConcurrentModel, createModel, type Model } from './inference';
 
 export interface OcrModels {
   detector: Model;
@@ -44,43 +40,30 @@ export function getModelPaths(directory: string = getPackagedModelDirectory()): 
   };
 }
 
-export async function createModel(modelBytes: Uint8Array, threadCount: number): Promise<Model> {
-  // onnxruntime reads this variable when it loads, so the import has to come after it.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
-  const { InferenceSession, Tensor } = await import('onnxruntime-node');
-  const session = await InferenceSession.create(modelBytes, {
-    intraOpNumThreads: threadCount,
-    // Nearly every input has a new size. A memory pattern would be kept for each, and the arena
-    // would never return the memory of the largest.
-    enableMemPattern: false,
-    enableCpuMemArena: false,
-    logSeverityLevel: 3,
-    // Threads spin between the operators of one run, but not while the worker is idle.
-    extra: { session: { force_spinning_stop: '1' } },
-  });
-  return {
-    async runInference({ data, width, height }) {
-      const x = new Tensor('float32', data, [1, CHANNEL_COUNT, height, width]);
-      const [output] = Object.values(await session.run({ x }));
-      if (output?.type !== 'float32') {
-        throw new Error(`Model output must have type float32, got ${output?.type}`);
-      }
-      return output.data as Float32Array;
-    },
-    dispose: () => session.release(),
-  };
+async function readOptimizedModel(modelPath: string): Promise<Uint8Array> {
+  return optimizeModel(await readFile(modelPath));
 }
 
 export async function loadModels(options: ModelOptions): Promise<OcrModels> {
   const { threadCount = 1, modelDirectory } = options;
   const paths = getModelPaths(modelDirectory);
-  const loadModel = async (modelPath: string): Promise<Model> =>
-    createModel(optimizeModel(await readFile(modelPath)), threadCount);
   const dictionary = await readFile(paths.dictionary, 'utf8');
+  const recognizerBytes = keepTopClasses(
+    await readOptimizedModel(paths.recognizer),
+    TOP_CLASS_COUNT,
+  );
   return {
-    detector: await loadModel(paths.detector),
-    orientationClassifier: await loadModel(paths.orientationClassifier),
-    recognizer: await loadModel(paths.recognizer),
+    // One line is too small to divide among threads, so each thread takes lines of its own.
+    recognizer:
+      threadCount > 1
+        ? createConcurrentModel(recognizerBytes, threadCount)
+        : await createModel(recognizerBytes),
+    detector: await createModel(await readOptimizedModel(paths.detector), {
+      intraOpNumThreads: threadCount,
+      // An arena never returns memory, and this one would keep that of the largest photo.
+      enableCpuMemArena: false,
+    }),
+    orientationClassifier: await createModel(await readOptimizedModel(paths.orientationClassifier)),
     vocabulary: createVocabulary(dictionary.split(/\r?\n/).filter((entry) => entry !== '')),
   };
 }

@@ -42,6 +42,8 @@ export interface OcrPage extends RegionReader {
    * `widthScale` below 1 saves time on wide glyphs such as Han characters, but drops narrow digits.
    */
   recognizeBoxes(boxes: readonly Rect[], widthScale?: number): Promise<TextLine[]>;
+  /** Lets idle threads start on the first of `boxes`. It never changes a result. */
+  prefetchBoxes(boxes: readonly Rect[], widthScale?: number): void;
   decodeQrCodes(): Promise<string[]>;
   /** Returns a page that sees only the text and QR codes in an area of the image. */
   restrictTo(isInArea: AreaPredicate): OcrPage;
@@ -57,6 +59,17 @@ interface Scan {
   detections: Detection[];
 }
 
+interface LineEntry {
+  detection: Detection;
+  lineBox: OrientedBox;
+  /** Started recognitions by `widthScale`, including prefetched ones that are never requested. */
+  recognitions: Map<number, Promise<TextLine>>;
+  /** The first recognition that was requested. */
+  line?: TextLine;
+}
+
+/** A second line keeps a thread busy while the caller waits for a long line on another. */
+const PREFETCH_COUNT_PER_THREAD = 2;
 /** Trimming a box's padding leaves more of the 32 input rows to the glyphs. */
 const FIRST_PASS_HEIGHT_RATIO = 0.85;
 const FIRST_PASS_OPTIONS: RegionOptions = {
@@ -67,11 +80,11 @@ const FIRST_PASS_OPTIONS: RegionOptions = {
 function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => true): OcrPage {
   const { models, image, detectionScale } = scan;
   const frame = fitBox(getCorners(scan.region), angle);
-  const entries = new Map<Rect, { detection: Detection; lineBox: OrientedBox; line?: TextLine }>();
+  const entries = new Map<Rect, LineEntry>();
   for (const detection of scan.detections) {
     const lineBox = alignDetection(detection, angle);
     if (lineBox && isInArea(lineBox.center))
-      entries.set(toLocalRect(frame, lineBox), { detection, lineBox });
+      entries.set(toLocalRect(frame, lineBox), { detection, lineBox, recognitions: new Map() });
   }
   const boxes = [...entries.keys()].sort((first, second) => first.y - second.y);
   const heights = boxes.map(({ height }) => height).sort((first, second) => first - second);
@@ -90,6 +103,25 @@ function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => t
     return { text: line.text, confidence: line.confidence, characters: line.characters, box };
   }
 
+  function getEntry(box: Rect): LineEntry {
+    const entry = entries.get(box);
+    if (!entry) throw new RangeError(`Box at (${box.x}, ${box.y}) is not in page.boxes`);
+    return entry;
+  }
+
+  function startRecognition(box: Rect, widthScale: number): Promise<TextLine> {
+    const { recognitions } = getEntry(box);
+    const recognition = recognitions.get(widthScale) ?? recognizeFirstPass(box, widthScale);
+    recognitions.set(widthScale, recognition);
+    return recognition;
+  }
+
+  async function requestLine(box: Rect, widthScale: number): Promise<TextLine> {
+    const entry = getEntry(box);
+    entry.line ??= await startRecognition(box, widthScale);
+    return entry.line;
+  }
+
   return {
     ...createRegionReader(models, image, geometry),
     frame,
@@ -99,14 +131,16 @@ function createPage(scan: Scan, angle: number, isInArea: AreaPredicate = () => t
     getLineBox,
     isRecognized: (box) => entries.get(box)?.line !== undefined,
     async recognizeBoxes(selectedBoxes, widthScale = 1) {
-      const lines: TextLine[] = [];
-      for (const box of selectedBoxes) {
-        const entry = entries.get(box);
-        if (!entry) throw new RangeError(`Box at (${box.x}, ${box.y}) is not in page.boxes`);
-        entry.line ??= await recognizeFirstPass(box, widthScale);
-        if (entry.line.text.trim() !== '') lines.push(entry.line);
-      }
-      return lines;
+      const lines = await Promise.all(selectedBoxes.map((box) => requestLine(box, widthScale)));
+      return lines.filter(({ text }) => text.trim() !== '');
+    },
+    prefetchBoxes(upcomingBoxes, widthScale = 1) {
+      const { concurrency } = models.recognizer;
+      if (concurrency === 1) return;
+      const nextBoxes = upcomingBoxes
+        .filter((box) => !getEntry(box).line)
+        .slice(0, PREFETCH_COUNT_PER_THREAD * concurrency);
+      void Promise.allSettled(nextBoxes.map((box) => startRecognition(box, widthScale)));
     },
     decodeQrCodes: () => decodeQrCodes(image, geometry),
     restrictTo: (isInSmallerArea) => createPage(scan, angle, isInSmallerArea),

@@ -54,12 +54,13 @@ async function recognizeRegion(
   const maxScale = Math.sqrt(MAX_REGION_PIXEL_COUNT / (rect.width * rect.height));
   const scale = Math.min(REGION_LINE_HEIGHT / lineHeight, maxScale);
   const region = toImageBox(frame, rect);
-  const lines: RecognizedLine[] = [];
-  for (const detection of await detectText(models.detector, image, region, scale, options)) {
-    const box = alignDetection(detection, frame.angle);
-    if (!box || !isInArea(box.center)) continue;
-    lines.push(await recognizeBox(models, image, frame, box, options));
-  }
+  const detections = await detectText(models.detector, image, region, scale, options);
+  const boxes = detections
+    .flatMap((detection) => alignDetection(detection, frame.angle) ?? [])
+    .filter((box) => isInArea(box.center));
+  const lines = await Promise.all(
+    boxes.map((box) => recognizeBox(models, image, frame, box, options)),
+  );
   return lines.filter(({ text }) => text.trim() !== '');
 }
 

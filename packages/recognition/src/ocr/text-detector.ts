@@ -10,7 +10,7 @@ import {
   type OrientedBox,
 } from './oriented-box';
 
-import type { Model } from './models';
+import type { Model } from './inference';
 import type { RegionOptions } from '../page-content';
 import type { Point, RasterImage, Size } from '@shipiao/documents';
 

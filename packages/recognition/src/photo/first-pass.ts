@@ -47,20 +47,22 @@ export async function runFirstPass(page: OcrPage): Promise<FirstPass> {
   const { boxes, lineHeight } = page;
   const decorations = boxes.filter((box) => isTaxiDecoration(box, lineHeight));
   const deferredBoxes = new Set([...decorations, ...findCipherBoxes(boxes)]);
-  const skippedBoxes = boxes.filter((box) => isNoise(box, lineHeight));
+  const skippedBoxes = new Set(boxes.filter((box) => isNoise(box, lineHeight)));
   const forms: VatForm[] = [];
   const linesAbove: TextLine[] = [];
-  for (const box of boxes) {
-    if (deferredBoxes.has(box) || skippedBoxes.includes(box)) continue;
+  const isPending = (box: Rect): boolean => !deferredBoxes.has(box) && !skippedBoxes.has(box);
+  for (const [index, box] of boxes.entries()) {
+    if (!isPending(box)) continue;
+    page.prefetchBoxes(boxes.slice(index).filter(isPending));
     const [line] = await page.recognizeBoxes([box]);
     if (!line || forms.some((form) => form.boxes.includes(box))) continue;
     const form = await findVatForm(page, line, linesAbove);
     linesAbove.push(line);
     if (!form) continue;
     forms.push(form);
-    skippedBoxes.push(...(await selectSkippedVatBoxes(page, form)));
+    for (const skippedBox of await selectSkippedVatBoxes(page, form)) skippedBoxes.add(skippedBox);
   }
-  if (isSingleTaxiReceipt(page, linesAbove)) skippedBoxes.push(...decorations);
-  const isNeeded = (box: Rect): boolean => page.isRecognized(box) || !skippedBoxes.includes(box);
+  if (isSingleTaxiReceipt(page, linesAbove)) for (const box of decorations) skippedBoxes.add(box);
+  const isNeeded = (box: Rect): boolean => page.isRecognized(box) || !skippedBoxes.has(box);
   return { page, lines: await page.recognizeBoxes(boxes.filter(isNeeded)), forms };
 }

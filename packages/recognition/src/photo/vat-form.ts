@@ -27,6 +27,8 @@ export interface VatForm {
 export const LABEL_WIDTH_SCALE = 0.7;
 const DATE = /\d年\d/;
 const TOTAL_LABEL = /价税|税合计|大写/;
+/** A search usually ends within this many boxes. */
+const SEARCH_PREFETCH_COUNT = 3;
 const MIN_LABEL_ASPECT_RATIO = 1.7;
 /** 合计, the traveler's heading and name, and 价税合计 follow the blank part of the item table. */
 const LABELS_AFTER_GAP_COUNT = 4;
@@ -49,7 +51,9 @@ export async function findLine(
   pattern: RegExp,
   widthScale?: number,
 ): Promise<Rect | null> {
-  for (const box of boxes) {
+  for (const [index, box] of boxes.entries()) {
+    if (!page.isRecognized(box))
+      page.prefetchBoxes(boxes.slice(index, index + SEARCH_PREFETCH_COUNT), widthScale);
     const [line] = await page.recognizeBoxes([box], widthScale);
     if (line && pattern.test(line.text)) return box;
   }

@@ -11,6 +11,7 @@ export interface FloatTensor {
 
 /** An editable ONNX graph. Nodes stay in topological order. */
 export interface OnnxGraph {
+  opsetVersion: number;
   findNodes(opType: string): GraphNode[];
   getProducer(tensorName: string | undefined): GraphNode | undefined;
   /** Returns the only node that reads the output of `node`, if it has type `opType`. */
@@ -23,8 +24,8 @@ export interface OnnxGraph {
   addConvInputs(input: string, weights: FloatTensor, bias: Float32Array): string[];
   /** Inserts `replacements` at the last of `nodes`, and gives the last one that node's output. */
   replaceNodes(nodes: GraphNode[], replacements: onnx.INodeProto[]): void;
-  /** Makes every dimension of the model's input dynamic. */
-  clearInputShape(): void;
+  /** Makes every dimension of the model's input and output dynamic. */
+  clearShapes(): void;
   encode(): Uint8Array;
 }
 
@@ -68,6 +69,7 @@ export function decodeGraph(modelBytes: Uint8Array): OnnxGraph {
   }
 
   return {
+    opsetVersion: Number(model.opsetImport.find(({ domain }) => !domain)?.version),
     findNodes: (opType) => nodes.filter((node) => node.opType === opType),
     getProducer: (tensorName) => nodes.find(({ output }) => output[0] === tensorName),
     getSoleConsumer(node, opType) {
@@ -94,8 +96,10 @@ export function decodeGraph(modelBytes: Uint8Array): OnnxGraph {
         });
       });
     },
-    clearInputShape() {
-      for (const input of graph.input ?? []) delete input.type?.tensorType?.shape;
+    clearShapes() {
+      for (const value of [...(graph.input ?? []), ...(graph.output ?? [])]) {
+        delete value.type?.tensorType?.shape;
+      }
     },
     encode() {
       const usedNames = new Set<unknown>(nodes.flatMap(({ input }) => input));

@@ -123,7 +123,7 @@ function allowLowerInputHeight(graph: OnnxGraph): void {
       createIntsAttribute('pads', [0, 0, 1, 0]),
     ];
     graph.replaceNodes([pool], [{ ...pool, attribute }]);
-    graph.clearInputShape();
+    graph.clearShapes();
   }
 }
 
