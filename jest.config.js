@@ -15,6 +15,7 @@ module.exports = {
     pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
   ),
   clearMocks: true,
+  maxWorkers: 2,
   // The first test of a file also transforms and loads every route.
   testTimeout: 180_000,
 };

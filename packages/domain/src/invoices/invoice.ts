@@ -34,7 +34,6 @@ export const invoiceSchema = invoiceFieldsSchema.extend({
 
 export type Invoice = z.infer<typeof invoiceSchema>;
 export type InvoiceSource = Invoice['source'];
-export type OriginalFormat = Invoice['originalFormat'];
 
 /** A red invoice (红字发票) has a negative total and reverses an earlier invoice. */
 export function isRedInvoice(invoice: Pick<Invoice, 'totalAmount'>): boolean {

@@ -4,44 +4,18 @@ import type { CrossCheck, CrossCheckContext, Estimate, Finding, ValueOf } from '
 
 // Low enough to highlight any OCR value, but not a value from exact text.
 const IMPLAUSIBLE_ODDS_FACTOR = 0.002;
-const CONFIRMED_ODDS_FACTOR = 50;
 const MAX_ESTIMATES_PER_TERM = 3;
-
-type ValuePredicate<Name extends InvoiceFieldName> = (
-  value: ValueOf<Name>,
-  context: CrossCheckContext,
-) => boolean;
-
-function createOddsCheck<Name extends InvoiceFieldName>(
-  field: Name,
-  oddsFactor: number,
-  appliesTo: ValuePredicate<Name>,
-): CrossCheck {
-  return (context) =>
-    context
-      .getEstimates(field)
-      .filter(({ value }) => appliesTo(value, context))
-      .map(({ value }) => ({ field, value, oddsFactor }));
-}
 
 /** Lowers the confidence of each value of `field` for which `isPlausible` returns false. */
 export function checkPlausibility<Name extends InvoiceFieldName>(
   field: Name,
-  isPlausible: ValuePredicate<Name>,
+  isPlausible: (value: ValueOf<Name>, context: CrossCheckContext) => boolean,
 ): CrossCheck {
-  return createOddsCheck(
-    field,
-    IMPLAUSIBLE_ODDS_FACTOR,
-    (value, context) => !isPlausible(value, context),
-  );
-}
-
-/** Raises the confidence of each value of `field` that other text on the invoice confirms. */
-export function checkConfirmation<Name extends InvoiceFieldName>(
-  field: Name,
-  isConfirmed: ValuePredicate<Name>,
-): CrossCheck {
-  return createOddsCheck(field, CONFIRMED_ODDS_FACTOR, isConfirmed);
+  return (context) =>
+    context
+      .getEstimates(field)
+      .filter(({ value }) => !isPlausible(value, context))
+      .map(({ value }) => ({ field, value, oddsFactor: IMPLAUSIBLE_ODDS_FACTOR }));
 }
 
 /** Returns every sum of one estimate from each term. A term without estimates leaves no sums. */

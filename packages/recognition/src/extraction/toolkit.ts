@@ -1,5 +1,5 @@
 // What a layout is built from. Layouts import this module, since `index.ts` imports the layouts.
-export { checkConfirmation, checkPlausibility, checkSum } from './cross-checks';
+export { checkPlausibility, checkSum } from './cross-checks';
 export * from './formats/amount';
 export * from './formats/amount-in-words';
 export * from './formats/date';

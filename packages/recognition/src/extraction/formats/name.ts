@@ -4,7 +4,7 @@ import { getCharacterConfidence, type ValueFormat } from './value-format';
 
 import type { TextMatch } from '../text/text-page';
 
-// A name with one doubtful character is still worth showing, unlike a doubtful number.
+// A name with one low-confidence character is still worth showing, unlike such a number.
 const MIN_READABLE_CONFIDENCE = 0.5;
 const INCOMPLETE_CONFIDENCE = 0.3;
 const MIN_READABLE_MEAN_SCORE = 0.7;
