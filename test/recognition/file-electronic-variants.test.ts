@@ -66,7 +66,7 @@ describe('fiscal receipts', () => {
     expect(fields.buyerName).toBe(BUYER.buyerName);
   });
 
-  test.each(['520103********0027', '数量/单位'])(
+  test.each(['91520100MA0000001X', '520103********0027', '数量/单位'])(
     '%s beside the label is not the payer',
     async (text) => {
       const { fields } = await extractRows([...HEADER, `交款人：${text}`]);

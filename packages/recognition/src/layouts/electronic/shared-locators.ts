@@ -38,8 +38,8 @@ export function requireTaxLabel(locate: Locator<number>): Locator<number> {
 /** A long name may run into one of these labels. */
 const FOLLOWING_LABEL = '统一社会|填开日期|开票日期|复核人|收款人';
 
-/** A masked ID number or a table heading, one row from the label. */
-const NEIGHBORING_TEXT = String.raw`\d{6,}\*|项目(?:名称|编码)|数量`;
+/** A tax ID, a masked ID number or a table heading, one row from the label. */
+const NEIGHBORING_TEXT = String.raw`[\dA-Z]{2}\d{6}[\dA-Z]{7}|\d{6,}\*|项目(?:名称|编码)|数量`;
 
 /** Locates the name after `label`, whose colon OCR may have missed. */
 export function locateName(label: RegExp, maxRowOffset?: number): Locator<string> {
