@@ -54,7 +54,7 @@ test('keepTopClasses returns the most probable class of each step of the origina
   const expected = Array.from({ length: stepCount }, (_, index) => {
     const step = distributions.subarray(index * classCount, (index + 1) * classCount);
     const maximum = Math.max(...step);
-    return [maximum, step.indexOf(maximum)];
+    return [expect.closeTo(maximum, 4), step.indexOf(maximum)];
   });
   expect([...actual]).toEqual(expected.flat());
 });

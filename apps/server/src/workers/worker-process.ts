@@ -20,7 +20,8 @@ export class WorkerProcess {
 
   constructor(workerPath: string, workerOptions: object = {}) {
     this.#child = fork(workerPath, [JSON.stringify(workerOptions)], {
-      env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
+      // glibc otherwise keeps a heap per thread, and the fragmentation costs about 100 MB.
+      env: { MALLOC_ARENA_MAX: '2', ...process.env, ORT_DISABLE_TELEMETRY: '1' },
       execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
       serialization: 'advanced',
     });

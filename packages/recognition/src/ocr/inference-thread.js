@@ -8,6 +8,7 @@ const { modelBytes, sessionOptions } = Piscina.workerData;
 const session = await InferenceSession.create(modelBytes, sessionOptions);
 
 /**
+ * @public Piscina calls it.
  * @param {{ data: Float32Array, dimensions: number[] }} input
  * @returns {Promise<unknown>} The data of the model's output, transferred to the calling thread.
  */

@@ -62,6 +62,8 @@ export function createConcurrentModel(modelBytes: Uint8Array, threadCount: numbe
     minThreads: threadCount,
     maxThreads: threadCount,
     execArgv: [],
+    // A thread allocates so little on its heap that its inputs would otherwise go uncollected.
+    resourceLimits: { maxYoungGenerationSizeMb: 1 },
     recordTiming: false,
   });
 
