@@ -1,5 +1,6 @@
 import { MAX_BULK_INVOICE_COUNT } from '@shipiao/domain';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import pLimit from 'p-limit';
 
 import { isAnyOf } from '../database/conditions';
 import { ApiError } from '../http/api-error';
@@ -11,6 +12,8 @@ import type { DocumentInvoice } from '../pdf/document-invoice';
 
 // Mapping a query's rows blocks the event loop, so other requests run between batches.
 const BATCH_SIZE = 1000;
+// PostgreSQL reads the next batch while the previous one is mapped.
+const CONCURRENT_BATCH_COUNT = 2;
 const DOCUMENT_ORDER = [invoices.issueDate, invoices.invoiceNumber, invoices.id];
 
 export function assertInvoiceCountWithinLimit(invoiceCount: number): void {
@@ -47,10 +50,11 @@ export async function findDocumentInvoices(
     .limit(MAX_BULK_INVOICE_COUNT + 1);
   assertInvoiceCountWithinLimit(matches.length);
 
-  const documentInvoices: DocumentInvoice[] = [];
+  const runLimited = pLimit(CONCURRENT_BATCH_COUNT);
+  const batches: Promise<DocumentInvoice[]>[] = [];
   for (let start = 0; start < matches.length; start += BATCH_SIZE) {
     const invoiceIds = matches.slice(start, start + BATCH_SIZE).map(({ id }) => id);
-    documentInvoices.push(...(await loadBatch(db, invoiceIds)));
+    batches.push(runLimited(loadBatch, db, invoiceIds));
   }
-  return documentInvoices;
+  return (await Promise.all(batches)).flat();
 }

@@ -1,6 +1,7 @@
 import writeExcelFile, { type Cell, type FileContent, type Sheet } from 'write-excel-file/node';
 
 const TEXT_FORMAT = '@';
+const STARTS_WITH_HAN = /^\p{Script=Han}/u;
 const AMOUNT_FORMAT = '"¥"#,##0.00';
 const AMOUNT_COLUMN_WIDTH = 15;
 const HEADER_COLOR = '#E4E8ED';
@@ -17,7 +18,9 @@ export interface Column<Item> {
 
 /** A text cell is never evaluated, and keeps the leading zeros and all 20 digits of a number. */
 export function createTextCell(text: string | null): Cell {
-  return text ? { value: text, type: String, format: TEXT_FORMAT } : null;
+  if (!text) return null;
+  // A formatted cell takes much longer to write, and Chinese text cannot be taken for a number.
+  return STARTS_WITH_HAN.test(text) ? text : { value: text, type: String, format: TEXT_FORMAT };
 }
 
 function createAmountCell(fen: number | null): Cell {
