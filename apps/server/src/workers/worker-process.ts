@@ -7,6 +7,13 @@ import type { TaskRequest, TaskResponse } from './task-protocol';
 // Ends a worker that a pathological file sends out of control before it exhausts the machine.
 const HEAP_LIMIT_MB = 1536;
 const LOW_PRIORITY_NICE = 5;
+// By default glibc keeps a heap per thread and stops returning freed image buffers to the system,
+// which adds about 200 MB to a worker. Other allocators ignore these variables.
+const ALLOCATOR_ENVIRONMENT = {
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: String(8 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(32 * 2 ** 20),
+};
 
 /**
  * A child process that runs one task at a time. A worker thread would not do: terminating one
@@ -20,8 +27,7 @@ export class WorkerProcess {
 
   constructor(workerPath: string, workerOptions: object = {}) {
     this.#child = fork(workerPath, [JSON.stringify(workerOptions)], {
-      // glibc otherwise keeps a heap per thread, and the fragmentation costs about 100 MB.
-      env: { MALLOC_ARENA_MAX: '2', ...process.env, ORT_DISABLE_TELEMETRY: '1' },
+      env: { ...ALLOCATOR_ENVIRONMENT, ...process.env, ORT_DISABLE_TELEMETRY: '1' },
       execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
       serialization: 'advanced',
     });
