@@ -11,8 +11,8 @@ const LOW_PRIORITY_NICE = 5;
 // which adds about 200 MB to a worker. Other allocators ignore these variables.
 const ALLOCATOR_ENVIRONMENT = {
   MALLOC_ARENA_MAX: '2',
-  MALLOC_MMAP_THRESHOLD_: String(8 * 2 ** 20),
-  MALLOC_TRIM_THRESHOLD_: String(32 * 2 ** 20),
+  MALLOC_MMAP_THRESHOLD_: String(4 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(8 * 2 ** 20),
 };
 
 /**

@@ -7,6 +7,9 @@ import { optimizeModel } from './graph/optimize-model';
 import { keepTopClasses } from './graph/top-classes';
 import { createConcurrentModel, createModel, type Model } from './inference';
 
+/** Each thread holds its own copy of the recognizer, which takes about 65 MB. */
+const MAX_RECOGNIZER_THREAD_COUNT = 3;
+
 export interface OcrModels {
   detector: Model;
   orientationClassifier: Model;
@@ -56,7 +59,7 @@ export async function loadModels(options: ModelOptions): Promise<OcrModels> {
     // One line is too small to divide among threads, so each thread takes lines of its own.
     recognizer:
       threadCount > 1
-        ? createConcurrentModel(recognizerBytes, threadCount)
+        ? createConcurrentModel(recognizerBytes, Math.min(threadCount, MAX_RECOGNIZER_THREAD_COUNT))
         : await createModel(recognizerBytes),
     detector: await createModel(await readOptimizedModel(paths.detector), {
       intraOpNumThreads: threadCount,
